@@ -1,0 +1,28 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.orm import Session
+
+from shelfway.areas.models import Area
+
+
+def get_root_area_id(session: Session, company_id: UUID) -> UUID:
+    return session.scalars(select(Area.id).filter_by(company_id=company_id, parent_id=None)).one()
+
+
+def select_subtree_ids(area_ids: Collection[UUID] | Select[UUID]) -> Select[UUID]:
+    """Select `area_ids` and all their descendants."""
+    subtree = select(Area.id).where(Area.id.in_(area_ids)).cte(recursive=True, nesting=True)
+    subtree = subtree.union(select(Area.id).join(subtree, Area.parent_id == subtree.c.id))
+    return select(subtree.c.id)
+
+
+def select_path_ids(area_id: UUID) -> Select[UUID]:
+    """Select `area_id` and all its ancestors."""
+    path = select(Area.id, Area.parent_id).where(Area.id == area_id)
+    ancestors = path.cte(recursive=True, nesting=True)
+    ancestors = ancestors.union(
+        select(Area.id, Area.parent_id).join(ancestors, Area.id == ancestors.c.parent_id)
+    )
+    return select(ancestors.c.id)

@@ -1,0 +1,25 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Header
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from shelfway.auth.authentication import Caller, authenticate_caller
+from shelfway.core.dependencies import DatabaseDependency, SettingsDependency
+from shelfway.core.errors import UnauthenticatedError
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+def get_caller(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    database: DatabaseDependency,
+    settings: SettingsDependency,
+    x_membership_id: Annotated[UUID | None, Header()] = None,
+) -> Caller:
+    if credentials is None:
+        raise UnauthenticatedError()
+    return authenticate_caller(database, settings, credentials.credentials, x_membership_id)
+
+
+CallerDependency = Annotated[Caller, Depends(get_caller)]

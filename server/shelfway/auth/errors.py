@@ -1,0 +1,32 @@
+from shelfway.core.errors import DomainError
+
+
+class InvalidIdentifierError(DomainError):
+    code = "invalid_identifier"
+    message = "Enter a valid email address or phone number"
+    field = "identifier"
+
+
+class WrongCredentialsError(DomainError):
+    status_code = 401
+    code = "wrong_credentials"
+    message = "The email, phone or password is not right"
+    field = "password"
+
+
+class WrongCodeError(DomainError):
+    status_code = 401
+    code = "wrong_code"
+    message = "That code is not right or has expired"
+    field = "code"
+
+
+class WrongCurrentPasswordError(DomainError):
+    code = "wrong_current_password"
+    message = "Your current password is not right"
+    field = "currentPassword"
+
+
+class InvalidPasswordError(DomainError):
+    code = "invalid_password"
+    message = "Use 8 to 128 characters"

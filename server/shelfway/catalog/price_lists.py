@@ -1,0 +1,100 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, exists, func, literal, true
+from sqlalchemy.orm import Session
+
+from shelfway.catalog.models import PriceListItem, Product
+from shelfway.catalog.products import build_search_filter, select_visible_products
+from shelfway.catalog.schemas import PriceListItemRead, PriceListItemUpdate, PriceListQuery
+from shelfway.companies.models import Company
+from shelfway.core.errors import NotFoundError, RequiredValueError
+from shelfway.core.pagination import Page, fetch_page
+from shelfway.distributors.models import CompanyDistributor
+from shelfway.distributors.service import get_distributor
+from shelfway.memberships.models import ActiveMembership, Role
+from shelfway.retailers.models import CompanyRetailer
+
+
+def select_priced_products(
+    membership: ActiveMembership, distributor_id: UUID
+) -> Select[*tuple[Any, ...]]:
+    """Select the visible products of the distributor's companies, on sale or not."""
+    return (
+        select_visible_products(membership)
+        .with_only_columns(
+            *Product.__table__.columns,
+            func.coalesce(PriceListItem.price, Product.base_price).label("price"),
+            func.coalesce(PriceListItem.in_stock, true()).label("in_stock"),
+        )
+        .join(
+            CompanyDistributor,
+            (CompanyDistributor.company_id == Product.company_id)
+            & (CompanyDistributor.distributor_id == distributor_id),
+        )
+        .outerjoin(
+            PriceListItem,
+            (PriceListItem.product_id == Product.id)
+            & (PriceListItem.distributor_id == distributor_id),
+        )
+    )
+
+
+def select_products_on_sale(
+    membership: ActiveMembership, distributor_id: UUID
+) -> Select[*tuple[Any, ...]]:
+    statement = select_priced_products(membership, distributor_id).where(
+        Product.active, CompanyDistributor.active
+    )
+    if membership.role is not Role.RETAILER:
+        return statement
+    is_shop_deactivated = exists().where(
+        CompanyRetailer.company_id == Product.company_id,
+        CompanyRetailer.retailer_id == membership.org_id,
+        ~CompanyRetailer.active,
+    )
+    return statement.where(~is_shop_deactivated)
+
+
+def select_price_list(
+    membership: ActiveMembership, distributor_id: UUID
+) -> Select[*tuple[Any, ...]]:
+    return (
+        select_products_on_sale(membership, distributor_id)
+        .join(Company, Company.id == Product.company_id)
+        .add_columns(
+            Product.id.label("product_id"),
+            literal(distributor_id).label("distributor_id"),
+            Company.currency,
+        )
+    )
+
+
+def list_prices(
+    session: Session, membership: ActiveMembership, query: PriceListQuery
+) -> Page[PriceListItemRead]:
+    if query.distributor_id is None and membership.role is not Role.DISTRIBUTOR:
+        raise RequiredValueError(field="distributorId")
+    distributor_id = query.distributor_id or membership.org_id
+    get_distributor(session, membership, distributor_id, field="distributorId")
+    statement = select_price_list(membership, distributor_id)
+    if query.search:
+        statement = statement.where(build_search_filter(query.search))
+    rows, next_cursor = fetch_page(session, statement, query, [Product.name_key, Product.id])
+    items = [PriceListItemRead.model_validate(row._asdict()) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def update_price(
+    session: Session, membership: ActiveMembership, product_id: UUID, body: PriceListItemUpdate
+) -> PriceListItemRead:
+    statement = select_price_list(membership, membership.org_id).where(Product.id == product_id)
+    if session.execute(statement).first() is None:
+        raise NotFoundError()
+    item = session.merge(PriceListItem(distributor_id=membership.org_id, product_id=product_id))
+    if "price" in body.model_fields_set:
+        item.price = body.price
+    if body.in_stock is not None:
+        item.in_stock = body.in_stock
+    session.flush()
+    return PriceListItemRead.model_validate(session.execute(statement).one()._asdict())

@@ -1,0 +1,82 @@
+import argparse
+import json
+import sys
+from pathlib import Path
+
+import uvicorn
+from pydantic import ValidationError
+
+from shelfway.auth.identifiers import normalize_identifier
+from shelfway.auth.service import get_or_create_user
+from shelfway.companies.schemas import CompanyCreate
+from shelfway.companies.service import create_company
+from shelfway.core.database import Database
+from shelfway.core.errors import DomainError
+from shelfway.core.settings import Settings, StorageSettings
+from shelfway.main import create_api, create_app
+from shelfway.messaging.senders import SmtpMailSender, create_sms_sender
+from shelfway.migrations.runner import migrate_database
+
+
+def run_serve(arguments: argparse.Namespace) -> None:
+    settings = Settings()
+    migrate_database(settings.database_url)
+    app = create_app(settings, SmtpMailSender(settings), create_sms_sender(settings))
+    # The access log is off because a search query can hold a phone number.
+    uvicorn.run(app, host=arguments.host, port=arguments.port, access_log=False)
+
+
+def run_migrate(_arguments: argparse.Namespace) -> None:
+    migrate_database(StorageSettings().database_url)
+
+
+def run_create_company(arguments: argparse.Namespace) -> None:
+    settings = StorageSettings()
+    body = CompanyCreate.model_validate(arguments)
+    identifier = normalize_identifier(arguments.admin, settings.default_phone_region)
+    migrate_database(settings.database_url)
+    with Database(settings.database_url).begin_write() as session:
+        company = create_company(session, get_or_create_user(session, identifier).id, body)
+    print(f"Created company {company.id}. Its admin signs in as {identifier} with a one-time code.")
+
+
+def run_export_openapi(arguments: argparse.Namespace) -> None:
+    document = json.dumps(create_api().openapi(), indent=2)
+    arguments.output_path.write_text(f"{document}\n", encoding="utf-8")
+
+
+def create_parser() -> argparse.ArgumentParser:
+    parser = argparse.ArgumentParser(prog="shelfway")
+    commands = parser.add_subparsers(required=True)
+
+    serve = commands.add_parser("serve", help="apply pending migrations and serve the API")
+    serve.add_argument("--host", default="127.0.0.1")
+    serve.add_argument("--port", type=int, default=8000)
+    serve.set_defaults(run=run_serve)
+
+    migrate = commands.add_parser("migrate", help="apply pending migrations")
+    migrate.set_defaults(run=run_migrate)
+
+    company = commands.add_parser("create-company", help="create a company and its first admin")
+    company.add_argument("--name", required=True)
+    company.add_argument("--currency", required=True, help="ISO 4217 code, such as INR")
+    company.add_argument("--time-zone", required=True, help="IANA name, such as Asia/Kolkata")
+    company.add_argument("--admin", required=True, help="email address or phone number")
+    company.set_defaults(run=run_create_company)
+
+    export = commands.add_parser("export-openapi", help="write the OpenAPI document")
+    export.add_argument("output_path", type=Path)
+    export.set_defaults(run=run_export_openapi)
+    return parser
+
+
+def main() -> None:
+    arguments = create_parser().parse_args()
+    try:
+        arguments.run(arguments)
+    except ValidationError as error:
+        sys.exit(
+            "\n".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        )
+    except DomainError as error:
+        sys.exit(str(error))

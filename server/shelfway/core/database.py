@@ -1,0 +1,92 @@
+import sqlite3
+import threading
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from sqlalchemy import Connection, Engine, create_engine, event, func, make_url, select
+from sqlalchemy.orm import Session
+
+SQLITE_PRAGMAS = (
+    "busy_timeout=15000",
+    "journal_mode=WAL",
+    # NORMAL can lose a commit on power failure, after the phone has dropped it from its queue.
+    "synchronous=FULL",
+    "foreign_keys=ON",
+    "cache_size=-16000",
+)
+WRITE_LOCK_KEY = 0
+
+
+def create_sqlite_engine(url: str, *, begin_statement: str, pool_size: int) -> Engine:
+    engine = create_engine(url, pool_size=pool_size, max_overflow=0, hide_parameters=True)
+
+    @event.listens_for(engine, "connect")
+    def configure_connection(connection: sqlite3.Connection, _record: object) -> None:
+        # The driver's implicit BEGIN skips reads, which loses read-then-write updates.
+        connection.isolation_level = None
+        for pragma in SQLITE_PRAGMAS:
+            connection.execute(f"PRAGMA {pragma}")
+
+    @event.listens_for(engine, "begin")
+    def begin_transaction(connection: Connection) -> None:
+        connection.exec_driver_sql(begin_statement)
+
+    return engine
+
+
+class Database:
+    """Opens transactions. Callers never nest them: a nested one can exhaust the pool."""
+
+    def __init__(self, url: str) -> None:
+        self.is_sqlite = make_url(url).get_backend_name() == "sqlite"
+        self._sqlite_write_lock = threading.Lock()
+        if self.is_sqlite:
+            self.write_engine = create_sqlite_engine(
+                url, begin_statement="BEGIN IMMEDIATE", pool_size=1
+            )
+            self.read_engine = create_sqlite_engine(url, begin_statement="BEGIN", pool_size=4)
+        else:
+            self.write_engine = create_engine(url, pool_pre_ping=True, hide_parameters=True)
+            self.read_engine = create_engine(
+                url, pool_pre_ping=True, hide_parameters=True, isolation_level="REPEATABLE READ"
+            )
+
+    @contextmanager
+    def begin_read(self) -> Iterator[Session]:
+        """Read one consistent snapshot."""
+        with Session(self.read_engine) as session:
+            yield session
+
+    @contextmanager
+    def begin_write(self, *, partition_id: UUID | None = None) -> Iterator[Session]:
+        """Run one write transaction in isolation from the others; commit when the block ends.
+
+        On PostgreSQL, transactions with different values of `partition_id` run concurrently.
+        Pass it only where rows shared between partitions are changed by atomic statements.
+        """
+        with Session(self.write_engine, expire_on_commit=False) as session:
+            if self.is_sqlite:
+                with self._sqlite_write_lock, session.begin():
+                    yield session
+            else:
+                with session.begin():
+                    acquire_advisory_locks(session, partition_id)
+                    yield session
+
+    def close(self) -> None:
+        self.read_engine.dispose()
+        self.write_engine.dispose()
+
+
+def acquire_advisory_locks(session: Session, partition_id: UUID | None) -> None:
+    if partition_id is None:
+        session.execute(select(func.pg_advisory_xact_lock(WRITE_LOCK_KEY)))
+        return
+    partition_key = int.from_bytes(partition_id.bytes[8:], signed=True)
+    session.execute(
+        select(
+            func.pg_advisory_xact_lock_shared(WRITE_LOCK_KEY),
+            func.pg_advisory_xact_lock(partition_key),
+        )
+    )

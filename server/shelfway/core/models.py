@@ -1,0 +1,76 @@
+from datetime import UTC, datetime
+from enum import Enum
+from uuid import UUID
+
+import sqlalchemy as sa
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, validates
+from uuid_utils.compat import uuid7
+
+from shelfway.core.clock import get_current_time
+
+
+class UtcDateTime(sa.TypeDecorator[datetime]):
+    """Stores an instant as naive UTC, because SQLite discards the offset."""
+
+    impl = sa.DateTime
+    cache_ok = True
+
+    @property
+    def python_type(self) -> type[datetime]:
+        return datetime
+
+    def process_bind_param(self, value: datetime | None, dialect: sa.Dialect) -> datetime | None:
+        return value and value.astimezone(UTC).replace(tzinfo=None)
+
+    def process_result_value(self, value: datetime | None, dialect: sa.Dialect) -> datetime | None:
+        return value and value.replace(tzinfo=UTC)
+
+
+class Base(DeclarativeBase):
+    # Alembic's batch mode on SQLite drops constraints that have no name.
+    metadata = sa.MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012
+        int: sa.BigInteger,
+        float: sa.Double,
+        datetime: UtcDateTime,
+        Enum: sa.Enum(
+            Enum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def generate_id() -> UUID:
+    """Return a time-ordered UUID, so that inserts append to each index."""
+    return uuid7()
+
+
+class Record(Base):
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=generate_id, sort_order=-1)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class NamedRecord(Record):
+    """A record that is sorted and searched by `name_key`, its case-folded name."""
+
+    __abstract__ = True
+
+    name: Mapped[str]
+    name_key: Mapped[str]
+
+    @validates("name")
+    def update_name_key(self, _key: str, name: str) -> str:
+        self.name_key = name.casefold()
+        return name

@@ -1,0 +1,96 @@
+"""Keyset pagination: a cursor holds the sort values of the last row of a page."""
+
+import base64
+from collections.abc import Sequence
+from datetime import date, datetime
+from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
+
+from fastapi import Query
+from pydantic import Field, TypeAdapter
+from pydantic_core import from_json, to_json
+from sqlalchemy import ColumnElement, Row, Select, literal, tuple_
+from sqlalchemy.orm import QueryableAttribute, Session
+
+from shelfway.core.errors import InvalidValueError
+from shelfway.core.models import NamedRecord
+from shelfway.core.schemas import TEXT_PATTERN, ApiModel, CalendarDate, Instant, constrain_text
+
+Item = TypeVar("Item")
+NamedType = TypeVar("NamedType", bound=NamedRecord)
+SortColumns = Sequence[QueryableAttribute[Any]]
+
+CURSOR_ADAPTERS: dict[type, TypeAdapter[Any]] = {
+    UUID: TypeAdapter(UUID),
+    str: TypeAdapter(Annotated[str, Field(pattern=TEXT_PATTERN)]),
+    date: TypeAdapter(CalendarDate),
+    datetime: TypeAdapter(Instant),
+}
+
+
+class Page(ApiModel, Generic[Item]):
+    items: list[Item]
+    next_cursor: str | None = None
+
+
+class PageQuery(ApiModel):
+    """The query parameters of a list. A list with filters subclasses it."""
+
+    cursor: str | None = Field(default=None, max_length=2000)
+    limit: int = Field(default=50, ge=1, le=500)
+    search: Annotated[str, constrain_text(min_length=0, max_length=120)] = ""
+
+
+PageQueryDependency = Annotated[PageQuery, Query()]
+
+
+def fetch_page(
+    session: Session,
+    statement: Select[*tuple[Any, ...]],
+    query: PageQuery,
+    sort_columns: SortColumns,
+    *,
+    descending: bool = False,
+) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+    """Return one page of rows and the next cursor. `sort_columns` must identify a row."""
+    if query.cursor:
+        sort_key, boundary = (
+            tuple_(*sort_columns),
+            tuple_(*decode_cursor(query.cursor, sort_columns)),
+        )
+        statement = statement.where(sort_key < boundary if descending else sort_key > boundary)
+    statement = statement.add_columns(
+        *(column.label(f"sort_{index}") for index, column in enumerate(sort_columns))
+    ).order_by(*(column.desc() if descending else column for column in sort_columns))
+    rows = session.execute(statement.limit(query.limit + 1)).all()
+    if len(rows) <= query.limit:
+        return rows, None
+    last_sort_values = rows[query.limit - 1][-len(sort_columns) :]
+    return rows[: query.limit], base64.urlsafe_b64encode(to_json(last_sort_values)).decode()
+
+
+def fetch_named_page(
+    session: Session,
+    statement: Select[NamedType],
+    model: type[NamedType],
+    query: PageQuery,
+    search_filter: ColumnElement[bool] | None = None,
+) -> tuple[list[NamedType], str | None]:
+    """Return one page of records by name. The default `search_filter` matches the name."""
+    if search_filter is None:
+        search_filter = model.name_key.contains(query.search.casefold(), autoescape=True)
+    if query.search:
+        statement = statement.where(search_filter)
+    rows, next_cursor = fetch_page(session, statement, query, [model.name_key, model.id])
+    return [row[0] for row in rows], next_cursor
+
+
+def decode_cursor(cursor: str, sort_columns: SortColumns) -> list[Any]:
+    try:
+        values = from_json(base64.urlsafe_b64decode(cursor))
+        return [
+            literal(CURSOR_ADAPTERS[column.type.python_type].validate_python(value), column.type)
+            for column, value in zip(sort_columns, values, strict=True)
+        ]
+    except (ValueError, TypeError):
+        raise InvalidValueError(field="cursor") from None

@@ -1,0 +1,40 @@
+from pathlib import Path
+from typing import Literal
+
+from pydantic import SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_JWT_SECRET_BYTES = 32
+
+
+class StorageSettings(BaseSettings):
+    """The settings of the maintenance commands. Each field is an environment variable."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str = "sqlite:///shelfway.db"
+    upload_directory: Path = Path("uploads")
+    default_phone_region: str = "IN"
+
+
+class Settings(StorageSettings):
+    """The settings of the running server."""
+
+    jwt_secret: SecretStr
+    smtp_host: str = "localhost"
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: str = "Shelfway <shelfway@localhost>"
+    sms_gateway_url: str | None = None
+    sms_gateway_token: SecretStr | None = None
+    allow_company_signup: bool = True
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def check_secret_length(cls, secret: SecretStr) -> SecretStr:
+        byte_count = len(secret.get_secret_value().encode())
+        if byte_count < MIN_JWT_SECRET_BYTES:
+            raise ValueError(f"must be at least {MIN_JWT_SECRET_BYTES} bytes, got {byte_count}")
+        return secret

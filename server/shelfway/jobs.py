@@ -1,0 +1,25 @@
+"""Scheduled work. Every server process runs it, so each job must be safe to repeat."""
+
+from collections.abc import Callable
+from datetime import UTC
+
+from apscheduler.schedulers.background import BackgroundScheduler
+from sqlalchemy.orm import Session
+
+from shelfway.auth.service import delete_expired_credentials
+from shelfway.core.database import Database
+from shelfway.messaging.messenger import Messenger
+from shelfway.messaging.outbox import send_due_messages
+
+
+def create_scheduler(database: Database, messenger: Messenger) -> BackgroundScheduler:
+    def run_in_transaction(job: Callable[[Session], None]) -> None:
+        with database.begin_write() as session:
+            job(session)
+
+    scheduler = BackgroundScheduler(
+        timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
+    )
+    scheduler.add_job(send_due_messages, "interval", seconds=2, args=[database, messenger])
+    scheduler.add_job(run_in_transaction, "interval", hours=1, args=[delete_expired_credentials])
+    return scheduler

@@ -1,0 +1,107 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Select, or_, select
+from sqlalchemy.orm import Session
+
+from shelfway.auth.models import User
+from shelfway.catalog.models import Product
+from shelfway.companies.models import Company
+from shelfway.core.errors import NotFoundError
+from shelfway.core.pagination import Page, fetch_page
+from shelfway.distributors.models import Distributor
+from shelfway.memberships.models import ActiveMembership
+from shelfway.orders.models import Order, OrderLine, OrderStatusChange
+from shelfway.orders.schemas import OrderLineRead, OrderQuery, OrderRead, OrderSummary
+from shelfway.orders.scope import select_visible_orders
+from shelfway.orders.states import list_allowed_actions
+from shelfway.retailers.models import Retailer
+
+
+def select_order_summaries(membership: ActiveMembership) -> Select[*tuple[Any, ...]]:
+    return (
+        select_visible_orders(membership)
+        .with_only_columns(
+            *Order.__table__.columns,
+            Company.name.label("company_name"),
+            Company.currency,
+            Distributor.name.label("distributor_name"),
+            Retailer.name.label("retailer_name"),
+        )
+        .join(Company, Company.id == Order.company_id)
+        .join(Distributor, Distributor.id == Order.distributor_id)
+        .join(Retailer, Retailer.id == Order.retailer_id)
+    )
+
+
+def build_summary_values(
+    membership: ActiveMembership, row: Row[*tuple[Any, ...]]
+) -> dict[str, Any]:
+    is_placer = row.membership_id == membership.id
+    allowed_actions = list_allowed_actions(row.status, membership.role, is_placer=is_placer)
+    return {**row._asdict(), "allowed_actions": allowed_actions}
+
+
+def list_orders(
+    session: Session, membership: ActiveMembership, query: OrderQuery
+) -> Page[OrderSummary]:
+    statement = select_order_summaries(membership)
+    if query.status:
+        statement = statement.where(Order.status.in_(query.status))
+    for column, value in (
+        (Order.company_id, query.company_id),
+        (Order.distributor_id, query.distributor_id),
+        (Order.retailer_id, query.retailer_id),
+    ):
+        if value is not None:
+            statement = statement.where(column == value)
+    if query.search:
+        statement = statement.where(
+            or_(
+                Order.number.contains(query.search.upper(), autoescape=True),
+                Retailer.name_key.contains(query.search.casefold(), autoescape=True),
+            )
+        )
+    rows, next_cursor = fetch_page(session, statement, query, [Order.id], descending=True)
+    items = [OrderSummary.model_validate(build_summary_values(membership, row)) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def read_order(session: Session, membership: ActiveMembership, order_id: UUID) -> OrderRead:
+    row = session.execute(
+        select_order_summaries(membership)
+        .join(User, User.id == Order.placed_by)
+        .add_columns(
+            User.name.label("placed_by_name"),
+            Retailer.phone.label("retailer_phone"),
+            Distributor.phone.label("distributor_phone"),
+        )
+        .where(Order.id == order_id)
+    ).one_or_none()
+    if row is None:
+        raise NotFoundError()
+    history = session.scalars(
+        select(OrderStatusChange).filter_by(order_id=order_id).order_by(OrderStatusChange.at)
+    ).all()
+    return OrderRead.model_validate(
+        {
+            **build_summary_values(membership, row),
+            "lines": read_order_lines(session, order_id),
+            "history": history,
+        }
+    )
+
+
+def read_order_lines(session: Session, order_id: UUID) -> list[OrderLineRead]:
+    rows = session.execute(
+        select(OrderLine, Product.brand, Product.unit, Product.photo_url)
+        .join(Product)
+        .where(OrderLine.order_id == order_id)
+        .order_by(OrderLine.position)
+    )
+    return [
+        OrderLineRead.model_validate(line).model_copy(
+            update={"brand": brand, "unit": unit, "photo_url": photo_url}
+        )
+        for line, brand, unit, photo_url in rows
+    ]

@@ -1,0 +1,25 @@
+"""Every router of the API. Importing this module also registers every model and error code."""
+
+from shelfway.areas.router import router as areas_router
+from shelfway.auth.router import router as auth_router
+from shelfway.catalog.router import router as catalog_router
+from shelfway.companies.router import router as companies_router
+from shelfway.core.router import router as health_router
+from shelfway.distributors.router import router as distributors_router
+from shelfway.memberships.router import router as memberships_router
+from shelfway.orders.router import router as orders_router
+from shelfway.retailers.router import router as retailers_router
+from shelfway.schemes.router import router as schemes_router
+
+ROUTERS = [
+    areas_router,
+    auth_router,
+    catalog_router,
+    companies_router,
+    distributors_router,
+    health_router,
+    memberships_router,
+    orders_router,
+    retailers_router,
+    schemes_router,
+]

@@ -1,0 +1,55 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from shelfway.core.dependencies import DatabaseDependency
+from shelfway.core.pagination import Page
+from shelfway.memberships.dependencies import AdminMembership, CompanyMembership
+from shelfway.schemes import service
+from shelfway.schemes.schemas import SchemeCreate, SchemeQuery, SchemeRead, SchemeUpdate
+
+router = APIRouter(prefix="/schemes", tags=["schemes"])
+
+
+@router.get("")
+def list_schemes(
+    query: Annotated[SchemeQuery, Query()],
+    membership: CompanyMembership,
+    database: DatabaseDependency,
+) -> Page[SchemeRead]:
+    with database.begin_read() as session:
+        return service.list_schemes(session, membership, query)
+
+
+@router.post("", status_code=201)
+def create_scheme(
+    body: SchemeCreate, membership: AdminMembership, database: DatabaseDependency
+) -> SchemeRead:
+    with database.begin_write() as session:
+        return SchemeRead.model_validate(service.create_scheme(session, membership, body))
+
+
+@router.get("/{scheme_id}")
+def get_scheme(
+    scheme_id: UUID, membership: CompanyMembership, database: DatabaseDependency
+) -> SchemeRead:
+    with database.begin_read() as session:
+        return SchemeRead.model_validate(service.get_scheme(session, membership, scheme_id))
+
+
+@router.patch("/{scheme_id}")
+def update_scheme(
+    scheme_id: UUID, body: SchemeUpdate, membership: AdminMembership, database: DatabaseDependency
+) -> SchemeRead:
+    with database.begin_write() as session:
+        scheme = service.update_scheme(session, membership, scheme_id, body)
+        return SchemeRead.model_validate(scheme)
+
+
+@router.delete("/{scheme_id}", status_code=204)
+def delete_scheme(
+    scheme_id: UUID, membership: AdminMembership, database: DatabaseDependency
+) -> None:
+    with database.begin_write() as session:
+        service.delete_scheme(session, membership, scheme_id)

@@ -1,0 +1,54 @@
+from tests.support.actors import expect_json
+from tests.support.network import create_network
+
+
+def get_snapshot(network, **options):
+    return network.retailer.get(f"/distributors/{network.distributor.org_id}/catalog", **options)
+
+
+def test_null_price_restores_the_base_price(network):
+    path = f"/price-list/{network.product_id}"
+    network.distributor.put(path, {"price": "110"})
+
+    assert expect_json(network.distributor.put(path, {"price": None}))["price"] == "120.00"
+
+
+def test_stock_change_keeps_the_price(network):
+    path = f"/price-list/{network.product_id}"
+    network.distributor.put(path, {"price": "110"})
+
+    assert expect_json(network.distributor.put(path, {"inStock": False}))["price"] == "110.00"
+
+
+def test_admin_sees_only_own_products_of_a_shared_distributor(network):
+    network.add_competitor()
+
+    items = network.admin.list_items("/price-list", distributorId=network.distributor.org_id)
+
+    assert [item["sku"] for item in items] == ["P-01"]
+
+
+def test_price_list_of_an_unlinked_distributor_returns_404(api, network):
+    params = {"distributorId": create_network(api).distributor.org_id}
+
+    assert network.retailer.get("/price-list", params=params).status_code == 404
+
+
+def test_snapshot_holds_only_the_schemes_of_the_shop_area(network):
+    network.add_scheme(areaIds=[network.admin.create("/areas", {"name": "North"})["id"]])
+    scheme = network.add_scheme()
+
+    assert [item["id"] for item in get_snapshot(network).json()["schemes"]] == [scheme["id"]]
+
+
+def test_unchanged_snapshot_returns_304(network):
+    headers = {"If-None-Match": get_snapshot(network).headers["ETag"]}
+
+    assert get_snapshot(network, headers=headers).status_code == 304
+
+
+def test_price_change_invalidates_the_snapshot(network):
+    headers = {"If-None-Match": get_snapshot(network).headers["ETag"]}
+    network.distributor.put(f"/price-list/{network.product_id}", {"price": "110"})
+
+    assert expect_json(get_snapshot(network, headers=headers))["products"][0]["price"] == "110.00"

@@ -1,0 +1,93 @@
+"""Tests run on the migrated schema: SQLite, or PostgreSQL when DATABASE_URL names a server."""
+
+import os
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import create_engine, make_url
+
+from dev.fake_senders import FakeSender
+from shelfway.auth.passwords import password_context
+from shelfway.core.models import Base
+from shelfway.core.settings import Settings
+from shelfway.main import create_app
+from shelfway.migrations.runner import migrate_database
+from tests.support.actors import Api
+from tests.support.network import create_network
+
+password_context.update(bcrypt_sha256__rounds=4)
+
+
+@pytest.fixture(scope="session")
+def create_database(tmp_path_factory):
+    """Return a function that creates an empty, disposable database and returns its URL."""
+    server_url = os.environ.get("DATABASE_URL", "")
+    if not server_url.startswith("postgresql"):
+        yield lambda: f"sqlite:///{tmp_path_factory.mktemp('database') / 'test.db'}"
+        return
+    names = []
+    with create_engine(server_url, isolation_level="AUTOCOMMIT").connect() as connection:
+
+        def create_postgresql_database():
+            names.append(f"shelfway_test_{uuid4().hex}")
+            connection.exec_driver_sql(f"CREATE DATABASE {names[-1]}")
+            url = make_url(server_url).set(database=names[-1])
+            return url.render_as_string(hide_password=False)
+
+        yield create_postgresql_database
+        for name in names:
+            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+@pytest.fixture(scope="session")
+def shared_app(create_database, tmp_path_factory):
+    settings = Settings(
+        database_url=create_database(),
+        jwt_secret="0123456789abcdef0123456789abcdef",
+        upload_directory=tmp_path_factory.mktemp("uploads"),
+    )
+    migrate_database(settings.database_url)
+    sender = FakeSender()
+    return create_app(settings, sender, sender)
+
+
+@pytest.fixture
+def app(shared_app):
+    """The app with empty tables. Scheduled jobs do not run; a test calls the job itself."""
+    with shared_app.state.database.begin_write() as session:
+        for table in reversed(Base.metadata.sorted_tables):
+            session.execute(table.delete())
+    sender = shared_app.state.messenger.mail_sender
+    sender.messages.clear()
+    sender.is_available = True
+    return shared_app
+
+
+@pytest.fixture
+def database(app):
+    return app.state.database
+
+
+@pytest.fixture
+def sender(app):
+    return app.state.messenger.mail_sender
+
+
+@pytest.fixture
+def override_settings(app, monkeypatch):
+    def set_values(**values):
+        for name, value in values.items():
+            monkeypatch.setattr(app.state.settings, name, value)
+
+    return set_values
+
+
+@pytest.fixture
+def api(app, sender):
+    return Api(TestClient(app), sender)
+
+
+@pytest.fixture
+def network(api):
+    return create_network(api)

@@ -1,0 +1,38 @@
+from tests.support.actors import expect_json
+
+
+def test_pages_hold_every_order_newest_first(network):
+    for _ in range(3):
+        network.place_order()
+
+    first_page = expect_json(network.retailer.get("/orders?limit=2"))
+    second_page = network.retailer.list_items("/orders", cursor=first_page["nextCursor"])
+
+    numbers = [order["number"] for order in first_page["items"] + second_page]
+    assert numbers == ["SF-000003", "SF-000002", "SF-000001"]
+
+
+def test_malformed_cursor_returns_422(network):
+    assert network.retailer.get("/orders?cursor=abc").status_code == 422
+
+
+def test_status_filter_excludes_other_statuses(network):
+    network.place_order()
+    accepted_order = network.advance_order(network.place_order(), "accept")
+
+    orders = network.distributor.list_items("/orders", status="accepted")
+
+    assert [order["id"] for order in orders] == [accepted_order["id"]]
+
+
+def test_search_treats_wildcards_as_text(network):
+    network.place_order()
+
+    assert network.distributor.list_items("/orders", search="%") == []
+
+
+def test_admin_cannot_read_a_competitor_order_of_a_shared_shop(network):
+    order = network.add_competitor().place_order()
+
+    assert network.admin.list_items("/orders") == []
+    assert network.admin.get(f"/orders/{order['id']}").status_code == 404

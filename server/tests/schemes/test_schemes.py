@@ -1,0 +1,43 @@
+import pytest
+
+from tests.support.actors import expect_json
+from tests.support.bodies import build_scheme
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_field"),
+    [
+        ({"startDate": "2027-02-02", "endDate": "2027-02-01"}, "endDate"),
+        ({"value": "100.01"}, "value"),
+        ({"type": "flat", "value": "0"}, "value"),
+        ({"type": "bxgy"}, "freeQty"),
+        ({"productIds": []}, "productIds"),
+    ],
+)
+def test_invalid_terms_are_reported_at_their_field(network, overrides, expected_field):
+    response = network.admin.post("/schemes", build_scheme(network.product_id, **overrides))
+
+    assert list(expect_json(response, 422)["fields"]) == [expected_field]
+
+
+def test_product_of_another_company_returns_404(network):
+    body = build_scheme(network.add_competitor().product_id)
+
+    assert network.admin.post("/schemes", body).status_code == 404
+
+
+def test_update_replaces_the_products(network):
+    product_ids = {network.product_id, network.add_product()["id"]}
+
+    response = network.admin.patch(
+        f"/schemes/{network.add_scheme()['id']}", {"productIds": list(product_ids)}
+    )
+
+    assert set(expect_json(response)["productIds"]) == product_ids
+
+
+def test_scheme_applied_to_an_order_cannot_be_deleted(network):
+    scheme = network.add_scheme()
+    network.place_order()
+
+    assert network.admin.delete(f"/schemes/{scheme['id']}").status_code == 422
