@@ -1,0 +1,39 @@
+import '@expo/metro-runtime';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import {registerRootComponent} from 'expo';
+import {useFonts} from 'expo-font';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {App} from '../src/App';
+import {createFakeServices} from './fakes/create-fake-services';
+import {ControlPanel} from './preview/ControlPanel';
+
+// The status bar and home indicator of a typical phone.
+const PHONE_INSETS = {top: 40, bottom: 20, left: 0, right: 0};
+const FONTS = {
+  'Inter-Regular': require('../src/assets/fonts/Inter-Regular.ttf'),
+  'Inter-SemiBold': require('../src/assets/fonts/Inter-SemiBold.ttf'),
+  'Inter-Bold': require('../src/assets/fonts/Inter-Bold.ttf'),
+  MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+};
+
+const services = createFakeServices({
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  sendRequest: axios.getAdapter('xhr'),
+  storage: createAsyncStorage('shelfway'),
+  persistence: window.localStorage,
+});
+// The end-to-end flows drive the fakes through this global.
+window.fakeServices = services;
+
+const PreviewRoot = () => {
+  const [areFontsLoaded] = useFonts(FONTS);
+  return (
+    <SafeAreaInsetsContext.Provider value={PHONE_INSETS}>
+      {areFontsLoaded && <App services={services} />}
+      <ControlPanel services={services} />
+    </SafeAreaInsetsContext.Provider>
+  );
+};
+
+registerRootComponent(PreviewRoot);

@@ -1,0 +1,79 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+
+const DEVICE_LIBRARIES = [
+  '@dr.pogodin/react-native-fs',
+  '@notifee/*',
+  '@react-native-async-storage/*',
+  '@react-native-community/*',
+  '@react-native-firebase/*',
+  '@rnmapbox/*',
+  'expo-crypto',
+  'expo-document-picker',
+  'expo-image-manipulator',
+  'react-native-background-fetch',
+  'react-native-biometrics',
+  'react-native-image-picker',
+  'react-native-keychain',
+  'react-native-permissions',
+  'react-native-share',
+];
+const DEV_IMPORTS = {
+  group: ['**/dev/**'],
+  message: 'The phone app must build without dev/.',
+};
+const DEVICE_IMPORTS = {
+  group: [...DEVICE_LIBRARIES, '**/device/**'],
+  message: 'Use the adapter in `services`, which index.js passes to App.',
+};
+const declareGlobals = names =>
+  Object.fromEntries(names.map(name => [name, 'readonly']));
+
+module.exports = [
+  {
+    ignores: [
+      'android/',
+      'ios/',
+      'out/',
+      'server/.venv/',
+      'test-results/',
+      '**/*.d.ts',
+    ],
+  },
+  ...reactNativeConfig,
+  {
+    languageOptions: {globals: declareGlobals(['BigInt'])},
+    rules: {
+      'no-undef': 'error',
+      'react/react-in-jsx-scope': 'off',
+      'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
+    },
+  },
+  {
+    files: ['src/**/*.js'],
+    ignores: ['**/*.test.js', 'src/services/device/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        {patterns: [DEV_IMPORTS, DEVICE_IMPORTS]},
+      ],
+    },
+  },
+  {
+    files: ['index.js', 'src/services/device/**/*.js'],
+    ignores: ['**/*.test.js'],
+    rules: {'no-restricted-imports': ['error', {patterns: [DEV_IMPORTS]}]},
+  },
+  {
+    files: ['test/**/*.js'],
+    languageOptions: {
+      globals: declareGlobals(['jest', 'expect', 'afterEach', 'beforeEach']),
+    },
+  },
+  {
+    files: ['dev/**', 'e2e/**', 'test/**', '**/*.test.js', '*.config.js'],
+    languageOptions: {
+      globals: declareGlobals(['__dirname', 'Buffer', 'TextEncoder']),
+    },
+  },
+];
