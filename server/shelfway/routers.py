@@ -1,5 +1,8 @@
 """Every router of the API. Importing this module also registers every model and error code."""
 
+import shelfway.surveys.models
+import shelfway.tracking.models
+import shelfway.visits.models  # noqa: F401
 from shelfway.areas.router import router as areas_router
 from shelfway.auth.router import router as auth_router
 from shelfway.catalog.router import router as catalog_router
