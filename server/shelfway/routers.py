@@ -12,6 +12,7 @@ from shelfway.distributors.router import router as distributors_router
 from shelfway.memberships.router import router as memberships_router
 from shelfway.orders.router import router as orders_router
 from shelfway.retailers.router import router as retailers_router
+from shelfway.sales_routes.router import router as sales_routes_router
 from shelfway.schemes.router import router as schemes_router
 
 ROUTERS = [
@@ -24,5 +25,6 @@ ROUTERS = [
     memberships_router,
     orders_router,
     retailers_router,
+    sales_routes_router,
     schemes_router,
 ]
