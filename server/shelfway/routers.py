@@ -10,7 +10,9 @@ from shelfway.companies.router import router as companies_router
 from shelfway.core.router import router as health_router
 from shelfway.distributors.router import router as distributors_router
 from shelfway.memberships.router import router as memberships_router
+from shelfway.notifications.router import router as notifications_router
 from shelfway.orders.router import router as orders_router
+from shelfway.photos.router import router as photos_router
 from shelfway.retailers.router import router as retailers_router
 from shelfway.sales_routes.router import router as sales_routes_router
 from shelfway.schemes.router import router as schemes_router
@@ -23,7 +25,9 @@ ROUTERS = [
     distributors_router,
     health_router,
     memberships_router,
+    notifications_router,
     orders_router,
+    photos_router,
     retailers_router,
     sales_routes_router,
     schemes_router,

@@ -1,0 +1,30 @@
+"""The kinds of record that can have a photo. Each model has a `photo_url` column."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import Select
+from sqlalchemy.orm import Session
+
+from shelfway.catalog.products import select_visible_products
+from shelfway.memberships.models import ActiveMembership, Role
+from shelfway.photos.models import PhotoSubjectType
+
+
+@dataclass(frozen=True)
+class PhotoSubject:
+    # A membership that sees the record sees its photo.
+    select_visible: Callable[[ActiveMembership], Select[Any]]
+    uploader_role: Role
+    is_replaceable: bool
+    publish_change: Callable[[Session, Any], None] | None = None
+
+
+PHOTO_SUBJECTS = {
+    PhotoSubjectType.PRODUCT: PhotoSubject(
+        select_visible=select_visible_products,
+        uploader_role=Role.ADMIN,
+        is_replaceable=True,
+    ),
+}
