@@ -18,7 +18,7 @@ from shelfway.core.schemas import TEXT_PATTERN, ApiModel, CalendarDate, Instant,
 
 Item = TypeVar("Item")
 NamedType = TypeVar("NamedType", bound=NamedRecord)
-SortColumns = Sequence[QueryableAttribute[Any]]
+SortColumns = Sequence[QueryableAttribute[Any] | ColumnElement[Any]]
 
 CURSOR_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     UUID: TypeAdapter(UUID),

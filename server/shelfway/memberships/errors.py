@@ -23,3 +23,13 @@ class RetailerInviteError(DomainError):
     status_code = 403
     code = "retailer_invite"
     message = "This shop invites its own users"
+
+
+class LastAdminError(DomainError):
+    code = "last_admin"
+    message = "Add another admin first. A workspace needs at least one"
+
+
+class MemberStatusChangedError(DomainError):
+    code = "member_status_changed"
+    message = "This person's status has changed. Refresh the list"

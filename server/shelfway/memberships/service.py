@@ -86,3 +86,9 @@ def accept_invite(session: Session, user_id: UUID, membership_id: UUID) -> Membe
     if existing_membership is not invite:
         session.delete(invite)
     return existing_membership
+
+
+def decline_invite(session: Session, user_id: UUID, membership_id: UUID) -> None:
+    user = session.get_one(User, user_id)
+    statement = select(Membership).filter_by(id=membership_id, status=MembershipStatus.INVITED)
+    session.delete(get_one(session, statement.where(build_ownership_filter(user))))
