@@ -16,6 +16,7 @@ from shelfway.core.settings import Settings, StorageSettings
 from shelfway.main import create_api, create_app
 from shelfway.messaging.senders import SmtpMailSender, create_sms_sender
 from shelfway.migrations.runner import migrate_database
+from shelfway.reports.summaries import rebuild_summaries
 
 
 def run_serve(arguments: argparse.Namespace) -> None:
@@ -38,6 +39,13 @@ def run_create_company(arguments: argparse.Namespace) -> None:
     with Database(settings.database_url).begin_write() as session:
         company = create_company(session, get_or_create_user(session, identifier).id, body)
     print(f"Created company {company.id}. Its admin signs in as {identifier} with a one-time code.")
+
+
+def run_rebuild_summaries(_arguments: argparse.Namespace) -> None:
+    database_url = StorageSettings().database_url
+    migrate_database(database_url)
+    with Database(database_url).begin_write() as session:
+        rebuild_summaries(session)
 
 
 def run_export_openapi(arguments: argparse.Namespace) -> None:
@@ -63,6 +71,9 @@ def create_parser() -> argparse.ArgumentParser:
     company.add_argument("--time-zone", required=True, help="IANA name, such as Asia/Kolkata")
     company.add_argument("--admin", required=True, help="email address or phone number")
     company.set_defaults(run=run_create_company)
+
+    rebuild = commands.add_parser("rebuild-summaries", help="recompute the report summary tables")
+    rebuild.set_defaults(run=run_rebuild_summaries)
 
     export = commands.add_parser("export-openapi", help="write the OpenAPI document")
     export.add_argument("output_path", type=Path)

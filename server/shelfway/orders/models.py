@@ -84,6 +84,7 @@ class Order(Record):
         UniqueConstraint("membership_id", "client_id"),
         UniqueConstraint("company_id", "number"),
         Index(None, "company_id", "id"),
+        Index(None, "company_id", "order_date", "distributor_id"),
         Index(None, "distributor_id", "id"),
         Index(None, "distributor_id", "status", "id"),
         Index(None, "retailer_id", "id"),

@@ -25,6 +25,7 @@ from shelfway.orders.models import Order, OrderChannel, OrderLine, OrderStatusCh
 from shelfway.orders.pricing import SchemeTerms, calculate_line_price
 from shelfway.orders.schemas import OrderCreate, OrderLineCreate
 from shelfway.orders.states import OrderStatus
+from shelfway.reports.summaries import add_order_to_summaries
 from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Retailer
 from shelfway.retailers.scope import get_retailer
 from shelfway.retailers.service import link_to_company
@@ -75,6 +76,7 @@ def place_order(session: Session, membership: ActiveMembership, body: OrderCreat
     check_totals(order, body)
     session.add(order)
     session.flush()
+    add_order_to_summaries(session.connection(), order.id)
     return order
 
 

@@ -16,6 +16,7 @@ from shelfway.orders.pricing import calculate_line_price, limit_net
 from shelfway.orders.schemas import OrderLineReduction
 from shelfway.orders.scope import get_order
 from shelfway.orders.states import ACTION_RULES, OrderAction, OrderStatus, is_action_permitted
+from shelfway.reports.summaries import track_order_change
 
 
 @contextmanager
@@ -36,7 +37,8 @@ def perform_action(
     )
     if previous_status is None:
         raise errors.OrderStatusConflictError()
-    yield order
+    with track_order_change(session, order):
+        yield order
     if order.status is not previous_status:
         order.history.append(
             OrderStatusChange(

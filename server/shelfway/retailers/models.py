@@ -29,6 +29,7 @@ class CompanyRetailer(Base):
     """A company's own view of a shop."""
 
     __tablename__ = "company_retailers"
+    __table_args__ = (Index(None, "company_id", "active", "retailer_id", "area_id"),)
 
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), primary_key=True)
     retailer_id: Mapped[UUID] = mapped_column(
