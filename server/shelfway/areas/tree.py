@@ -5,6 +5,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from shelfway.areas.models import Area
+from shelfway.core.queries import IdOrParameter
 
 
 def get_root_area_id(session: Session, company_id: UUID) -> UUID:
@@ -18,7 +19,7 @@ def select_subtree_ids(area_ids: Collection[UUID] | Select[UUID]) -> Select[UUID
     return select(subtree.c.id)
 
 
-def select_path_ids(area_id: UUID) -> Select[UUID]:
+def select_path_ids(area_id: IdOrParameter) -> Select[UUID]:
     """Select `area_id` and all its ancestors."""
     path = select(Area.id, Area.parent_id).where(Area.id == area_id)
     ancestors = path.cte(recursive=True, nesting=True)

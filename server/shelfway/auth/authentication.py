@@ -12,6 +12,7 @@ from shelfway.auth.tokens import decode_token
 from shelfway.core.clock import get_current_time
 from shelfway.core.database import Database
 from shelfway.core.errors import UnauthenticatedError
+from shelfway.core.queries import execute_core
 from shelfway.core.settings import Settings
 from shelfway.memberships.models import ActiveMembership, Membership, MembershipStatus
 
@@ -53,7 +54,7 @@ def authenticate_caller(
     auth_session_id = decode_token(settings, token)
     with database.begin_read() as session:
         parameters = {"auth_session_id": auth_session_id, "membership_id": membership_id}
-        row = session.execute(SELECT_CALLER, parameters).one_or_none()
+        row = execute_core(session, SELECT_CALLER, parameters).one_or_none()
     now = get_current_time()
     if row is None or row.expires_at <= now:
         raise UnauthenticatedError()

@@ -1,7 +1,6 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, exists, func, literal, true
+from sqlalchemy import exists, func, true
 from sqlalchemy.orm import Session
 
 from shelfway.catalog.models import PriceListItem, Product
@@ -10,6 +9,7 @@ from shelfway.catalog.schemas import PriceListItemRead, PriceListItemUpdate, Pri
 from shelfway.companies.models import Company
 from shelfway.core.errors import NotFoundError, RequiredValueError
 from shelfway.core.pagination import Page, fetch_page
+from shelfway.core.queries import AnySelect, IdOrParameter
 from shelfway.distributors.models import CompanyDistributor
 from shelfway.distributors.service import get_distributor
 from shelfway.memberships.models import ActiveMembership, Role
@@ -17,8 +17,8 @@ from shelfway.retailers.models import CompanyRetailer
 
 
 def select_priced_products(
-    membership: ActiveMembership, distributor_id: UUID
-) -> Select[*tuple[Any, ...]]:
+    membership: ActiveMembership, distributor_id: IdOrParameter
+) -> AnySelect:
     """Select the visible products of the distributor's companies, on sale or not."""
     return (
         select_visible_products(membership)
@@ -41,8 +41,8 @@ def select_priced_products(
 
 
 def select_products_on_sale(
-    membership: ActiveMembership, distributor_id: UUID
-) -> Select[*tuple[Any, ...]]:
+    membership: ActiveMembership, distributor_id: IdOrParameter
+) -> AnySelect:
     statement = select_priced_products(membership, distributor_id).where(
         Product.active, CompanyDistributor.active
     )
@@ -56,15 +56,13 @@ def select_products_on_sale(
     return statement.where(~is_shop_deactivated)
 
 
-def select_price_list(
-    membership: ActiveMembership, distributor_id: UUID
-) -> Select[*tuple[Any, ...]]:
+def select_price_list(membership: ActiveMembership, distributor_id: IdOrParameter) -> AnySelect:
     return (
         select_products_on_sale(membership, distributor_id)
         .join(Company, Company.id == Product.company_id)
         .add_columns(
             Product.id.label("product_id"),
-            literal(distributor_id).label("distributor_id"),
+            CompanyDistributor.distributor_id,
             Company.currency,
         )
     )

@@ -1,7 +1,10 @@
+import asyncio
 import sqlite3
 import threading
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import Connection, Engine, create_engine, event, func, make_url, select
@@ -16,6 +19,8 @@ SQLITE_PRAGMAS = (
     "cache_size=-16000",
 )
 WRITE_LOCK_KEY = 0
+
+Value = TypeVar("Value")
 
 
 def create_sqlite_engine(url: str, *, begin_statement: str, pool_size: int) -> Engine:
@@ -41,6 +46,7 @@ class Database:
     def __init__(self, url: str) -> None:
         self.is_sqlite = make_url(url).get_backend_name() == "sqlite"
         self._sqlite_write_lock = threading.Lock()
+        self._write_executor = ThreadPoolExecutor(1 if self.is_sqlite else 4, "writer")
         if self.is_sqlite:
             self.write_engine = create_sqlite_engine(
                 url, begin_statement="BEGIN IMMEDIATE", pool_size=1
@@ -74,7 +80,19 @@ class Database:
                     acquire_advisory_locks(session, partition_id)
                     yield session
 
+    async def run_write(
+        self, write: Callable[[Session], Value], *, partition_id: UUID | None = None
+    ) -> Value:
+        """Queue `write` for a writer thread, so that waiting requests hold no thread."""
+
+        def run_transaction() -> Value:
+            with self.begin_write(partition_id=partition_id) as session:
+                return write(session)
+
+        return await asyncio.wrap_future(self._write_executor.submit(run_transaction))
+
     def close(self) -> None:
+        self._write_executor.shutdown()
         self.read_engine.dispose()
         self.write_engine.dispose()
 

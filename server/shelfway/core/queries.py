@@ -1,10 +1,10 @@
 from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Mapping, Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Select
+from sqlalchemy import BindParameter, Executable, Result, Select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -13,6 +13,31 @@ from shelfway.core.models import Base, Record
 
 RecordType = TypeVar("RecordType", bound=Record)
 Value = TypeVar("Value")
+AnySelect = Select[*tuple[Any, ...]]
+AnyResult = Result[*tuple[Any, ...]]
+IdOrParameter = UUID | BindParameter[UUID]
+
+
+def execute_core(
+    session: Session,
+    statement: Executable,
+    parameters: Mapping[str, Any] | Sequence[Mapping[str, Any]] | None = None,
+) -> AnyResult:
+    """Run a statement of a hot path without the ORM, which neither loads nor updates objects."""
+    session.flush()
+    return session.connection().execute(statement, parameters)
+
+
+def fetch_dicts(result: AnyResult) -> list[dict[str, Any]]:
+    """Return the rows as dicts, which Pydantic validates several times faster than objects."""
+    names = tuple(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
+
+
+def get_column_values(record: Base) -> dict[str, Any]:
+    """Return the values that have been set on the columns of `record`."""
+    values = vars(record)
+    return {name: values[name] for name in record.__table__.columns.keys() & values.keys()}
 
 
 def get_one(

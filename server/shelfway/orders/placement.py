@@ -3,10 +3,10 @@
 from collections import Counter
 from collections.abc import Collection
 from datetime import datetime, timedelta
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
-from sqlalchemy import Row, update
+from sqlalchemy import Row, bindparam, insert, select, update
 from sqlalchemy.orm import Session
 
 from shelfway.areas.tree import get_root_area_id
@@ -15,11 +15,14 @@ from shelfway.catalog.price_lists import select_priced_products
 from shelfway.companies.models import Company
 from shelfway.core.clock import get_current_time, get_local_date
 from shelfway.core.errors import InvalidQuantityError, NotFoundError
+from shelfway.core.models import generate_id
 from shelfway.core.money import MAX_ORDER_TOTAL, format_money
+from shelfway.core.queries import AnySelect, execute_core, get_column_values
 from shelfway.core.schemas import MAX_QTY
 from shelfway.distributors.models import CompanyDistributor
 from shelfway.distributors.service import get_distributor
 from shelfway.memberships.models import ActiveMembership
+from shelfway.memberships.statements import ScopedStatement
 from shelfway.orders import errors
 from shelfway.orders.models import Order, OrderChannel, OrderLine, OrderStatusChange
 from shelfway.orders.pricing import SchemeTerms, calculate_line_price
@@ -27,7 +30,7 @@ from shelfway.orders.schemas import OrderCreate, OrderLineCreate
 from shelfway.orders.states import OrderStatus
 from shelfway.reports.summaries import add_order_to_summaries
 from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Retailer
-from shelfway.retailers.scope import get_retailer
+from shelfway.retailers.scope import select_visible_retailers
 from shelfway.retailers.service import link_to_company
 from shelfway.schemes.service import find_eligible_terms
 
@@ -35,24 +38,72 @@ MAX_BOOKING_AGE = timedelta(hours=72)
 
 PricedProduct = Row[*tuple[Any, ...]]
 
+# The statements below are built once, because placement is the server's hottest path.
+SELECT_REPLAYED_ID = select(Order.id).filter_by(
+    membership_id=bindparam("membership_id"), client_id=bindparam("client_id")
+)
+SELECT_COMPANY_LINK = select(CompanyRetailer.area_id, CompanyRetailer.active).filter_by(
+    company_id=bindparam("company_id"), retailer_id=bindparam("retailer_id")
+)
+INCREMENT_ORDER_NUMBER = (
+    update(Company)
+    .where(Company.id == bindparam("company_id"))
+    .values(last_order_number=Company.last_order_number + 1)
+    .returning(Company.last_order_number, Company.time_zone)
+)
+INSERT_ORDER = insert(Order)
+INSERT_LINES = insert(OrderLine)
+INSERT_STATUS_CHANGE = insert(OrderStatusChange)
+
+
+@ScopedStatement
+def select_distributor_link(membership: ActiveMembership) -> AnySelect:
+    """Select one row if the shop is visible. `active` is NULL if the distributor has no link."""
+    return (
+        select_visible_retailers(membership)
+        .with_only_columns(Retailer.id, DistributorRetailer.active)
+        .outerjoin(
+            DistributorRetailer,
+            (DistributorRetailer.retailer_id == Retailer.id)
+            & (DistributorRetailer.distributor_id == bindparam("distributor_id")),
+        )
+        .where(Retailer.id == bindparam("retailer_id"))
+    )
+
+
+@ScopedStatement
+def select_ordered_products(membership: ActiveMembership) -> AnySelect:
+    statement = select_priced_products(membership, bindparam("distributor_id"))
+    names = ("id", "company_id", "name", "sku", "active", "price", "in_stock")
+    return statement.with_only_columns(
+        *(statement.selected_columns[name] for name in names),
+        CompanyDistributor.active.label("is_distributor_active"),
+    ).where(Product.id.in_(bindparam("product_ids")))
+
+
+def find_replayed_order_id(session: Session, membership_id: UUID, client_id: UUID) -> UUID | None:
+    parameters = {"membership_id": membership_id, "client_id": client_id}
+    return execute_core(session, SELECT_REPLAYED_ID, parameters).scalar()
+
 
 def place_order(session: Session, membership: ActiveMembership, body: OrderCreate) -> Order:
+    """Store the order and return a copy of it that is not attached to `session`."""
     quantities = merge_quantities(body.lines)
-    retailer = get_retailer(session, membership, body.retailer_id, field="retailerId")
-    check_distributor_supplies(session, membership, body.distributor_id, retailer.id)
+    check_distributor_supplies(session, membership, body.distributor_id, body.retailer_id)
     products = get_orderable_products(session, membership, body.distributor_id, quantities)
     company_id = get_single_company_id(products.values())
     number, time_zone = reserve_order_number(session, company_id)
-    area_id = get_or_link_area_id(session, retailer, company_id)
+    area_id = get_or_link_area_id(session, body.retailer_id, company_id)
 
     booked_at = resolve_booking_time(body.booked_at)
     order_date = get_local_date(booked_at, time_zone)
     schemes = find_eligible_terms(session, quantities, area_id=area_id, order_date=order_date)
     order = Order(
+        id=generate_id(),
         number=number,
         company_id=company_id,
         distributor_id=body.distributor_id,
-        retailer_id=retailer.id,
+        retailer_id=body.retailer_id,
         area_id=area_id,
         placed_by=membership.user_id,
         membership_id=membership.id,
@@ -66,16 +117,10 @@ def place_order(session: Session, membership: ActiveMembership, body: OrderCreat
             build_line(position, products[product_id], qty, schemes[product_id])
             for position, (product_id, qty) in enumerate(quantities.items())
         ],
-        history=[
-            OrderStatusChange(
-                status=OrderStatus.SUBMITTED, at=booked_at, user_id=membership.user_id
-            )
-        ],
     )
     order.update_totals()
     check_totals(order, body)
-    session.add(order)
-    session.flush()
+    insert_order(session, order)
     add_order_to_summaries(session.connection(), order.id)
     return order
 
@@ -94,10 +139,14 @@ def merge_quantities(lines: list[OrderLineCreate]) -> Counter[UUID]:
 def check_distributor_supplies(
     session: Session, membership: ActiveMembership, distributor_id: UUID, retailer_id: UUID
 ) -> None:
-    link = session.get(DistributorRetailer, (distributor_id, retailer_id))
+    link = select_distributor_link.execute(
+        session, membership, distributor_id=distributor_id, retailer_id=retailer_id
+    ).first()
     if link is None:
+        raise NotFoundError(field="retailerId")
+    if link.active is None:
         get_distributor(session, membership, distributor_id, field="distributorId")
-    if link is None or not link.active:
+    if not link.active:
         raise errors.DistributorUnavailableError()
 
 
@@ -107,10 +156,8 @@ def get_orderable_products(
     distributor_id: UUID,
     product_ids: Collection[UUID],
 ) -> dict[UUID, PricedProduct]:
-    products = session.execute(
-        select_priced_products(membership, distributor_id)
-        .add_columns(CompanyDistributor.active.label("is_distributor_active"))
-        .where(Product.id.in_(product_ids))
+    products = select_ordered_products.execute(
+        session, membership, distributor_id=distributor_id, product_ids=list(product_ids)
     ).all()
     if len(products) != len(product_ids):
         raise NotFoundError(field="lines")
@@ -133,25 +180,23 @@ def get_single_company_id(products: Collection[PricedProduct]) -> UUID:
 
 def reserve_order_number(session: Session, company_id: UUID) -> tuple[str, str]:
     """Return the next number and the time zone. The row lock serializes a company's orders."""
-    sequence_number, time_zone = session.execute(
-        update(Company)
-        .where(Company.id == company_id)
-        .values(last_order_number=Company.last_order_number + 1)
-        .returning(Company.last_order_number, Company.time_zone)
+    sequence_number, time_zone = execute_core(
+        session, INCREMENT_ORDER_NUMBER, {"company_id": company_id}
     ).one()
     return f"SF-{sequence_number:06d}", time_zone
 
 
-def get_or_link_area_id(session: Session, retailer: Retailer, company_id: UUID) -> UUID:
+def get_or_link_area_id(session: Session, retailer_id: UUID, company_id: UUID) -> UUID:
     """Return the shop's area; its first order links it to the company, in the root area."""
-    link = session.get(CompanyRetailer, (company_id, retailer.id))
+    parameters = {"company_id": company_id, "retailer_id": retailer_id}
+    link = execute_core(session, SELECT_COMPANY_LINK, parameters).first()
     if link is None:
         area_id = get_root_area_id(session, company_id)
-        link_to_company(session, retailer, company_id, area_id)
+        link_to_company(session, session.get_one(Retailer, retailer_id), company_id, area_id)
         return area_id
     if not link.active:
         raise errors.RetailerInactiveError()
-    return link.area_id
+    return cast(UUID, link.area_id)
 
 
 def resolve_booking_time(booked_at: datetime | None) -> datetime:
@@ -182,3 +227,23 @@ def check_totals(order: Order, body: OrderCreate) -> None:
     costs_more = body.expected_net is not None and order.net > body.expected_net
     if costs_more or order.free_qty < (body.expected_free_qty or 0):
         raise errors.PriceChangedError(net=format_money(order.net), freeQty=order.free_qty)
+
+
+def insert_order(session: Session, order: Order) -> None:
+    """Insert with Core, which takes a third of the time of a flush."""
+    execute_core(session, INSERT_ORDER, get_column_values(order))
+    execute_core(
+        session,
+        INSERT_LINES,
+        [get_column_values(line) | {"order_id": order.id} for line in order.lines],
+    )
+    execute_core(
+        session,
+        INSERT_STATUS_CHANGE,
+        {
+            "order_id": order.id,
+            "status": order.status,
+            "at": order.booked_at,
+            "user_id": order.placed_by,
+        },
+    )

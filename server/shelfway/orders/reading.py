@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, or_, select
+from sqlalchemy import Row, bindparam, or_, select
 from sqlalchemy.orm import Session
 
 from shelfway.auth.models import User
@@ -9,16 +9,30 @@ from shelfway.catalog.models import Product
 from shelfway.companies.models import Company
 from shelfway.core.errors import NotFoundError
 from shelfway.core.pagination import Page, fetch_page
+from shelfway.core.queries import AnySelect, execute_core, fetch_dicts
 from shelfway.distributors.models import Distributor
 from shelfway.memberships.models import ActiveMembership
+from shelfway.memberships.statements import ScopedStatement
 from shelfway.orders.models import Order, OrderLine, OrderStatusChange
 from shelfway.orders.schemas import OrderLineRead, OrderQuery, OrderRead, OrderSummary
 from shelfway.orders.scope import select_visible_orders
 from shelfway.orders.states import list_allowed_actions
 from shelfway.retailers.models import Retailer
 
+SELECT_LINES = (
+    select(*OrderLine.__table__.columns, Product.brand, Product.unit, Product.photo_url)
+    .join(Product)
+    .where(OrderLine.order_id == bindparam("order_id"))
+    .order_by(OrderLine.position)
+)
+SELECT_HISTORY = (
+    select(OrderStatusChange.status, OrderStatusChange.at)
+    .filter_by(order_id=bindparam("order_id"))
+    .order_by(OrderStatusChange.at)
+)
 
-def select_order_summaries(membership: ActiveMembership) -> Select[*tuple[Any, ...]]:
+
+def select_order_summaries(membership: ActiveMembership) -> AnySelect:
     return (
         select_visible_orders(membership)
         .with_only_columns(
@@ -31,6 +45,20 @@ def select_order_summaries(membership: ActiveMembership) -> Select[*tuple[Any, .
         .join(Company, Company.id == Order.company_id)
         .join(Distributor, Distributor.id == Order.distributor_id)
         .join(Retailer, Retailer.id == Order.retailer_id)
+    )
+
+
+@ScopedStatement
+def select_order_detail(membership: ActiveMembership) -> AnySelect:
+    return (
+        select_order_summaries(membership)
+        .join(User, User.id == Order.placed_by)
+        .add_columns(
+            User.name.label("placed_by_name"),
+            Retailer.phone.label("retailer_phone"),
+            Distributor.phone.label("distributor_phone"),
+        )
+        .where(Order.id == bindparam("order_id"))
     )
 
 
@@ -68,40 +96,23 @@ def list_orders(
 
 
 def read_order(session: Session, membership: ActiveMembership, order_id: UUID) -> OrderRead:
-    row = session.execute(
-        select_order_summaries(membership)
-        .join(User, User.id == Order.placed_by)
-        .add_columns(
-            User.name.label("placed_by_name"),
-            Retailer.phone.label("retailer_phone"),
-            Distributor.phone.label("distributor_phone"),
-        )
-        .where(Order.id == order_id)
-    ).one_or_none()
+    row = select_order_detail.execute(session, membership, order_id=order_id).first()
     if row is None:
         raise NotFoundError()
-    history = session.scalars(
-        select(OrderStatusChange).filter_by(order_id=order_id).order_by(OrderStatusChange.at)
-    ).all()
+    history = execute_core(session, SELECT_HISTORY, {"order_id": order_id})
     return OrderRead.model_validate(
         {
             **build_summary_values(membership, row),
             "lines": read_order_lines(session, order_id),
-            "history": history,
+            "history": fetch_dicts(history),
         }
     )
 
 
 def read_order_lines(session: Session, order_id: UUID) -> list[OrderLineRead]:
-    rows = session.execute(
-        select(OrderLine, Product.brand, Product.unit, Product.photo_url)
-        .join(Product)
-        .where(OrderLine.order_id == order_id)
-        .order_by(OrderLine.position)
-    )
-    return [
-        OrderLineRead.model_validate(line).model_copy(
-            update={"brand": brand, "unit": unit, "photo_url": photo_url}
-        )
-        for line, brand, unit, photo_url in rows
-    ]
+    lines = fetch_dicts(execute_core(session, SELECT_LINES, {"order_id": order_id}))
+    for line in lines:
+        schemes_by_id = {terms.id: terms for terms in line["eligible_schemes"]}
+        line["scheme"] = schemes_by_id.get(line["scheme_id"])
+        line["gross"] = line["net"] + line["discount"]
+    return list(map(OrderLineRead.model_validate, lines))

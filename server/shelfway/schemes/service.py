@@ -3,7 +3,7 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from shelfway.areas.service import resolve_area_ids
@@ -18,6 +18,7 @@ from shelfway.core.queries import (
     assign_attributes,
     check_ids_visible,
     delete_unused_record,
+    execute_core,
     get_one,
 )
 from shelfway.memberships.models import ActiveMembership
@@ -25,6 +26,28 @@ from shelfway.orders.pricing import FULL_PERCENT, SchemeTerms
 from shelfway.schemes import errors
 from shelfway.schemes.models import Scheme, SchemeArea, SchemeProduct, SchemeType
 from shelfway.schemes.schemas import SchemeCreate, SchemeQuery, SchemeRead, SchemeUpdate
+
+SELECT_ELIGIBLE_TERMS = (
+    select(
+        SchemeProduct.product_id,
+        Scheme.id,
+        Scheme.type,
+        Scheme.min_qty,
+        Scheme.value,
+        Scheme.free_qty,
+    )
+    .join(Scheme)
+    .where(
+        SchemeProduct.product_id.in_(bindparam("product_ids")),
+        Scheme.start_date <= bindparam("order_date"),
+        Scheme.end_date >= bindparam("order_date"),
+        exists().where(
+            SchemeArea.scheme_id == Scheme.id,
+            SchemeArea.area_id.in_(select_path_ids(bindparam("area_id"))),
+        ),
+    )
+    .order_by(Scheme.created_at, Scheme.id)
+)
 
 
 def select_visible_schemes(membership: ActiveMembership) -> Select[Scheme]:
@@ -127,26 +150,9 @@ def find_eligible_terms(
     session: Session, product_ids: Collection[UUID], *, area_id: UUID, order_date: date
 ) -> dict[UUID, list[SchemeTerms]]:
     """Map each product to the schemes that cover the area and date, oldest first."""
-    rows = session.execute(
-        select(
-            SchemeProduct.product_id,
-            Scheme.id,
-            Scheme.type,
-            Scheme.min_qty,
-            Scheme.value,
-            Scheme.free_qty,
-        )
-        .join(Scheme)
-        .where(
-            SchemeProduct.product_id.in_(product_ids),
-            Scheme.start_date <= order_date,
-            Scheme.end_date >= order_date,
-            Scheme.areas.any(SchemeArea.area_id.in_(select_path_ids(area_id))),
-        )
-        .order_by(Scheme.created_at, Scheme.id)
-    )
+    parameters = {"product_ids": list(product_ids), "area_id": area_id, "order_date": order_date}
+    rows = execute_core(session, SELECT_ELIGIBLE_TERMS, parameters).all()
     terms_by_product = defaultdict(list)
-    for row in rows:
-        terms = SchemeTerms(row.id, row.type, row.min_qty, row.value, row.free_qty)
-        terms_by_product[row.product_id].append(terms)
+    for product_id, *terms in rows:
+        terms_by_product[product_id].append(SchemeTerms(*terms))
     return terms_by_product
