@@ -67,13 +67,19 @@ module.exports = [
   {
     files: ['test/**/*.js'],
     languageOptions: {
-      globals: declareGlobals(['jest', 'expect', 'afterEach', 'beforeEach']),
+      globals: declareGlobals([
+        'jest',
+        'describe',
+        'expect',
+        'afterEach',
+        'beforeEach',
+      ]),
     },
   },
   {
     files: ['dev/**', 'e2e/**', 'test/**', '**/*.test.js', '*.config.js'],
     languageOptions: {
-      globals: declareGlobals(['__dirname', 'Buffer', 'TextEncoder']),
+      globals: declareGlobals(['__dirname', 'atob', 'Buffer', 'TextEncoder']),
     },
   },
 ];

@@ -5,14 +5,36 @@ import {
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import {App} from './src/App';
+import {createBackgroundFetch} from './src/services/device/background-fetch';
+import {createBiometrics} from './src/services/device/biometrics';
+import {createCrashReporter} from './src/services/device/crash-reporter';
+import {DatePicker} from './src/services/device/DatePicker';
+import {createDocumentPicker} from './src/services/device/document-picker';
+import {createLinks} from './src/services/device/links';
+import {createLocationService} from './src/services/device/location';
+import {createMapView} from './src/services/device/MapView';
 import {createNetworkService} from './src/services/device/network';
+import {createNotifications} from './src/services/device/notifications';
+import {createPhotos} from './src/services/device/photos';
+import {createSharing} from './src/services/device/sharing';
 import {createStorage} from './src/services/device/storage';
 import {createTokenStorage} from './src/services/device/token-storage';
 
 const services = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  backgroundFetch: createBackgroundFetch(),
+  biometrics: createBiometrics(),
+  crashReporter: createCrashReporter(),
+  DatePicker,
+  documentPicker: createDocumentPicker(),
   generateId: randomUUID,
+  links: createLinks(),
+  location: createLocationService(),
+  MapView: createMapView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   network: createNetworkService(),
+  notifications: createNotifications(),
+  photos: createPhotos(),
+  sharing: createSharing(),
   storage: createStorage(),
   tokenStorage: createTokenStorage(),
 };

@@ -1,6 +1,10 @@
 import {createPortal} from 'react-dom';
+import {DeviceOutput} from './DeviceOutput';
+import {LocationControls} from './LocationControls';
 import {LoginControls} from './LoginControls';
 import {NetworkControls} from './NetworkControls';
+import {NotificationControls} from './NotificationControls';
+import {SensorControls} from './SensorControls';
 import {SentMessages} from './SentMessages';
 
 const container = window.parent.document.getElementById('panel');
@@ -14,7 +18,11 @@ export const ControlPanel = ({services}) =>
     <>
       <LoginControls services={services} />
       <NetworkControls network={services.network} />
+      <LocationControls {...services} />
+      <SensorControls {...services} />
+      <NotificationControls {...services} />
       <SentMessages apiUrl={services.apiUrl} />
+      <DeviceOutput {...services} />
     </>,
     container,
   );

@@ -1,15 +1,13 @@
 import {observer} from 'mobx-react-lite';
+import {Checkbox} from './inputs';
 
 export const NetworkControls = observer(({network}) => (
   <section>
     <h2>Network</h2>
-    <label>
-      <input
-        type="checkbox"
-        checked={network.state.isConnected}
-        onChange={event => network.setConnected(event.target.checked)}
-      />
-      Connected
-    </label>
+    <Checkbox
+      label="Connected"
+      isChecked={network.state.isConnected}
+      onChange={network.setConnected}
+    />
   </section>
 ));

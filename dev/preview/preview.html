@@ -24,9 +24,11 @@
         background: #f9f9ff;
       }
       #panel {
-        width: 340px;
+        flex: 0 1 680px;
+        columns: 300px;
       }
       section {
+        break-inside: avoid;
         margin-bottom: 12px;
         padding: 12px 16px;
         border-radius: 16px;
@@ -40,6 +42,10 @@
       p {
         display: block;
         margin: 6px 0;
+      }
+      pre {
+        max-height: 160px;
+        overflow: auto;
       }
       button {
         margin: 2px;
