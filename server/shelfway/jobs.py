@@ -10,6 +10,7 @@ from shelfway.auth.service import delete_expired_credentials
 from shelfway.core.database import Database
 from shelfway.messaging.messenger import Messenger
 from shelfway.messaging.outbox import send_due_messages
+from shelfway.notifications.service import delete_old_notifications
 
 
 def create_scheduler(database: Database, messenger: Messenger) -> BackgroundScheduler:
@@ -22,4 +23,5 @@ def create_scheduler(database: Database, messenger: Messenger) -> BackgroundSche
     )
     scheduler.add_job(send_due_messages, "interval", seconds=2, args=[database, messenger])
     scheduler.add_job(run_in_transaction, "interval", hours=1, args=[delete_expired_credentials])
+    scheduler.add_job(run_in_transaction, "interval", hours=1, args=[delete_old_notifications])
     return scheduler

@@ -8,6 +8,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from shelfway.core.database import Database
 from shelfway.core.error_handlers import ERROR_RESPONSES, register_error_handlers
 from shelfway.core.settings import Settings
+from shelfway.events.hub import EventHub
 from shelfway.jobs import create_scheduler
 from shelfway.messaging.messenger import Messenger
 from shelfway.messaging.senders import MailSender, SmsSender
@@ -20,6 +21,7 @@ async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
     scheduler.start()
     yield
     scheduler.shutdown()
+    app.state.event_hub.close()
     app.state.database.close()
 
 
@@ -47,5 +49,6 @@ def create_app(
     app = create_api()
     app.state.settings = settings
     app.state.database = Database(settings.database_url)
+    app.state.event_hub = EventHub(app.state.database)
     app.state.messenger = Messenger(mail_sender, sms_sender)
     return app

@@ -9,6 +9,7 @@ from shelfway.catalog.router import router as catalog_router
 from shelfway.companies.router import router as companies_router
 from shelfway.core.router import router as health_router
 from shelfway.distributors.router import router as distributors_router
+from shelfway.events.router import router as events_router
 from shelfway.memberships.router import router as memberships_router
 from shelfway.notifications.router import router as notifications_router
 from shelfway.orders.router import router as orders_router
@@ -23,6 +24,7 @@ ROUTERS = [
     catalog_router,
     companies_router,
     distributors_router,
+    events_router,
     health_router,
     memberships_router,
     notifications_router,

@@ -49,7 +49,9 @@ def shared_app(create_database, tmp_path_factory):
     )
     migrate_database(settings.database_url)
     sender = FakeSender()
-    return create_app(settings, sender, sender)
+    app = create_app(settings, sender, sender)
+    yield app
+    app.state.event_hub.close()
 
 
 @pytest.fixture

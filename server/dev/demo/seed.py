@@ -5,6 +5,7 @@ import time_machine
 from sqlalchemy import delete
 
 from dev.demo.network import TIME_ZONE, DemoNetwork
+from dev.demo.notifications import age_notifications
 from dev.demo.orders import HISTORY_DAYS, seed_orders
 from dev.demo.schemes import seed_schemes
 from shelfway.core.clock import get_current_time, get_local_date
@@ -23,6 +24,7 @@ def seed_demo_data(settings: StorageSettings) -> None:
             network = DemoNetwork(session, random.Random(RANDOM_SEED))
             seed_schemes(network, get_local_date(now, TIME_ZONE))
         seed_orders(network, now)
+        age_notifications(session, now)
         # Every demo invite is already accepted.
         session.execute(delete(OutboxMessage))
     database.close()

@@ -12,6 +12,7 @@ from shelfway.auth.tokens import encode_token
 from shelfway.core.database import Database
 from shelfway.core.dependencies import ClientAddress, DatabaseDependency, SettingsDependency
 from shelfway.core.queries import assign_attributes
+from shelfway.events.publishing import publish_access_change
 from shelfway.messaging.messenger import MessengerDependency
 
 router = APIRouter(tags=["auth"])
@@ -72,6 +73,7 @@ def sign_in(
 def sign_out(caller: CallerDependency, database: DatabaseDependency) -> None:
     with database.begin_write() as session:
         service.revoke_auth_session(session, caller.auth_session_id)
+        publish_access_change(session, caller.user_id)
 
 
 @router.get("/me")

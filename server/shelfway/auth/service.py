@@ -8,6 +8,7 @@ from shelfway.auth.identifiers import is_email
 from shelfway.auth.models import AuthSession, OneTimeCode, User
 from shelfway.core.clock import get_current_time
 from shelfway.core.rate_limits import RateLimit, RateLimitCounter
+from shelfway.events.publishing import publish_access_change
 
 SESSION_LIFETIME = timedelta(days=30)
 PASSWORD_RESET_WINDOW = timedelta(minutes=10)
@@ -83,6 +84,7 @@ def set_password(session: Session, user: User, password_hash: str, auth_session_
         .where(AuthSession.id == auth_session_id)
         .values(password_reset_expires_at=None)
     )
+    publish_access_change(session, user.id)
 
 
 def delete_expired_credentials(session: Session) -> None:

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import exists, func, true
 from sqlalchemy.orm import Session
 
+from shelfway.catalog.events import publish_catalog_event
 from shelfway.catalog.models import PriceListItem, Product
 from shelfway.catalog.products import build_search_filter, select_visible_products
 from shelfway.catalog.schemas import PriceListItemRead, PriceListItemUpdate, PriceListQuery
@@ -87,7 +88,8 @@ def update_price(
     session: Session, membership: ActiveMembership, product_id: UUID, body: PriceListItemUpdate
 ) -> PriceListItemRead:
     statement = select_price_list(membership, membership.org_id).where(Product.id == product_id)
-    if session.execute(statement).first() is None:
+    product = session.execute(statement).first()
+    if product is None:
         raise NotFoundError()
     item = session.merge(PriceListItem(distributor_id=membership.org_id, product_id=product_id))
     if "price" in body.model_fields_set:
@@ -95,4 +97,5 @@ def update_price(
     if body.in_stock is not None:
         item.in_stock = body.in_stock
     session.flush()
+    publish_catalog_event(session, product.company_id, membership.org_id)
     return PriceListItemRead.model_validate(session.execute(statement).one()._asdict())

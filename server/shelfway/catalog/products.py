@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, Select, or_, select
 from sqlalchemy.orm import Session
 
 from shelfway.catalog.errors import SkuExistsError
+from shelfway.catalog.events import publish_catalog_event
 from shelfway.catalog.models import Product
 from shelfway.catalog.schemas import ProductCreate, ProductRead, ProductUpdate
 from shelfway.companies.models import Company
@@ -50,6 +51,7 @@ def create_product(session: Session, membership: ActiveMembership, body: Product
     product = Product(company_id=membership.org_id, **body.model_dump())
     session.add(product)
     session.flush()
+    publish_catalog_event(session, membership.org_id)
     return product
 
 
@@ -60,6 +62,7 @@ def update_product(
     if body.sku is not None and body.sku.casefold() != product.sku_key:
         check_sku_available(session, membership.org_id, body.sku)
     assign_attributes(product, body.model_dump(exclude_none=True))
+    publish_catalog_event(session, membership.org_id)
     return product
 
 

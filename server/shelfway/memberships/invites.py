@@ -19,6 +19,7 @@ from shelfway.memberships.models import (
 )
 from shelfway.memberships.service import read_membership
 from shelfway.messaging.outbox import enqueue_message
+from shelfway.notifications.sending import notify_of_invite
 from shelfway.retailers import scope as retailers
 
 INVITES_PER_ORG = RateLimit("invite_org", 500, timedelta(hours=1))
@@ -61,6 +62,7 @@ def create_invite(
     session.add(invite)
     session.flush()
     enqueue_invite_message(session, inviter, invite.id, identifier)
+    notify_of_invite(session, invite.id, identifier)
     return invite
 
 

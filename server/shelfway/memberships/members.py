@@ -13,6 +13,7 @@ from shelfway.core.queries import get_one
 from shelfway.core.rate_limits import RateLimit
 from shelfway.distributors.models import CompanyDistributor
 from shelfway.distributors.service import select_visible_distributors
+from shelfway.events.publishing import publish_access_change
 from shelfway.memberships import errors, invites
 from shelfway.memberships.models import (
     ActiveMembership,
@@ -172,6 +173,8 @@ def disable_member(session: Session, caller: ActiveMembership, member_id: UUID) 
     if is_last_manager(session, member):
         raise errors.LastAdminError()
     member.status = MembershipStatus.DISABLED
+    if member.user_id is not None:
+        publish_access_change(session, member.user_id)
     return member
 
 

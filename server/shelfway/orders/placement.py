@@ -24,6 +24,7 @@ from shelfway.distributors.service import get_distributor
 from shelfway.memberships.models import ActiveMembership
 from shelfway.memberships.statements import ScopedStatement
 from shelfway.orders import errors
+from shelfway.orders.events import announce_new_order
 from shelfway.orders.models import Order, OrderChannel, OrderLine, OrderStatusChange
 from shelfway.orders.pricing import SchemeTerms, calculate_line_price
 from shelfway.orders.schemas import OrderCreate, OrderLineCreate
@@ -122,6 +123,7 @@ def place_order(session: Session, membership: ActiveMembership, body: OrderCreat
     check_totals(order, body)
     insert_order(session, order)
     add_order_to_summaries(session.connection(), order.id)
+    announce_new_order(session, order)
     return order
 
 

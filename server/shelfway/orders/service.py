@@ -11,6 +11,7 @@ from shelfway.core.clock import get_current_time
 from shelfway.core.errors import ForbiddenError, NotFoundError
 from shelfway.memberships.models import ActiveMembership
 from shelfway.orders import errors
+from shelfway.orders.events import announce_order_action
 from shelfway.orders.models import Order, OrderStatusChange
 from shelfway.orders.pricing import calculate_line_price, limit_net
 from shelfway.orders.schemas import OrderLineReduction
@@ -37,6 +38,7 @@ def perform_action(
     )
     if previous_status is None:
         raise errors.OrderStatusConflictError()
+    previous_delivery_user_id = order.delivery_user_id
     with track_order_change(session, order):
         yield order
     if order.status is not previous_status:
@@ -46,6 +48,14 @@ def perform_action(
             )
         )
     session.flush()
+    announce_order_action(
+        session,
+        membership,
+        order,
+        action,
+        previous_status=previous_status,
+        previous_delivery_user_id=previous_delivery_user_id,
+    )
 
 
 def accept_order(session: Session, membership: ActiveMembership, order_id: UUID) -> None:

@@ -7,6 +7,7 @@ from typing import Any
 from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
+from shelfway.catalog.events import publish_catalog_event
 from shelfway.catalog.products import select_visible_products
 from shelfway.memberships.models import ActiveMembership, Role
 from shelfway.photos.models import PhotoSubjectType
@@ -26,5 +27,6 @@ PHOTO_SUBJECTS = {
         select_visible=select_visible_products,
         uploader_role=Role.ADMIN,
         is_replaceable=True,
+        publish_change=lambda session, product: publish_catalog_event(session, product.company_id),
     ),
 }

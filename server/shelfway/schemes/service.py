@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from shelfway.areas.service import resolve_area_ids
 from shelfway.areas.tree import select_path_ids
+from shelfway.catalog.events import publish_catalog_event
 from shelfway.catalog.models import Product
 from shelfway.catalog.products import select_visible_products
 from shelfway.companies.models import Company
@@ -97,6 +98,7 @@ def create_scheme(session: Session, membership: ActiveMembership, body: SchemeCr
     normalize_terms(scheme)
     session.add(scheme)
     session.flush()
+    publish_catalog_event(session, membership.org_id)
     return scheme
 
 
@@ -113,11 +115,13 @@ def update_scheme(
         scheme, body.model_dump(exclude_none=True, exclude={"product_ids", "area_ids"})
     )
     normalize_terms(scheme)
+    publish_catalog_event(session, membership.org_id)
     return scheme
 
 
 def delete_scheme(session: Session, membership: ActiveMembership, scheme_id: UUID) -> None:
     delete_unused_record(session, get_scheme(session, membership, scheme_id))
+    publish_catalog_event(session, membership.org_id)
 
 
 def build_product_links(
