@@ -78,4 +78,6 @@ def main() -> None:
     uvicorn.run(app, host=arguments.host, port=arguments.port, access_log=False)
 
 
-main()
+# A worker process imports this module too.
+if __name__ == "__main__":
+    main()

@@ -17,6 +17,7 @@ from shelfway.photos.router import router as photos_router
 from shelfway.retailers.router import router as retailers_router
 from shelfway.sales_routes.router import router as sales_routes_router
 from shelfway.schemes.router import router as schemes_router
+from shelfway.suggestions.router import router as suggestions_router
 
 ROUTERS = [
     areas_router,
@@ -33,4 +34,5 @@ ROUTERS = [
     retailers_router,
     sales_routes_router,
     schemes_router,
+    suggestions_router,
 ]

@@ -2,17 +2,30 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
+from fastapi.concurrency import run_in_threadpool
 
 from shelfway.core.dependencies import DatabaseDependency
 from shelfway.core.pagination import Page
+from shelfway.core.worker_processes import run_in_worker_process
 from shelfway.memberships.dependencies import AdminMembership, require_roles
 from shelfway.memberships.models import ActiveMembership, Role
-from shelfway.sales_routes import reading, service
-from shelfway.sales_routes.schemas import RouteCreate, RouteQuery, RouteRead, RouteUpdate
+from shelfway.sales_routes import optimization, reading, service
+from shelfway.sales_routes.schemas import (
+    OptimizedRoute,
+    RouteCreate,
+    RouteOptimization,
+    RouteQuery,
+    RouteRead,
+    RouteUpdate,
+)
 
 router = APIRouter(prefix="/routes", tags=["routes"])
 
 ReaderMembership = Annotated[ActiveMembership, Depends(require_roles(Role.ADMIN, Role.SALES))]
+PlannerMembership = Annotated[
+    ActiveMembership,
+    Depends(require_roles(Role.ADMIN, Role.SALES, Role.DISTRIBUTOR, Role.DELIVERY)),
+]
 
 
 @router.get("")
@@ -32,6 +45,20 @@ def create_route(
     with database.begin_write() as session:
         route = service.create_route(session, membership, body)
         return reading.read_route(session, membership, route)
+
+
+@router.post("/optimize")
+async def optimize_route(
+    body: RouteOptimization, membership: PlannerMembership, database: DatabaseDependency
+) -> OptimizedRoute:
+    """Suggest a shorter order of the stops. Nothing is saved."""
+
+    def read_pins() -> optimization.StopPins:
+        with database.begin_read() as session:
+            return optimization.get_stop_pins(session, membership, body.retailer_ids)
+
+    pins = await run_in_threadpool(read_pins)
+    return await run_in_worker_process(optimization.optimize_stops, pins)
 
 
 @router.get("/{route_id}")

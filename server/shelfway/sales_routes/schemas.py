@@ -61,3 +61,15 @@ class RouteRead(ApiModel):
     weekdays: list[int]
     retailer_ids: list[UUID]
     stops: list[RouteStopRead]
+
+
+class RouteOptimization(ApiModel):
+    retailer_ids: StopIds
+
+
+class OptimizedRoute(ApiModel):
+    retailer_ids: list[UUID]
+    # Straight-line lengths of the closed tour through the stops that have a pin.
+    distance_m: int
+    original_distance_m: int
+    unpinned_count: int

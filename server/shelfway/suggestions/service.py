@@ -1,0 +1,96 @@
+from collections import Counter
+from collections.abc import Iterable
+from functools import cache, partial
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from shelfway.catalog.price_lists import select_products_on_sale
+from shelfway.core.clock import get_current_time
+from shelfway.core.queries import check_ids_visible, group_rows
+from shelfway.distributors.service import get_distributor
+from shelfway.memberships.models import ActiveMembership
+from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Retailer
+from shelfway.retailers.scope import select_visible_retailers
+from shelfway.suggestions import baskets
+from shelfway.suggestions.history import count_buyers_by_area, load_histories
+from shelfway.suggestions.schemas import SuggestedOrder
+
+
+def suggest_orders(
+    session: Session, membership: ActiveMembership, distributor_id: UUID, retailer_ids: list[UUID]
+) -> list[SuggestedOrder]:
+    """Suggest an order for each shop. One that the distributor does not supply gets no items."""
+    get_distributor(session, membership, distributor_id, field="distributorId")
+    retailers = select_visible_retailers(membership)
+    check_ids_visible(session, retailers, Retailer, retailer_ids, field="retailerIds")
+
+    histories = load_histories(session, membership, distributor_id, retailer_ids)
+    pack_sizes_by_company = load_available_pack_sizes(session, membership, distributor_id)
+    supplied_ids = find_supplied_ids(session, distributor_id, retailer_ids)
+    company_links = group_rows(
+        session,
+        select(CompanyRetailer.retailer_id, CompanyRetailer).where(
+            CompanyRetailer.retailer_id.in_(retailer_ids)
+        ),
+    )
+    # Loaded at most once, and only if a shop has no usual basket.
+    get_buyer_counts = cache(partial(count_buyers_by_area, session, distributor_id))
+    today = get_current_time().date()
+
+    def suggest_order(retailer_id: UUID) -> SuggestedOrder:
+        links = company_links[retailer_id]
+        inactive_company_ids = {link.company_id for link in links if not link.active}
+        pack_sizes: dict[UUID, int] = {}
+        if retailer_id in supplied_ids:
+            for company_id in pack_sizes_by_company.keys() - inactive_company_ids:
+                pack_sizes |= pack_sizes_by_company[company_id]
+        items = baskets.build_usual_basket(histories[retailer_id], pack_sizes, today)
+        if not items:
+            counts_by_area = get_buyer_counts()
+            area_counts = add_counts(counts_by_area[link.area_id] for link in links)
+            overall_counts = add_counts(counts_by_area.values())
+            items = baskets.build_best_seller_basket(area_counts, overall_counts, pack_sizes)
+        return SuggestedOrder(
+            retailer_id=retailer_id,
+            distributor_id=distributor_id,
+            items=items,
+            habits=baskets.describe_habits(histories[retailer_id]),
+        )
+
+    return [suggest_order(retailer_id) for retailer_id in retailer_ids]
+
+
+def load_available_pack_sizes(
+    session: Session, membership: ActiveMembership, distributor_id: UUID
+) -> dict[UUID, dict[UUID, int]]:
+    """Map each company to the pack size of each of its products that is on sale and in stock."""
+    products = select_products_on_sale(membership, distributor_id).subquery()
+    rows = session.execute(
+        select(products.c.company_id, products.c.id, products.c.pack_size).where(
+            products.c.in_stock
+        )
+    )
+    pack_sizes_by_company: dict[UUID, dict[UUID, int]] = {}
+    for company_id, product_id, pack_size in rows:
+        pack_sizes_by_company.setdefault(company_id, {})[product_id] = pack_size
+    return pack_sizes_by_company
+
+
+def find_supplied_ids(
+    session: Session, distributor_id: UUID, retailer_ids: list[UUID]
+) -> set[UUID]:
+    statement = select(DistributorRetailer.retailer_id).where(
+        DistributorRetailer.distributor_id == distributor_id,
+        DistributorRetailer.retailer_id.in_(retailer_ids),
+        DistributorRetailer.active,
+    )
+    return set(session.scalars(statement))
+
+
+def add_counts(counters: Iterable[Counter[UUID]]) -> Counter[UUID]:
+    total: Counter[UUID] = Counter()
+    for counter in counters:
+        total.update(counter)
+    return total

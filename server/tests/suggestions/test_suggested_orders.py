@@ -1,0 +1,119 @@
+from tests.support.actors import expect_json
+from tests.support.bodies import build_retailer
+
+
+def list_suggestions(network, actor=None, retailer_id=None):
+    return (actor or network.retailer).list_items(
+        f"/retailers/{retailer_id or network.retailer.org_id}/suggested-order",
+        distributorId=network.distributor.org_id,
+    )
+
+
+def describe_items(items):
+    return [(item["productId"], item["qty"], item["reason"]) for item in items]
+
+
+def add_shop(network, **overrides):
+    body = build_retailer(distributorIds=[network.distributor.org_id], **overrides)
+    shop = network.admin.create("/retailers", body)
+    return network.api.add_member(network.admin, "retailer", shop["id"])
+
+
+def test_usual_order_has_the_quantity_and_a_reason(network):
+    network.place_order(qty=6)
+    network.place_order(qty=6)
+
+    assert describe_items(list_suggestions(network)) == [
+        (network.product_id, 6, "In 2 of the last 2 orders")
+    ]
+
+
+def test_cancelled_order_is_ignored(network):
+    network.retailer.post(f"/orders/{network.place_order()['id']}/cancel")
+
+    assert list_suggestions(network) == []
+
+
+def test_inactive_product_is_not_suggested(network):
+    network.place_order()
+    network.admin.patch(f"/products/{network.product_id}", {"active": False})
+
+    assert list_suggestions(network) == []
+
+
+def test_out_of_stock_product_is_not_suggested(network):
+    network.place_order()
+    network.distributor.put(f"/price-list/{network.product_id}", {"inStock": False})
+
+    assert list_suggestions(network) == []
+
+
+def test_deactivated_shop_gets_no_suggestions(network):
+    network.place_order()
+    network.admin.patch(f"/retailers/{network.retailer.org_id}", {"active": False})
+
+    assert list_suggestions(network, network.admin) == []
+
+
+def test_admin_gets_no_product_of_another_company(network):
+    network.place_order()
+    network.add_competitor().place_order()
+
+    items = list_suggestions(network, network.admin)
+
+    assert [item["productId"] for item in items] == [network.product_id]
+
+
+def test_new_shop_gets_one_case_of_the_best_sellers_of_its_area(network):
+    area_id = network.admin.create("/areas", {"name": "North"})["id"]
+    tea_id = network.add_product(name="Assam Tea", packSize=24)["id"]
+    neighbor = add_shop(network, areaId=area_id)
+    lines = [{"productId": tea_id, "qty": 7}]
+    neighbor.create("/orders", network.build_order(retailerId=neighbor.org_id, lines=lines))
+    network.place_order()
+    new_shop = add_shop(network, areaId=area_id)
+
+    items = list_suggestions(network, new_shop, new_shop.org_id)
+
+    assert describe_items(items) == [(tea_id, 24, "Best seller in this area")]
+
+
+def test_new_shop_in_an_area_without_orders_gets_the_overall_best_sellers(network):
+    network.place_order()
+    new_shop = add_shop(network, areaId=network.admin.create("/areas", {"name": "North"})["id"])
+
+    items = list_suggestions(network, new_shop, new_shop.org_id)
+
+    assert describe_items(items) == [(network.product_id, 12, "Best seller")]
+
+
+def test_shop_cannot_read_the_suggestions_of_another_shop(network):
+    response = add_shop(network).get(
+        f"/retailers/{network.retailer.org_id}/suggested-order",
+        params={"distributorId": network.distributor.org_id},
+    )
+
+    assert response.status_code == 404
+
+
+def query_habits(network, actor, retailer_ids):
+    body = {"distributorId": network.distributor.org_id, "retailerIds": retailer_ids}
+    orders = expect_json(actor.post("/suggested-orders/query", body))["items"]
+    return [order["habits"] and order["habits"]["usualNet"] for order in orders]
+
+
+def test_query_returns_the_habits_of_each_shop(network):
+    network.place_order(qty=5)
+    retailer_ids = [network.retailer.org_id, add_shop(network).org_id]
+
+    assert query_habits(network, network.admin, retailer_ids) == ["600.00", None]
+
+
+def test_sales_user_gets_no_habits_from_orders_of_others(network):
+    network.place_order()
+    sales = network.api.add_member(network.admin, "sales")
+    retailer_ids = [network.retailer.org_id]
+    route = {"name": "A", "salesUserId": sales.user_id, "weekdays": [1]}
+    network.admin.create("/routes", route | {"retailerIds": retailer_ids})
+
+    assert query_habits(network, sales, retailer_ids) == [None]
