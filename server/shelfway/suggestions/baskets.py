@@ -25,15 +25,26 @@ class PastOrder:
     quantities: dict[UUID, int]
 
 
+@dataclass(frozen=True)
+class Popularity:
+    """Anonymous totals of a distributor's latest orders. They order products and are not sent."""
+
+    buyer_counts_by_area: dict[UUID, Counter[UUID]]
+    buyer_shares: dict[UUID, float]
+
+
 def build_usual_basket(
-    history: Sequence[PastOrder], available_ids: Container[UUID], today: date
+    history: Sequence[PastOrder],
+    available_ids: Container[UUID],
+    popularity: Popularity,
+    today: date,
 ) -> list[Suggestion]:
     """Suggest, for each company, as many products as the largest of its recent orders held."""
     basket = []
     for company_id in dict.fromkeys(order.company_id for order in history):
         orders = [order for order in history if order.company_id == company_id]
         size = max(len(order.quantities) for order in orders[:RECENT_ORDER_COUNT])
-        ranked_ids = rank_products([order.quantities for order in orders])
+        ranked_ids = rank_products([order.quantities for order in orders], popularity.buyer_shares)
         basket += [
             build_suggestion(product_id, orders, today)
             for product_id in ranked_ids[: min(size, MAX_BASKET_SIZE)]
@@ -69,14 +80,18 @@ def build_suggestion(product_id: UUID, history: Sequence[PastOrder], today: date
 
 
 def build_best_seller_basket(
-    area_counts: Counter[UUID], overall_counts: Counter[UUID], pack_sizes: Mapping[UUID, int]
+    popularity: Popularity, area_ids: Iterable[UUID], pack_sizes: Mapping[UUID, int]
 ) -> list[Suggestion]:
     """Suggest one case of each best seller in `pack_sizes`, which discloses no shop's figures."""
+    area_counts: Counter[UUID] = Counter()
+    for area_id in area_ids:
+        area_counts.update(popularity.buyer_counts_by_area.get(area_id))
+    scores: Mapping[UUID, float]
     if area_counts.keys() & pack_sizes.keys():
-        counts, code, reason = area_counts, ReasonCode.AREA_BEST_SELLER, "Best seller in this area"
+        scores, code, reason = area_counts, ReasonCode.AREA_BEST_SELLER, "Best seller in this area"
     else:
-        counts, code, reason = overall_counts, ReasonCode.BEST_SELLER, "Best seller"
-    product_ids = sorted(counts.keys() & pack_sizes.keys(), key=lambda key: (-counts[key], key))
+        scores, code, reason = popularity.buyer_shares, ReasonCode.BEST_SELLER, "Best seller"
+    product_ids = sorted(scores.keys() & pack_sizes.keys(), key=lambda key: (-scores[key], key))
     return [
         Suggestion(
             product_id=product_id, qty=pack_sizes[product_id], reason=reason, reason_code=code

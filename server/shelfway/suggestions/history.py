@@ -10,10 +10,10 @@ from shelfway.memberships.models import ActiveMembership
 from shelfway.orders.models import Order, OrderLine
 from shelfway.orders.scope import select_visible_orders
 from shelfway.orders.states import OrderStatus
-from shelfway.suggestions.baskets import PastOrder
+from shelfway.suggestions.baskets import PastOrder, Popularity
 from shelfway.suggestions.ranking import HISTORY_ORDER_COUNT
 
-BEST_SELLER_ORDER_COUNT = 2000
+POPULARITY_ORDER_COUNT = 1000
 IS_STANDING_ORDER = Order.status.not_in([OrderStatus.REJECTED, OrderStatus.CANCELLED])
 
 
@@ -60,21 +60,25 @@ def load_histories(
     return histories
 
 
-def count_buyers_by_area(session: Session, distributor_id: UUID) -> dict[UUID, Counter[UUID]]:
+def load_popularity(session: Session, distributor_id: UUID) -> Popularity:
     """Count the shops that bought each product, by area, in the distributor's latest orders."""
     orders = (
         select(Order.id, Order.area_id, Order.retailer_id)
         .where(Order.distributor_id == distributor_id, IS_STANDING_ORDER)
         .order_by(Order.id.desc())
-        .limit(BEST_SELLER_ORDER_COUNT)
+        .limit(POPULARITY_ORDER_COUNT)
         .subquery()
     )
+    count_buyers = func.count(orders.c.retailer_id.distinct())
+    total_buyer_count = session.scalars(select(count_buyers)).one()
     rows = session.execute(
-        select(orders.c.area_id, OrderLine.product_id, func.count(orders.c.retailer_id.distinct()))
+        select(orders.c.area_id, OrderLine.product_id, count_buyers)
         .join(OrderLine, OrderLine.order_id == orders.c.id)
         .group_by(orders.c.area_id, OrderLine.product_id)
     )
     counts_by_area: dict[UUID, Counter[UUID]] = defaultdict(Counter)
+    buyer_shares: dict[UUID, float] = defaultdict(float)
     for area_id, product_id, buyer_count in rows:
         counts_by_area[area_id][product_id] = buyer_count
-    return counts_by_area
+        buyer_shares[product_id] += buyer_count / total_buyer_count
+    return Popularity(counts_by_area, buyer_shares)

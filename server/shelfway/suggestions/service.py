@@ -1,6 +1,3 @@
-from collections import Counter
-from collections.abc import Iterable
-from functools import cache, partial
 from uuid import UUID
 
 from sqlalchemy import select
@@ -14,7 +11,7 @@ from shelfway.memberships.models import ActiveMembership
 from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Retailer
 from shelfway.retailers.scope import select_visible_retailers
 from shelfway.suggestions import baskets
-from shelfway.suggestions.history import count_buyers_by_area, load_histories
+from shelfway.suggestions.history import load_histories, load_popularity
 from shelfway.suggestions.schemas import SuggestedOrder
 
 
@@ -35,8 +32,7 @@ def suggest_orders(
             CompanyRetailer.retailer_id.in_(retailer_ids)
         ),
     )
-    # Loaded at most once, and only if a shop has no usual basket.
-    get_buyer_counts = cache(partial(count_buyers_by_area, session, distributor_id))
+    popularity = load_popularity(session, distributor_id)
     today = get_current_time().date()
 
     def suggest_order(retailer_id: UUID) -> SuggestedOrder:
@@ -46,12 +42,10 @@ def suggest_orders(
         if retailer_id in supplied_ids:
             for company_id in pack_sizes_by_company.keys() - inactive_company_ids:
                 pack_sizes |= pack_sizes_by_company[company_id]
-        items = baskets.build_usual_basket(histories[retailer_id], pack_sizes, today)
+        items = baskets.build_usual_basket(histories[retailer_id], pack_sizes, popularity, today)
         if not items:
-            counts_by_area = get_buyer_counts()
-            area_counts = add_counts(counts_by_area[link.area_id] for link in links)
-            overall_counts = add_counts(counts_by_area.values())
-            items = baskets.build_best_seller_basket(area_counts, overall_counts, pack_sizes)
+            area_ids = [link.area_id for link in links]
+            items = baskets.build_best_seller_basket(popularity, area_ids, pack_sizes)
         return SuggestedOrder(
             retailer_id=retailer_id,
             distributor_id=distributor_id,
@@ -87,10 +81,3 @@ def find_supplied_ids(
         DistributorRetailer.active,
     )
     return set(session.scalars(statement))
-
-
-def add_counts(counters: Iterable[Counter[UUID]]) -> Counter[UUID]:
-    total: Counter[UUID] = Counter()
-    for counter in counters:
-        total.update(counter)
-    return total

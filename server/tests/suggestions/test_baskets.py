@@ -1,7 +1,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from shelfway.suggestions.baskets import PastOrder, build_usual_basket, describe_habits
+from shelfway.suggestions.baskets import PastOrder, Popularity, build_usual_basket, describe_habits
 from shelfway.suggestions.ranking import rank_products
 
 TODAY = date(2026, 3, 31)
@@ -13,15 +13,19 @@ def build_order(days_ago, quantities, net=100_00):
 
 
 def build_basket(*history):
-    return build_usual_basket(history, {OIL, TEA, SALT}, TODAY)
+    return build_usual_basket(history, {OIL, TEA, SALT}, Popularity({}, {}), TODAY)
 
 
 def test_frequent_product_ranks_above_a_single_recent_purchase():
-    assert rank_products([["tea"], ["oil"], ["oil"]]) == ["oil", "tea"]
+    assert rank_products([["tea"], ["oil"], ["oil"]], {}) == ["oil", "tea"]
 
 
 def test_recent_product_ranks_above_an_equally_frequent_older_one():
-    assert rank_products([["tea"], ["tea", "oil"], ["oil"]]) == ["tea", "oil"]
+    assert rank_products([["tea"], ["tea", "oil"], ["oil"]], {}) == ["tea", "oil"]
+
+
+def test_popularity_orders_products_bought_equally_often():
+    assert rank_products([["tea", "oil"]], {"oil": 0.2, "salt": 0.9}) == ["oil", "tea"]
 
 
 def test_quantity_ignores_one_unusually_large_order():
