@@ -29,8 +29,8 @@ class PastOrder:
 class Popularity:
     """Anonymous totals of a distributor's latest orders. They order products and are not sent."""
 
-    buyer_counts_by_area: dict[UUID, Counter[UUID]]
-    buyer_shares: dict[UUID, float]
+    order_counts_by_area: dict[UUID, Counter[UUID]]
+    scores: dict[UUID, float]
 
 
 def build_usual_basket(
@@ -44,7 +44,7 @@ def build_usual_basket(
     for company_id in dict.fromkeys(order.company_id for order in history):
         orders = [order for order in history if order.company_id == company_id]
         size = max(len(order.quantities) for order in orders[:RECENT_ORDER_COUNT])
-        ranked_ids = rank_products([order.quantities for order in orders], popularity.buyer_shares)
+        ranked_ids = rank_products([order.quantities for order in orders], popularity.scores)
         basket += [
             build_suggestion(product_id, orders, today)
             for product_id in ranked_ids[: min(size, MAX_BASKET_SIZE)]
@@ -85,12 +85,12 @@ def build_best_seller_basket(
     """Suggest one case of each best seller in `pack_sizes`, which discloses no shop's figures."""
     area_counts: Counter[UUID] = Counter()
     for area_id in area_ids:
-        area_counts.update(popularity.buyer_counts_by_area.get(area_id))
+        area_counts.update(popularity.order_counts_by_area.get(area_id))
     scores: Mapping[UUID, float]
     if area_counts.keys() & pack_sizes.keys():
         scores, code, reason = area_counts, ReasonCode.AREA_BEST_SELLER, "Best seller in this area"
     else:
-        scores, code, reason = popularity.buyer_shares, ReasonCode.BEST_SELLER, "Best seller"
+        scores, code, reason = popularity.scores, ReasonCode.BEST_SELLER, "Best seller"
     product_ids = sorted(scores.keys() & pack_sizes.keys(), key=lambda key: (-scores[key], key))
     return [
         Suggestion(

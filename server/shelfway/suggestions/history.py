@@ -11,9 +11,12 @@ from shelfway.orders.models import Order, OrderLine
 from shelfway.orders.scope import select_visible_orders
 from shelfway.orders.states import OrderStatus
 from shelfway.suggestions.baskets import PastOrder, Popularity
-from shelfway.suggestions.ranking import HISTORY_ORDER_COUNT
+from shelfway.suggestions.ranking import (
+    HISTORY_ORDER_COUNT,
+    POPULARITY_ORDER_COUNT,
+    calculate_popularity_scores,
+)
 
-POPULARITY_ORDER_COUNT = 1000
 IS_STANDING_ORDER = Order.status.not_in([OrderStatus.REJECTED, OrderStatus.CANCELLED])
 
 
@@ -61,24 +64,22 @@ def load_histories(
 
 
 def load_popularity(session: Session, distributor_id: UUID) -> Popularity:
-    """Count the shops that bought each product, by area, in the distributor's latest orders."""
+    """Count the orders that hold each product, by area, in the distributor's latest orders."""
     orders = (
-        select(Order.id, Order.area_id, Order.retailer_id)
+        select(Order.id, Order.area_id)
         .where(Order.distributor_id == distributor_id, IS_STANDING_ORDER)
         .order_by(Order.id.desc())
         .limit(POPULARITY_ORDER_COUNT)
         .subquery()
     )
-    count_buyers = func.count(orders.c.retailer_id.distinct())
-    total_buyer_count = session.scalars(select(count_buyers)).one()
     rows = session.execute(
-        select(orders.c.area_id, OrderLine.product_id, count_buyers)
+        select(orders.c.area_id, OrderLine.product_id, func.count())
         .join(OrderLine, OrderLine.order_id == orders.c.id)
         .group_by(orders.c.area_id, OrderLine.product_id)
     )
     counts_by_area: dict[UUID, Counter[UUID]] = defaultdict(Counter)
-    buyer_shares: dict[UUID, float] = defaultdict(float)
-    for area_id, product_id, buyer_count in rows:
-        counts_by_area[area_id][product_id] = buyer_count
-        buyer_shares[product_id] += buyer_count / total_buyer_count
-    return Popularity(counts_by_area, buyer_shares)
+    total_counts: Counter[UUID] = Counter()
+    for area_id, product_id, order_count in rows:
+        counts_by_area[area_id][product_id] = order_count
+        total_counts[product_id] += order_count
+    return Popularity(counts_by_area, calculate_popularity_scores(total_counts))
