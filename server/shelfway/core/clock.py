@@ -1,5 +1,7 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
+
+MAX_CLOCK_SKEW = timedelta(hours=1)
 
 
 def get_current_time() -> datetime:
@@ -8,3 +10,13 @@ def get_current_time() -> datetime:
 
 def get_local_date(instant: datetime, time_zone: str) -> date:
     return instant.astimezone(ZoneInfo(time_zone)).date()
+
+
+def get_day_start(local_date: date, time_zone: str) -> datetime:
+    return datetime.combine(local_date, time.min, ZoneInfo(time_zone))
+
+
+def resolve_device_time(instant: datetime | None) -> datetime:
+    """Return a phone's timestamp, or the current time if it is missing or implausibly late."""
+    now = get_current_time()
+    return instant if instant and instant <= now + MAX_CLOCK_SKEW else now

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from shelfway.auth.models import User
 from shelfway.core.models import Base, Record
 
 
@@ -42,6 +43,11 @@ class Survey(Record):
     converted_retailer_id: Mapped[UUID | None] = mapped_column(ForeignKey("retailers.id"))
 
     brands: Mapped[list[SurveyBrand]] = relationship(lazy="selectin", order_by=SurveyBrand.position)
+    scout: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def scout_name(self) -> str:
+        return self.scout.name
 
     @property
     def brands_present(self) -> list[str]:

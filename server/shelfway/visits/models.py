@@ -3,9 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from shelfway.core.models import Base, Record
+from shelfway.retailers.models import Retailer
 
 
 class VisitOutcome(StrEnum):
@@ -27,7 +28,21 @@ class SalesRecord(Record):
     work_date: Mapped[date]
 
 
-class Visit(SalesRecord):
+class StopRecord(SalesRecord):
+    __abstract__ = True
+
+    retailer_id: Mapped[UUID] = mapped_column(ForeignKey("retailers.id"))
+
+    @declared_attr
+    def retailer(cls) -> Mapped[Retailer]:  # noqa: N805
+        return relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def retailer_name(self) -> str:
+        return self.retailer.name
+
+
+class Visit(StopRecord):
     __tablename__ = "visits"
     __table_args__ = (
         UniqueConstraint("membership_id", "client_id"),
@@ -37,7 +52,6 @@ class Visit(SalesRecord):
         Index(None, "check_out_at", "membership_id"),
     )
 
-    retailer_id: Mapped[UUID] = mapped_column(ForeignKey("retailers.id"))
     route_id: Mapped[UUID | None] = mapped_column(ForeignKey("sales_routes.id"), index=True)
     check_in_at: Mapped[datetime]
     check_in_lat: Mapped[float]
@@ -57,7 +71,7 @@ class Visit(SalesRecord):
         return self.check_out_at is not None and self.check_out_client_id is None
 
 
-class StopSkip(SalesRecord):
+class StopSkip(StopRecord):
     """The reason for not visiting a shop. A visit on the same date supersedes it."""
 
     __tablename__ = "stop_skips"
@@ -66,7 +80,6 @@ class StopSkip(SalesRecord):
         Index(None, "membership_id", "work_date"),
     )
 
-    retailer_id: Mapped[UUID] = mapped_column(ForeignKey("retailers.id"))
     skipped_at: Mapped[datetime]
     reason: Mapped[str]
 

@@ -1,0 +1,63 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from shelfway.companies.models import Company
+from shelfway.core.clock import get_current_time, get_local_date
+from shelfway.memberships.models import ActiveMembership
+from shelfway.orders.scope import select_visible_orders
+from shelfway.retailers.models import CompanyRetailer, Retailer
+from shelfway.retailers.reading import read_retailers
+from shelfway.retailers.scope import select_visible_retailers
+from shelfway.sales_routes.models import SalesRoute
+from shelfway.sales_routes.service import select_visible_routes
+from shelfway.visits.order_history import read_order_histories
+from shelfway.visits.reading import read_day_records
+from shelfway.visits.schemas import SalesDay, SalesDayOrder, SalesDayRoute, SalesRetailer
+
+# Keeps the response below the 2 MB that the phone can store under one key.
+MAX_RETAILER_COUNT = 1500
+
+
+def read_sales_day(session: Session, membership: ActiveMembership) -> SalesDay:
+    company = session.get_one(Company, membership.org_id)
+    today = get_local_date(get_current_time(), company.time_zone)
+    routes = session.scalars(
+        select_visible_routes(membership).order_by(SalesRoute.name_key, SalesRoute.id)
+    ).all()
+    orders = session.scalars(select_visible_orders(membership).filter_by(order_date=today))
+    stop_ids = {retailer_id for route in routes for retailer_id in route.retailer_ids}
+    retailers = list_active_retailers(session, membership, stop_ids)
+    return SalesDay(
+        **dict(read_day_records(session, membership, membership.id, today)),
+        date=today,
+        orders=list(map(SalesDayOrder.model_validate, orders)),
+        routes=list(map(SalesDayRoute.model_validate, routes)),
+        retailers=read_sales_retailers(session, membership, retailers[:MAX_RETAILER_COUNT]),
+        has_more_retailers=len(retailers) > MAX_RETAILER_COUNT,
+    )
+
+
+def list_active_retailers(
+    session: Session, membership: ActiveMembership, stop_ids: set[UUID]
+) -> Sequence[Retailer]:
+    """List the route stops first, and one shop past the limit if there is one."""
+    return session.scalars(
+        select_visible_retailers(membership)
+        .where(CompanyRetailer.active)
+        .order_by(Retailer.id.not_in(stop_ids), Retailer.name_key, Retailer.id)
+        .limit(MAX_RETAILER_COUNT + 1)
+    ).all()
+
+
+def read_sales_retailers(
+    session: Session, membership: ActiveMembership, retailers: Sequence[Retailer]
+) -> list[SalesRetailer]:
+    histories = read_order_histories(
+        session, membership.org_id, [retailer.id for retailer in retailers]
+    )
+    return [
+        SalesRetailer(**dict(retailer), **dict(histories[retailer.id]))
+        for retailer in read_retailers(session, membership, retailers)
+    ]
