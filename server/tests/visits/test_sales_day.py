@@ -1,0 +1,94 @@
+from datetime import timedelta
+from uuid import uuid4
+
+from shelfway.visits import sales_day
+from tests.support.actors import expect_json
+from tests.support.bodies import build_retailer
+from tests.support.field import MONDAY_MORNING
+
+
+def get_day(team):
+    return expect_json(team.sales.get("/sales-day"))
+
+
+def test_day_lists_routes_with_their_stops(team):
+    [route] = get_day(team)["routes"]
+
+    assert (route["weekdays"], route["retailerIds"]) == ([1], [team.retailer_id])
+
+
+def test_day_lists_only_visits_of_today(team):
+    team.check_in(checkInAt="2027-01-03T04:30:00Z")
+    visit = team.check_in()
+
+    assert [item["id"] for item in get_day(team)["visits"]] == [visit["id"]]
+
+
+def test_day_lists_only_own_orders(team):
+    team.network.place_order(qty=1)
+    team.sales.create("/orders", team.network.build_order(qty=5))
+
+    assert [order["net"] for order in get_day(team)["orders"]] == ["600.00"]
+
+
+def test_day_omits_inactive_retailers(team):
+    team.network.admin.patch(f"/retailers/{team.retailer_id}", {"active": False})
+
+    assert get_day(team)["retailers"] == []
+
+
+def test_retailer_limit_keeps_the_route_stops(team, monkeypatch):
+    monkeypatch.setattr(sales_day, "MAX_RETAILER_COUNT", 1)
+    team.network.admin.create("/retailers", build_retailer(name="Annapurna Mart"))
+
+    day = get_day(team)
+
+    assert [retailer["name"] for retailer in day["retailers"]] == ["Lakshmi Stores"]
+    assert day["hasMoreRetailers"] is True
+
+
+def test_order_history_takes_medians(team, clock):
+    for qty, gap_days in [(1, 2), (50, 2), (2, 9), (3, 0)]:
+        team.network.place_order(qty=qty)
+        clock.shift(timedelta(days=gap_days))
+
+    [retailer] = get_day(team)["retailers"]
+
+    assert (retailer["usualOrderValue"], retailer["orderIntervalDays"]) == ("240.00", 2)
+
+
+def test_order_history_omits_orders_of_a_competitor(team):
+    team.network.add_competitor().place_order()
+
+    assert get_day(team)["retailers"][0]["recentOrders"] == []
+
+
+def test_skip_replay_stores_one_skip(team):
+    body = {
+        "clientId": str(uuid4()),
+        "retailerId": team.retailer_id,
+        "skippedAt": MONDAY_MORNING,
+        "reason": "Road blocked",
+    }
+    team.sales.create("/visits/skips", body)
+    expect_json(team.sales.post("/visits/skips", body))
+
+    assert [skip["reason"] for skip in get_day(team)["skips"]] == ["Road blocked"]
+
+
+def test_workday_end_replay_keeps_the_first_time(team):
+    body = {"clientId": str(uuid4()), "workdayClientId": team.start_workday()["clientId"]}
+    team.sales.post("/workdays/ends", body | {"endedAt": "2027-01-04T10:00:00Z"})
+
+    response = team.sales.post("/workdays/ends", body | {"endedAt": "2027-01-04T11:00:00Z"})
+
+    assert expect_json(response)["endedAt"] == "2027-01-04T10:00:00Z"
+
+
+def test_second_workday_ends_the_open_one(team):
+    team.start_workday()
+    team.start_workday("2027-01-04T08:00:00Z")
+
+    end_times = [workday["endedAt"] for workday in get_day(team)["workdays"]]
+
+    assert end_times == ["2027-01-04T08:00:00Z", None]
