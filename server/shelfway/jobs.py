@@ -7,10 +7,13 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from sqlalchemy.orm import Session
 
 from shelfway.auth.service import delete_expired_credentials
+from shelfway.core.clock import get_current_time
 from shelfway.core.database import Database
 from shelfway.messaging.messenger import Messenger
 from shelfway.messaging.outbox import send_due_messages
 from shelfway.notifications.service import delete_old_notifications
+from shelfway.tracking.pings import delete_expired_pings
+from shelfway.visits.jobs import close_forgotten_work, record_planned_stops
 
 
 def create_scheduler(database: Database, messenger: Messenger) -> BackgroundScheduler:
@@ -24,4 +27,9 @@ def create_scheduler(database: Database, messenger: Messenger) -> BackgroundSche
     scheduler.add_job(send_due_messages, "interval", seconds=2, args=[database, messenger])
     scheduler.add_job(run_in_transaction, "interval", hours=1, args=[delete_expired_credentials])
     scheduler.add_job(run_in_transaction, "interval", hours=1, args=[delete_old_notifications])
+    scheduler.add_job(run_in_transaction, "interval", hours=1, args=[delete_expired_pings])
+    for job in (close_forgotten_work, record_planned_stops):
+        scheduler.add_job(
+            run_in_transaction, "interval", minutes=5, args=[job], next_run_time=get_current_time()
+        )
     return scheduler

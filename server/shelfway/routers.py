@@ -1,8 +1,5 @@
 """Every router of the API. Importing this module also registers every model and error code."""
 
-import shelfway.surveys.models
-import shelfway.tracking.models
-import shelfway.visits.models  # noqa: F401
 from shelfway.areas.router import router as areas_router
 from shelfway.auth.router import router as auth_router
 from shelfway.catalog.router import router as catalog_router
@@ -18,6 +15,9 @@ from shelfway.retailers.router import router as retailers_router
 from shelfway.sales_routes.router import router as sales_routes_router
 from shelfway.schemes.router import router as schemes_router
 from shelfway.suggestions.router import router as suggestions_router
+from shelfway.surveys.router import router as surveys_router
+from shelfway.tracking.router import router as tracking_router
+from shelfway.visits.router import router as visits_router
 
 ROUTERS = [
     areas_router,
@@ -35,4 +35,7 @@ ROUTERS = [
     sales_routes_router,
     schemes_router,
     suggestions_router,
+    surveys_router,
+    tracking_router,
+    visits_router,
 ]

@@ -1,14 +1,16 @@
 """Ninety days of orders. Each shop has its own basket, quantities and reorder interval."""
 
 import random
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import time_machine
 
 from dev.demo.network import SHARED_DISTRIBUTOR_NAME, DemoNetwork, DemoShop
+from dev.demo.routes import DemoRoute, find_sales_booking
 from shelfway.catalog.models import Product
+from shelfway.memberships.models import ActiveMembership
 from shelfway.orders import service
 from shelfway.orders.placement import place_order
 from shelfway.orders.schemas import OrderCreate, OrderLineCreate
@@ -21,9 +23,14 @@ class PlannedOrder:
     booked_at: datetime
     shop: DemoShop
     quantities: dict[UUID, int]
+    sales: ActiveMembership | None = None
+
+    @property
+    def placer(self) -> ActiveMembership:
+        return self.sales or self.shop.owner
 
 
-def seed_orders(network: DemoNetwork, now: datetime) -> None:
+def seed_orders(network: DemoNetwork, routes: list[DemoRoute], now: datetime) -> None:
     generator = network.generator
     plans = []
     for index, shop in enumerate(network.shops):
@@ -31,7 +38,11 @@ def seed_orders(network: DemoNetwork, now: datetime) -> None:
         if index % 11 == 10:
             continue
         end = now - timedelta(days=35 if index % 13 == 7 else 0)
-        plans += plan_orders(generator, shop, list(network.products.values()), now, end)
+        shop_plans = plan_orders(generator, shop, list(network.products.values()), now, end)
+        # One shop in three orders for itself; a sales executive books for the others.
+        plans += [
+            book_on_visit(plan, routes, now) if index % 9 > 2 else plan for plan in shop_plans
+        ]
         if shop.distributor_name == SHARED_DISTRIBUTOR_NAME and index % 4 == 0:
             plans += plan_orders(generator, shop, list(network.second_products.values()), now, end)
     for plan in sorted(plans, key=lambda plan: plan.booked_at):
@@ -61,6 +72,12 @@ def plan_orders(
     return [plan for plan in plans if plan.booked_at < now]
 
 
+def book_on_visit(plan: PlannedOrder, routes: list[DemoRoute], now: datetime) -> PlannedOrder:
+    sales, booked_at = find_sales_booking(routes, plan.shop, plan.booked_at)
+    is_past_visit = booked_at < now - timedelta(days=1)
+    return replace(plan, booked_at=booked_at, sales=sales) if is_past_visit else plan
+
+
 def move_into_business_hours(instant: datetime) -> datetime:
     """Map the UTC hour to the range 09:30 to 18:30 in India."""
     return instant.replace(hour=4 + instant.hour * 9 // 24)
@@ -73,7 +90,7 @@ def place_planned_order(network: DemoNetwork, plan: PlannedOrder) -> UUID:
         retailer_id=plan.shop.retailer.id,
         lines=[OrderLineCreate(product_id=key, qty=qty) for key, qty in plan.quantities.items()],
     )
-    return place_order(network.session, plan.shop.owner, body).id
+    return place_order(network.session, plan.placer, body).id
 
 
 def advance_order(
@@ -91,7 +108,7 @@ def advance_order(
         return
     clock.shift(timedelta(minutes=50))
     if outcome < 0.02:
-        service.cancel_order(session, plan.shop.owner, order_id)
+        service.cancel_order(session, plan.placer, order_id)
     elif outcome < 0.05:
         service.reject_order(session, distributor, order_id, reason="An earlier bill is unpaid")
     else:

@@ -7,7 +7,10 @@ from sqlalchemy import delete
 from dev.demo.network import TIME_ZONE, DemoNetwork
 from dev.demo.notifications import age_notifications
 from dev.demo.orders import HISTORY_DAYS, seed_orders
+from dev.demo.routes import seed_routes
 from dev.demo.schemes import seed_schemes
+from dev.demo.surveys import seed_surveys
+from dev.demo.visits import seed_visits
 from shelfway.core.clock import get_current_time, get_local_date
 from shelfway.core.database import Database
 from shelfway.core.settings import StorageSettings
@@ -23,7 +26,10 @@ def seed_demo_data(settings: StorageSettings) -> None:
         with time_machine.travel(now - timedelta(days=HISTORY_DAYS + 1)):
             network = DemoNetwork(session, random.Random(RANDOM_SEED))
             seed_schemes(network, get_local_date(now, TIME_ZONE))
-        seed_orders(network, now)
+            routes = seed_routes(network)
+        seed_orders(network, routes, now)
+        seed_visits(network, routes, now)
+        seed_surveys(network, now)
         age_notifications(session, now)
         # Every demo invite is already accepted.
         session.execute(delete(OutboxMessage))

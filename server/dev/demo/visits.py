@@ -57,7 +57,9 @@ def list_reached_shops(
     if work_date.isoweekday() not in route.record.weekdays:
         return []
     shops = [
-        shop for shop in route.shops if route.get_arrival_time(shop, work_date) + STOP_INTERVAL < now
+        shop
+        for shop in route.shops
+        if route.get_arrival_time(shop, work_date) + STOP_INTERVAL < now
     ]
     if route.sales == network.sales and work_date == get_local_date(now, TIME_ZONE):
         return shops[:COMPLETED_STOP_COUNT_TODAY]

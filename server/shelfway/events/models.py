@@ -8,6 +8,8 @@ class EventType(StrEnum):
     CATALOG = "catalog"
     NOTIFICATION = "notification"
     ORDER = "order"
+    VISIT = "visit"
+    SURVEY = "survey"
     # Makes the user's sockets authenticate again. It is not sent to a client.
     ACCESS = "access"
 

@@ -11,6 +11,8 @@ from shelfway.catalog.events import publish_catalog_event
 from shelfway.catalog.products import select_visible_products
 from shelfway.memberships.models import ActiveMembership, Role
 from shelfway.photos.models import PhotoSubjectType
+from shelfway.visits.events import publish_visit_event
+from shelfway.visits.scope import select_visible_visits
 
 
 @dataclass(frozen=True)
@@ -28,5 +30,11 @@ PHOTO_SUBJECTS = {
         uploader_role=Role.ADMIN,
         is_replaceable=True,
         publish_change=lambda session, product: publish_catalog_event(session, product.company_id),
+    ),
+    PhotoSubjectType.VISIT: PhotoSubject(
+        select_visible=select_visible_visits,
+        uploader_role=Role.SALES,
+        is_replaceable=False,
+        publish_change=publish_visit_event,
     ),
 }

@@ -53,7 +53,7 @@ class TeamDelivery(ApiModel):
 
 
 class TeamDay(DayRecords):
-    date: date
+    work_date: date
     today: date
     time_zone: str
     pings: list[Ping]

@@ -79,7 +79,7 @@ def read_team_day(
     ).all()
     return TeamDay(
         **dict(read_day_records(session, membership, member.id, work_date)),
-        date=work_date,
+        work_date=work_date,
         today=today,
         time_zone=time_zone,
         pings=list(map(Ping.model_validate, pings)),

@@ -31,7 +31,7 @@ def read_sales_day(session: Session, membership: ActiveMembership) -> SalesDay:
     retailers = list_active_retailers(session, membership, stop_ids)
     return SalesDay(
         **dict(read_day_records(session, membership, membership.id, today)),
-        date=today,
+        work_date=today,
         orders=list(map(SalesDayOrder.model_validate, orders)),
         routes=list(map(SalesDayRoute.model_validate, routes)),
         retailers=read_sales_retailers(session, membership, retailers[:MAX_RETAILER_COUNT]),

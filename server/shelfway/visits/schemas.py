@@ -151,7 +151,7 @@ class SalesDayOrder(ApiModel):
 class SalesDay(DayRecords):
     """Everything that the phone caches for a day without a connection."""
 
-    date: date
+    work_date: date
     orders: list[SalesDayOrder]
     # The routes of every weekday, since the phone can still be offline tomorrow.
     routes: list[SalesDayRoute]

@@ -3,6 +3,7 @@ import pytest
 from tests.support.actors import expect_json
 from tests.support.bodies import build_retailer
 from tests.support.field import build_check_out
+from tests.support.photos import upload_photo
 
 
 @pytest.mark.parametrize(
@@ -123,3 +124,12 @@ def test_check_out_time_is_never_before_check_in(team):
     visit = expect_json(team.sales.post("/visits/check-outs", body))
 
     assert visit["checkOutAt"] == "2027-01-04T04:30:00Z"
+
+
+def test_admin_reads_the_photo_of_a_visit(team):
+    client_id = team.check_in()["clientId"]
+    expect_json(upload_photo(team.sales, subjectType="visit", subjectClientId=client_id), 201)
+
+    [visit] = team.network.admin.list_items("/visits")
+
+    assert team.network.admin.get(visit["photoUrl"]).status_code == 200
