@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shelfway.core.models import Base
@@ -28,7 +28,8 @@ class Notification(Base):
     # The workspace in which the recipient opens it; for an invite, the invite itself.
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id", ondelete="CASCADE"))
     type: Mapped[NotificationType]
-    order_id: Mapped[UUID | None] = mapped_column(ForeignKey("orders.id"))
+    # Without an explicit type, the column has none until the orders table is imported.
+    order_id: Mapped[UUID | None] = mapped_column(Uuid, ForeignKey("orders.id"))
     # The status at the time of the notification.
     order_status: Mapped[OrderStatus | None]
     created_at: Mapped[datetime]
