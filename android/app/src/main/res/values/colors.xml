@@ -1,4 +1,5 @@
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="brand">#0066DB</color>
+  <color name="primary">#0066DB</color>
+  <color name="background">#F9F9FF</color>
 </resources>

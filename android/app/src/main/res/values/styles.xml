@@ -1,11 +1,13 @@
-<resources xmlns:tools="http://schemas.android.com/tools">
+<resources>
   <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
     <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-    <item name="colorPrimary">@color/colorPrimary</item>
+    <item name="colorPrimary">@color/primary</item>
+    <item name="colorAccent">@color/primary</item>
+    <item name="android:windowBackground">@color/background</item>
     <item name="android:statusBarColor">@android:color/transparent</item>
     <item name="android:navigationBarColor">@android:color/transparent</item>
   </style>
   <style name="Theme.App.SplashScreen" parent="AppTheme">
-    <item name="android:windowBackground">@drawable/splashscreen_logo</item>
+    <item name="android:windowBackground">@drawable/splash_screen</item>
   </style>
 </resources>
