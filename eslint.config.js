@@ -77,7 +77,14 @@ module.exports = [
     },
   },
   {
-    files: ['dev/**', 'e2e/**', 'test/**', '**/*.test.js', '*.config.js'],
+    files: [
+      'dev/**',
+      'scripts/**',
+      'e2e/**',
+      'test/**',
+      '**/*.test.js',
+      '*.config.js',
+    ],
     languageOptions: {
       globals: declareGlobals(['__dirname', 'atob', 'Buffer', 'TextEncoder']),
     },

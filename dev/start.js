@@ -1,9 +1,12 @@
 // Starts the development server and Metro. Arguments go to `python -m dev` in server/.
 const {concurrently} = require('concurrently');
 
+// This computer's address on the local network. Without it, both listen on loopback only.
+const lanHost = process.env.LAN_HOST;
+const apiHost = lanHost ?? '127.0.0.1';
 const apiPort = process.env.API_PORT ?? 8000;
 const metroPort = process.env.METRO_PORT ?? 8081;
-const apiUrl = `http://127.0.0.1:${apiPort}`;
+const apiUrl = `http://${apiHost}:${apiPort}`;
 const serverArguments = process.argv.slice(2).join(' ');
 
 console.log(
@@ -14,11 +17,11 @@ concurrently(
   [
     {
       name: 'server',
-      command: `poetry -C server run python -m dev --port ${apiPort} ${serverArguments}`,
+      command: `poetry -C server run python -m dev --host ${apiHost} --port ${apiPort} ${serverArguments}`,
     },
     {
       name: 'metro',
-      command: `expo start --localhost --port ${metroPort}`,
+      command: `expo start ${lanHost ? '--lan' : '--localhost'} --port ${metroPort}`,
       env: {
         EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? apiUrl,
         EXPO_OFFLINE: '1',
