@@ -5,6 +5,7 @@ from shelfway.auth.router import router as auth_router
 from shelfway.catalog.router import router as catalog_router
 from shelfway.companies.router import router as companies_router
 from shelfway.core.router import router as health_router
+from shelfway.deliveries.router import router as deliveries_router
 from shelfway.distributors.router import router as distributors_router
 from shelfway.events.router import router as events_router
 from shelfway.memberships.router import router as memberships_router
@@ -24,6 +25,7 @@ ROUTERS = [
     auth_router,
     catalog_router,
     companies_router,
+    deliveries_router,
     distributors_router,
     events_router,
     health_router,

@@ -19,6 +19,7 @@ from shelfway.core.schemas import TEXT_PATTERN, ApiModel, CalendarDate, Instant,
 Item = TypeVar("Item")
 NamedType = TypeVar("NamedType", bound=NamedRecord)
 SortColumns = Sequence[QueryableAttribute[Any] | ColumnElement[Any]]
+SearchText = Annotated[str, constrain_text(min_length=0, max_length=120)]
 
 CURSOR_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     UUID: TypeAdapter(UUID),
@@ -38,7 +39,7 @@ class PageQuery(ApiModel):
 
     cursor: str | None = Field(default=None, max_length=2000)
     limit: int = Field(default=50, ge=1, le=500)
-    search: Annotated[str, constrain_text(min_length=0, max_length=120)] = ""
+    search: SearchText = ""
 
 
 PageQueryDependency = Annotated[PageQuery, Query()]

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, or_, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import Session
 
 from shelfway.auth.models import User
@@ -10,13 +10,15 @@ from shelfway.companies.models import Company
 from shelfway.core.errors import NotFoundError
 from shelfway.core.pagination import Page, fetch_page
 from shelfway.core.queries import AnySelect, execute_core, fetch_dicts
+from shelfway.deliveries.attempts import read_order_deliveries
 from shelfway.distributors.models import Distributor
 from shelfway.memberships.models import ActiveMembership
 from shelfway.memberships.statements import ScopedStatement
+from shelfway.orders.filters import build_search_filter
 from shelfway.orders.models import Order, OrderLine, OrderStatusChange
 from shelfway.orders.schemas import OrderLineRead, OrderQuery, OrderRead, OrderSummary
 from shelfway.orders.scope import select_visible_orders
-from shelfway.orders.states import list_allowed_actions
+from shelfway.orders.states import OrderStatus, list_allowed_actions
 from shelfway.retailers.models import Retailer
 
 SELECT_LINES = (
@@ -84,12 +86,7 @@ def list_orders(
         if value is not None:
             statement = statement.where(column == value)
     if query.search:
-        statement = statement.where(
-            or_(
-                Order.number.contains(query.search.upper(), autoescape=True),
-                Retailer.name_key.contains(query.search.casefold(), autoescape=True),
-            )
-        )
+        statement = statement.where(build_search_filter(query.search))
     rows, next_cursor = fetch_page(session, statement, query, [Order.id], descending=True)
     items = [OrderSummary.model_validate(build_summary_values(membership, row)) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
@@ -100,11 +97,16 @@ def read_order(session: Session, membership: ActiveMembership, order_id: UUID) -
     if row is None:
         raise NotFoundError()
     history = execute_core(session, SELECT_HISTORY, {"order_id": order_id})
+    # A submitted order has no delivery, which spares placement a query.
+    is_submitted = row.status is OrderStatus.SUBMITTED
     return OrderRead.model_validate(
         {
             **build_summary_values(membership, row),
             "lines": read_order_lines(session, order_id),
             "history": fetch_dicts(history),
+            "deliveries": []
+            if is_submitted
+            else read_order_deliveries(session, [order_id])[order_id],
         }
     )
 

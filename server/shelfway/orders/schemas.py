@@ -1,10 +1,11 @@
 from datetime import date, datetime
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field, computed_field
 
-from shelfway.core.pagination import PageQuery
+from shelfway.core.error_handlers import ErrorRead
+from shelfway.core.pagination import PageQuery, SearchText
 from shelfway.core.schemas import (
     ApiModel,
     Instant,
@@ -14,12 +15,15 @@ from shelfway.core.schemas import (
     Quantity,
     QuantityOrZero,
     Reason,
+    remove_duplicates,
 )
+from shelfway.deliveries.models import DeliveryStatus
 from shelfway.orders.models import OrderChannel
 from shelfway.orders.states import OrderAction, OrderStatus
 from shelfway.schemes.schemas import SchemeTermsRead
 
 MAX_LINE_COUNT = 500
+MAX_SELECTED_ORDER_COUNT = 100
 
 
 class OrderLineCreate(ApiModel):
@@ -49,6 +53,28 @@ class OrderLinesUpdate(ApiModel):
 
 class OrderRejection(ApiModel):
     reason: Reason
+
+
+class OrderAssignment(ApiModel):
+    delivery_user_id: UUID
+
+
+class OrderSelection(ApiModel):
+    order_ids: Annotated[
+        list[UUID],
+        Field(min_length=1, max_length=MAX_SELECTED_ORDER_COUNT),
+        AfterValidator(remove_duplicates),
+    ]
+
+
+class BulkAction(OrderSelection):
+    action: Literal[OrderAction.ACCEPT, OrderAction.DISPATCH, OrderAction.ASSIGN]
+    delivery_user_id: UUID | None = None
+
+
+class OrderCountQuery(ApiModel):
+    search: SearchText = ""
+    company_id: UUID | None = None
 
 
 class OrderQuery(PageQuery):
@@ -82,6 +108,28 @@ class OrderLineRead(ApiModel):
 class OrderStatusChangeRead(ApiModel):
     status: OrderStatus
     at: datetime
+
+
+class OrderDeliveryRead(ApiModel):
+    """An assignment of the order, with its proof once it is delivered."""
+
+    id: UUID
+    status: DeliveryStatus
+    status_changed_at: datetime
+    created_at: datetime
+    delivery_user_id: UUID
+    delivery_user_name: str
+    lat: float | None
+    lng: float | None
+    photo_url: str | None
+    received_by: str | None
+    short_reason: str | None
+    failure_reason: str | None
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def delivered_at(self) -> datetime | None:
+        return self.status_changed_at if self.status is DeliveryStatus.DELIVERED else None
 
 
 class OrderSummary(ApiModel):
@@ -120,3 +168,30 @@ class OrderRead(OrderSummary):
     delivery_user_id: UUID | None
     lines: list[OrderLineRead]
     history: list[OrderStatusChangeRead]
+    # Failed attempts, then the current or completed delivery.
+    deliveries: list[OrderDeliveryRead]
+
+
+class BulkActionResult(ApiModel):
+    order_id: UUID
+    error: ErrorRead | None = None
+
+
+class BulkActionRead(ApiModel):
+    results: list[BulkActionResult]
+
+
+class CurrencyAmount(ApiModel):
+    currency: str
+    amount: Money
+
+
+class StatusCount(ApiModel):
+    status: OrderStatus
+    count: int = 0
+    # The net per currency, for submitted, accepted and dispatched orders.
+    totals: list[CurrencyAmount] = Field(default_factory=list)
+
+
+class OrderCounts(ApiModel):
+    items: list[StatusCount]

@@ -9,6 +9,8 @@ from sqlalchemy.orm import Session
 
 from shelfway.catalog.events import publish_catalog_event
 from shelfway.catalog.products import select_visible_products
+from shelfway.deliveries.scope import select_visible_deliveries
+from shelfway.deliveries.service import publish_delivery_change
 from shelfway.memberships.models import ActiveMembership, Role
 from shelfway.photos.models import PhotoSubjectType
 from shelfway.visits.events import publish_visit_event
@@ -25,6 +27,12 @@ class PhotoSubject:
 
 
 PHOTO_SUBJECTS = {
+    PhotoSubjectType.DELIVERY: PhotoSubject(
+        select_visible=select_visible_deliveries,
+        uploader_role=Role.DELIVERY,
+        is_replaceable=False,
+        publish_change=publish_delivery_change,
+    ),
     PhotoSubjectType.PRODUCT: PhotoSubject(
         select_visible=select_visible_products,
         uploader_role=Role.ADMIN,

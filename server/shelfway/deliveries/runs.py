@@ -1,0 +1,120 @@
+"""A delivery executive's own stops and history."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, or_, select
+from sqlalchemy.orm import Session
+
+from shelfway.areas.models import Area
+from shelfway.auth.models import User
+from shelfway.catalog.models import Product
+from shelfway.companies.models import Company
+from shelfway.core.clock import get_current_time
+from shelfway.core.pagination import Page, PageQuery, fetch_page
+from shelfway.deliveries.models import OPEN_STATUSES, Delivery, DeliveryStatus
+from shelfway.deliveries.schemas import DeliveryLineRead, DeliveryQuery, DeliveryRead, DeliveryStop
+from shelfway.deliveries.scope import select_visible_deliveries
+from shelfway.memberships.models import ActiveMembership
+from shelfway.orders.filters import build_search_filter
+from shelfway.orders.models import Order, OrderLine
+from shelfway.retailers.models import Retailer
+
+# Covers the phone's current day in any time zone.
+FINISHED_STOP_LIFETIME = timedelta(hours=24)
+
+
+def select_delivery_rows(
+    membership: ActiveMembership, search: str = ""
+) -> Select[*tuple[Any, ...]]:
+    statement = (
+        select_visible_deliveries(membership)
+        .with_only_columns(
+            *Delivery.__table__.columns,
+            User.name.label("delivery_user_name"),
+            Order.number.label("order_number"),
+            Order.status.label("order_status"),
+            Order.note.label("order_note"),
+            Order.retailer_id,
+            Order.line_count,
+            Order.net,
+            Order.delivered_qty,
+            Order.delivered_net,
+            Retailer.name.label("retailer_name"),
+            Retailer.phone.label("retailer_phone"),
+            Retailer.lat.label("retailer_lat"),
+            Retailer.lng.label("retailer_lng"),
+            Area.name.label("area_name"),
+            Company.currency,
+        )
+        .select_from(Delivery)
+        .join(User, User.id == Delivery.delivery_user_id)
+        .join(Order, Order.id == Delivery.order_id)
+        .join(Retailer, Retailer.id == Order.retailer_id)
+        .join(Area, Area.id == Order.area_id)
+        .join(Company, Company.id == Order.company_id)
+        .where(Delivery.status != DeliveryStatus.REASSIGNED)
+    )
+    return statement.where(build_search_filter(search)) if search else statement
+
+
+def read_delivery(
+    session: Session, membership: ActiveMembership, delivery_id: UUID
+) -> DeliveryRead:
+    statement = select_delivery_rows(membership).where(Delivery.id == delivery_id)
+    return DeliveryRead.model_validate(session.execute(statement).one())
+
+
+def list_deliveries(
+    session: Session, membership: ActiveMembership, query: DeliveryQuery
+) -> Page[DeliveryRead]:
+    statement = select_delivery_rows(membership, query.search)
+    if query.status:
+        statement = statement.where(Delivery.status.in_(query.status))
+    sort_columns = [Delivery.status_changed_at, Delivery.id]
+    rows, next_cursor = fetch_page(session, statement, query, sort_columns, descending=True)
+    return Page(items=[DeliveryRead.model_validate(row) for row in rows], next_cursor=next_cursor)
+
+
+def list_stops(
+    session: Session, membership: ActiveMembership, query: PageQuery
+) -> Page[DeliveryStop]:
+    """List the open and the recently finished stops, with what completing one offline needs."""
+    is_recent = Delivery.status_changed_at >= get_current_time() - FINISHED_STOP_LIFETIME
+    statement = select_delivery_rows(membership, query.search).where(
+        or_(Delivery.status.in_(OPEN_STATUSES), is_recent)
+    )
+    rows, next_cursor = fetch_page(session, statement, query, [Delivery.id])
+    lines = read_stop_lines(session, [row.id for row in rows if row.status in OPEN_STATUSES])
+    items = [DeliveryStop.model_validate({**row._asdict(), "lines": lines[row.id]}) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def read_stop_lines(
+    session: Session, delivery_ids: Collection[UUID]
+) -> dict[UUID, list[DeliveryLineRead]]:
+    rows = session.execute(
+        select(Delivery.id, OrderLine, Product.brand, Product.unit)
+        .join(OrderLine, OrderLine.order_id == Delivery.order_id)
+        .join(Product, Product.id == OrderLine.product_id)
+        .where(Delivery.id.in_(delivery_ids), OrderLine.qty > 0)
+        .order_by(OrderLine.position)
+    )
+    lines = defaultdict(list)
+    for delivery_id, line, brand, unit in rows:
+        lines[delivery_id].append(
+            DeliveryLineRead(
+                product_id=line.product_id,
+                name=line.name,
+                brand=brand,
+                unit=unit,
+                qty=line.qty,
+                free_qty=line.free_qty,
+                net=line.net,
+                scheme=line.scheme,
+            )
+        )
+    return lines
