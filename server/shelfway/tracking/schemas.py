@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from shelfway.core.schemas import ApiModel, CalendarDate, Instant, Latitude, Longitude
+from shelfway.deliveries.models import DeliveryStatus
 from shelfway.memberships.models import Role
 from shelfway.tracking.models import PingActivity
 from shelfway.visits.schemas import DayRecords
@@ -45,8 +46,10 @@ class TeamDelivery(ApiModel):
     order_id: UUID
     order_number: str
     retailer_name: str
-    is_delivered: bool
-    at: datetime
+    status: DeliveryStatus
+    status_changed_at: datetime
+    short_reason: str | None
+    failure_reason: str | None
     lat: float | None
     lng: float | None
     photo_url: str | None

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from itertools import pairwise
 from uuid import UUID
 
@@ -13,9 +13,13 @@ from shelfway.core.clock import get_current_time, get_day_start, get_local_date
 from shelfway.core.distance import calculate_distance_m
 from shelfway.core.pagination import Page, PageQuery, fetch_page
 from shelfway.core.queries import get_one
+from shelfway.deliveries.models import Delivery, DeliveryStatus
+from shelfway.deliveries.scope import select_visible_deliveries
 from shelfway.memberships.models import ActiveMembership, Membership, MembershipStatus, Role
+from shelfway.orders.models import Order
+from shelfway.retailers.models import Retailer
 from shelfway.tracking.models import LocationPing
-from shelfway.tracking.schemas import Ping, TeamDay, TeamMemberRead
+from shelfway.tracking.schemas import Ping, TeamDay, TeamDelivery, TeamMemberRead
 from shelfway.visits.reading import read_day_records
 
 TRACKED_ROLES = (Role.SALES, Role.DELIVERY)
@@ -84,8 +88,33 @@ def read_team_day(
         time_zone=time_zone,
         pings=list(map(Ping.model_validate, pings)),
         distance_m=measure_trail_m(pings),
-        deliveries=[],
+        deliveries=list_attempted_deliveries(session, membership, member.id, start, end),
     )
+
+
+def list_attempted_deliveries(
+    session: Session, membership: ActiveMembership, member_id: UUID, start: datetime, end: datetime
+) -> list[TeamDelivery]:
+    # The scope's subquery reads the orders table itself.
+    order = aliased(Order)
+    rows = session.execute(
+        select_visible_deliveries(membership)
+        .with_only_columns(
+            *Delivery.__table__.columns,
+            order.number.label("order_number"),
+            Retailer.name.label("retailer_name"),
+        )
+        .join(order, order.id == Delivery.order_id)
+        .join(Retailer, Retailer.id == order.retailer_id)
+        .where(
+            Delivery.membership_id == member_id,
+            Delivery.status.in_([DeliveryStatus.DELIVERED, DeliveryStatus.FAILED]),
+            Delivery.status_changed_at >= start,
+            Delivery.status_changed_at < end,
+        )
+        .order_by(Delivery.status_changed_at)
+    )
+    return [TeamDelivery.model_validate(row._asdict()) for row in rows]
 
 
 def get_time_zone(session: Session, membership: ActiveMembership) -> str:

@@ -3,6 +3,7 @@ import time_machine
 
 from shelfway.tracking.pings import delete_expired_pings
 from tests.support.actors import expect_json
+from tests.support.deliveries import add_executive, build_delivery, send_out_order
 
 
 @pytest.fixture(autouse=True)
@@ -88,3 +89,13 @@ def test_job_deletes_only_pings_older_than_90_days(network, sales, database):
 
     pings = expect_json(get_day(network.admin, sales))["pings"]
     assert [ping["at"] for ping in pings] == ["2027-01-04T07:00:00Z"]
+
+
+def test_day_of_delivery_staff_lists_only_attempted_deliveries(network):
+    executive = add_executive(network)
+    executive.create("/deliveries", build_delivery(send_out_order(network, executive)))
+    send_out_order(network, executive)
+
+    deliveries = expect_json(get_day(network.distributor, executive))["deliveries"]
+
+    assert [delivery["orderNumber"] for delivery in deliveries] == ["SF-000001"]
