@@ -12,6 +12,7 @@ from shelfway.memberships.router import router as memberships_router
 from shelfway.notifications.router import router as notifications_router
 from shelfway.orders.router import router as orders_router
 from shelfway.photos.router import router as photos_router
+from shelfway.reports.router import router as reports_router
 from shelfway.retailers.router import router as retailers_router
 from shelfway.sales_routes.router import router as sales_routes_router
 from shelfway.schemes.router import router as schemes_router
@@ -33,6 +34,7 @@ ROUTERS = [
     notifications_router,
     orders_router,
     photos_router,
+    reports_router,
     retailers_router,
     sales_routes_router,
     schemes_router,

@@ -1,0 +1,193 @@
+"""Market coverage. A company reads it by area, and a distributor by its shop categories."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
+from sqlalchemy.orm import Session
+
+from shelfway.areas.models import Area
+from shelfway.areas.service import get_area
+from shelfway.areas.tree import select_subtree_ids
+from shelfway.orders.models import Order
+from shelfway.reports import figures
+from shelfway.reports.areas import group_by_subarea
+from shelfway.reports.figures import count_matches, exclude_from_index_choice, sum_integers
+from shelfway.reports.models import CoverageInterval, ReorderPattern
+from shelfway.reports.schemas import CoverageRow, CoverageTotals, UncoveredRetailerQuery
+from shelfway.reports.scope import ReportScope
+from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Retailer
+from shelfway.retailers.scope import select_visible_retailers
+
+IS_PATTERN_OF_LINK = and_(
+    ReorderPattern.company_id == CompanyRetailer.company_id,
+    ReorderPattern.retailer_id == CompanyRetailer.retailer_id,
+)
+RETAILER_COLUMNS = (Retailer.id, Retailer.name, Retailer.phone)
+
+
+def build_totals(*, active_count: int, covered_count: int) -> CoverageTotals:
+    return CoverageTotals(
+        active_retailer_count=active_count,
+        covered_retailer_count=covered_count,
+        uncovered_retailer_count=active_count - covered_count,
+        coverage=figures.calculate_percent(covered_count, active_count),
+    )
+
+
+def sum_rows(rows: list[CoverageRow]) -> CoverageTotals:
+    return build_totals(
+        active_count=sum(row.active_retailer_count for row in rows),
+        covered_count=sum(row.covered_retailer_count for row in rows),
+    )
+
+
+def count_active_retailers(session: Session, scope: ReportScope) -> int:
+    statement = select(func.count()).where(
+        CompanyRetailer.company_id == scope.membership.org_id, CompanyRetailer.active
+    )
+    return session.scalars(statement).one()
+
+
+def count_covered_retailers(session: Session, scope: ReportScope) -> int:
+    """Count a company's covered shops from the summary, less those that are now inactive."""
+    company_id, period = scope.membership.org_id, scope.period
+    all_count = select(sum_integers(CoverageInterval.retailer_count)).where(
+        CoverageInterval.company_id == company_id,
+        period.build_filter(CoverageInterval.order_date),
+        CoverageInterval.previous_order_date < period.start,
+    )
+    has_order = exists().where(
+        Order.retailer_id == CompanyRetailer.retailer_id,
+        exclude_from_index_choice(
+            Order.company_id == company_id,
+            period.build_filter(Order.order_date),
+            figures.IS_COVERAGE,
+        ),
+    )
+    inactive_count = (
+        select(func.count())
+        .join_from(CompanyRetailer, ReorderPattern, IS_PATTERN_OF_LINK)
+        .where(
+            CompanyRetailer.company_id == company_id,
+            ~CompanyRetailer.active,
+            match_pattern(scope, has_order),
+        )
+    )
+    return session.scalars(all_count).one() - session.scalars(inactive_count).one()
+
+
+def calculate_totals(session: Session, scope: ReportScope) -> CoverageTotals:
+    """Return a company's totals, from the same two queries as the dashboard's tiles."""
+    return build_totals(
+        active_count=count_active_retailers(session, scope),
+        covered_count=count_covered_retailers(session, scope),
+    )
+
+
+def match_pattern(scope: ReportScope, has_order: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Match the covered shops. `has_order` is evaluated only for those that ordered later too."""
+    return and_(
+        ReorderPattern.last_order_date >= scope.period.start,
+        or_(ReorderPattern.last_order_date <= scope.period.end, has_order),
+    )
+
+
+def match_covered_retailers(scope: ReportScope) -> ColumnElement[bool]:
+    retailer_ids = scope.select_orders(Order.retailer_id).where(figures.IS_COVERAGE)
+    if scope.is_distributor:
+        return Retailer.id.in_(retailer_ids)
+    return match_pattern(scope, CompanyRetailer.retailer_id.in_(retailer_ids))
+
+
+def list_rows(session: Session, scope: ReportScope) -> list[CoverageRow]:
+    """List the rows with the most uncovered shops first."""
+    rows = (list_category_rows if scope.is_distributor else list_area_rows)(session, scope)
+    return sorted(rows, key=lambda row: (-row.uncovered_retailer_count, row.name))
+
+
+def list_area_rows(session: Session, scope: ReportScope) -> list[CoverageRow]:
+    counts = session.execute(
+        select(
+            CompanyRetailer.area_id,
+            func.count().label("active_count"),
+            count_matches(match_covered_retailers(scope)).label("covered_count"),
+        )
+        .outerjoin_from(CompanyRetailer, ReorderPattern, IS_PATTERN_OF_LINK)
+        .where(CompanyRetailer.company_id == scope.membership.org_id, CompanyRetailer.active)
+        .group_by(CompanyRetailer.area_id)
+    ).all()
+    return [
+        CoverageRow(
+            id=group.id,
+            name=group.name,
+            has_subareas=group.has_subareas,
+            **dict(build_totals(**group.counts)),
+        )
+        for group in group_by_subarea(session, scope, counts)
+    ]
+
+
+def list_category_rows(session: Session, scope: ReportScope) -> list[CoverageRow]:
+    counts = session.execute(
+        select_visible_retailers(scope.membership)
+        .with_only_columns(
+            Retailer.category, func.count(), count_matches(match_covered_retailers(scope))
+        )
+        .where(DistributorRetailer.active)
+        .group_by(Retailer.category)
+    )
+    return [
+        CoverageRow(
+            id=None,
+            name=category,
+            has_subareas=False,
+            **dict(build_totals(active_count=active_count, covered_count=covered_count)),
+        )
+        for category, active_count, covered_count in counts
+    ]
+
+
+def select_active_retailers(scope: ReportScope) -> Select[*tuple[Any, ...]]:
+    """Select a company's active shops with their areas and reorder patterns."""
+    return (
+        select_visible_retailers(scope.membership)
+        .with_only_columns(
+            *RETAILER_COLUMNS, Area.name.label("area_name"), ReorderPattern.last_order_date
+        )
+        .join(Area, Area.id == CompanyRetailer.area_id)
+        .outerjoin(ReorderPattern, IS_PATTERN_OF_LINK)
+        .where(CompanyRetailer.active)
+    )
+
+
+def select_uncovered_retailers(
+    session: Session, scope: ReportScope, query: UncoveredRetailerQuery
+) -> Select[*tuple[Any, ...]]:
+    statement: Select[*tuple[Any, ...]]
+    if scope.is_distributor:
+        last_order_date = select(func.max(Order.order_date)).where(
+            Order.retailer_id == Retailer.id,
+            exclude_from_index_choice(
+                Order.distributor_id == scope.membership.org_id,
+                Order.company_id.in_(scope.company_ids),
+                figures.IS_COVERAGE,
+            ),
+        )
+        statement = (
+            select_visible_retailers(scope.membership)
+            .with_only_columns(*RETAILER_COLUMNS, last_order_date.label("last_order_date"))
+            .where(DistributorRetailer.active)
+        )
+        if query.category is not None:
+            statement = statement.where(Retailer.category == query.category)
+    else:
+        statement = select_active_retailers(scope)
+        if query.area_id is not None:
+            area_ids = [get_area(session, scope.membership, query.area_id, field="areaId").id]
+            statement = statement.where(
+                CompanyRetailer.area_id.in_(
+                    select_subtree_ids(area_ids) if query.include_subareas else area_ids
+                )
+            )
+    # The condition is null for a shop that has no reorder pattern.
+    return statement.where(match_covered_retailers(scope).self_group().is_not(True))
