@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import SecretStr, field_validator
+from pydantic import HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_JWT_SECRET_BYTES = 32
@@ -30,6 +30,11 @@ class Settings(StorageSettings):
     sms_gateway_url: str | None = None
     sms_gateway_token: SecretStr | None = None
     allow_company_signup: bool = True
+    # The full address of a chat completions endpoint. Without it, only the built-in engine runs.
+    insights_llm_url: HttpUrl | None = None
+    insights_llm_model: str = ""
+    # Below the app's 15 s request timeout, so that the built-in findings still reach the user.
+    insights_llm_timeout_seconds: float = 10
 
     @field_validator("jwt_secret")
     @classmethod

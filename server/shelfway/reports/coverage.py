@@ -1,13 +1,15 @@
 """Market coverage. A company reads it by area, and a distributor by its shop categories."""
 
-from typing import Any
+from collections.abc import Sequence
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, Row, and_, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from shelfway.areas.models import Area
 from shelfway.areas.service import get_area
 from shelfway.areas.tree import select_subtree_ids
+from shelfway.core.queries import AnySelect
 from shelfway.orders.models import Order
 from shelfway.reports import figures
 from shelfway.reports.areas import group_by_subarea
@@ -105,8 +107,9 @@ def list_rows(session: Session, scope: ReportScope) -> list[CoverageRow]:
     return sorted(rows, key=lambda row: (-row.uncovered_retailer_count, row.name))
 
 
-def list_area_rows(session: Session, scope: ReportScope) -> list[CoverageRow]:
-    counts = session.execute(
+def count_by_area(session: Session, scope: ReportScope) -> Sequence[Row[UUID, int, int]]:
+    """Count the active and the covered shops that are directly in each area."""
+    return session.execute(
         select(
             CompanyRetailer.area_id,
             func.count().label("active_count"),
@@ -116,6 +119,10 @@ def list_area_rows(session: Session, scope: ReportScope) -> list[CoverageRow]:
         .where(CompanyRetailer.company_id == scope.membership.org_id, CompanyRetailer.active)
         .group_by(CompanyRetailer.area_id)
     ).all()
+
+
+def list_area_rows(session: Session, scope: ReportScope) -> list[CoverageRow]:
+    counts = count_by_area(session, scope)
     return [
         CoverageRow(
             id=group.id,
@@ -147,7 +154,7 @@ def list_category_rows(session: Session, scope: ReportScope) -> list[CoverageRow
     ]
 
 
-def select_active_retailers(scope: ReportScope) -> Select[*tuple[Any, ...]]:
+def select_active_retailers(scope: ReportScope) -> AnySelect:
     """Select a company's active shops with their areas and reorder patterns."""
     return (
         select_visible_retailers(scope.membership)
@@ -162,8 +169,8 @@ def select_active_retailers(scope: ReportScope) -> Select[*tuple[Any, ...]]:
 
 def select_uncovered_retailers(
     session: Session, scope: ReportScope, query: UncoveredRetailerQuery
-) -> Select[*tuple[Any, ...]]:
-    statement: Select[*tuple[Any, ...]]
+) -> AnySelect:
+    statement: AnySelect
     if scope.is_distributor:
         last_order_date = select(func.max(Order.order_date)).where(
             Order.retailer_id == Retailer.id,

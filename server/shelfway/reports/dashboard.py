@@ -1,11 +1,11 @@
 from dataclasses import replace
 from datetime import timedelta
-from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import Session
 
 from shelfway.core.clock import get_current_time
+from shelfway.core.queries import AnySelect
 from shelfway.distributors.models import CompanyDistributor, Distributor
 from shelfway.orders.models import Order
 from shelfway.orders.states import OrderStatus
@@ -65,7 +65,7 @@ def match_overdue_retailers(scope: ReportScope) -> ColumnElement[bool]:
     )
 
 
-def select_overdue_retailers(scope: ReportScope) -> Select[*tuple[Any, ...]]:
+def select_overdue_retailers(scope: ReportScope) -> AnySelect:
     return (
         coverage.select_active_retailers(scope)
         .add_columns(ReorderPattern.interval_days, ReorderPattern.weekly_value)

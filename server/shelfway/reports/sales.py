@@ -2,11 +2,12 @@
 
 from typing import Any, TypeVar
 
-from sqlalchemy import Row, Select, case, func, select
+from sqlalchemy import Row, case, func, select
 from sqlalchemy.orm import Session
 
 from shelfway.auth.models import User
 from shelfway.catalog.models import Product
+from shelfway.core.queries import AnySelect
 from shelfway.distributors.models import Distributor
 from shelfway.orders.models import Order, OrderChannel, OrderLine
 from shelfway.orders.states import OrderStatus
@@ -47,7 +48,7 @@ DAILY_FIGURES = [
 ]
 
 
-def select_daily_sales(scope: ReportScope) -> Select[*tuple[Any, ...]]:
+def select_daily_sales(scope: ReportScope) -> AnySelect:
     statement = select(*DAILY_FIGURES).where(
         DailySales.company_id.in_(scope.company_ids),
         scope.period.build_filter(DailySales.order_date),

@@ -3,13 +3,14 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Session
 
 from shelfway.companies.models import Company
 from shelfway.companies.service import select_visible_companies
 from shelfway.core.clock import get_current_time, get_local_date
 from shelfway.core.errors import NotFoundError
+from shelfway.core.queries import AnySelect
 from shelfway.memberships.models import ActiveMembership, Role
 from shelfway.orders.models import Order
 from shelfway.orders.scope import select_visible_orders
@@ -44,7 +45,7 @@ class ReportScope:
     def previous(self) -> "ReportScope":
         return replace(self, period=self.period.previous)
 
-    def select_orders(self, *columns: ColumnElement[Any] | Any) -> Select[*tuple[Any, ...]]:  # noqa: ANN401
+    def select_orders(self, *columns: ColumnElement[Any] | Any) -> AnySelect:  # noqa: ANN401
         return (
             select_visible_orders(self.membership)
             .with_only_columns(*columns, maintain_column_froms=True)

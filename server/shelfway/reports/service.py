@@ -4,12 +4,12 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any, TypeVar
 
-from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
 from shelfway.companies.schemas import CompanyRead
 from shelfway.core.errors import ForbiddenError
 from shelfway.core.pagination import Page, PageQuery, fetch_page
+from shelfway.core.queries import AnySelect
 from shelfway.core.schemas import ApiModel
 from shelfway.reports import coverage, field_work, sales, schemas
 from shelfway.reports.schemas import Report, ReportName
@@ -126,7 +126,7 @@ def read_report(session: Session, scope: ReportScope, name: ReportName) -> Repor
     )
 
 
-def filter_by_name(statement: Select[*tuple[Any, ...]], search: str) -> Select[*tuple[Any, ...]]:
+def filter_by_name(statement: AnySelect, search: str) -> AnySelect:
     if not search:
         return statement
     return statement.where(Retailer.name_key.contains(search.casefold(), autoescape=True))
@@ -134,7 +134,7 @@ def filter_by_name(statement: Select[*tuple[Any, ...]], search: str) -> Select[*
 
 def fetch_retailer_page(
     session: Session,
-    statement: Select[*tuple[Any, ...]],
+    statement: AnySelect,
     query: PageQuery,
     schema: type[RetailerItem],
 ) -> Page[RetailerItem]:
@@ -145,7 +145,7 @@ def fetch_retailer_page(
 
 
 def fetch_all_retailers(
-    session: Session, statement: Select[*tuple[Any, ...]], search: str
+    session: Session, statement: AnySelect, search: str
 ) -> list[schemas.UncoveredRetailer]:
     rows = session.execute(filter_by_name(statement, search).order_by(*RETAILER_ORDER))
     return list(map(schemas.UncoveredRetailer.model_validate, rows))

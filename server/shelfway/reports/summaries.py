@@ -12,7 +12,6 @@ from sqlalchemy import (
     BigInteger,
     Connection,
     Insert,
-    Select,
     bindparam,
     case,
     delete,
@@ -23,6 +22,7 @@ from sqlalchemy.dialects import postgresql, sqlite
 from sqlalchemy.orm import Session
 
 from shelfway.core.models import Base
+from shelfway.core.queries import AnySelect
 from shelfway.orders.models import Order, OrderLine
 from shelfway.reports import figures
 from shelfway.reports.figures import sum_integers
@@ -33,7 +33,7 @@ from shelfway.reports.reorder_patterns import OrderHistory, count_intervals, est
 class AdditiveUpsert:
     """Inserts rows into a summary table, or adds their values to the rows with the same key."""
 
-    def __init__(self, model: type[Base], source: Select[*tuple[Any, ...]] | None = None) -> None:
+    def __init__(self, model: type[Base], source: AnySelect | None = None) -> None:
         """`source` selects the table's columns in order. Without it, the parameters are rows."""
         table = Base.metadata.tables[model.__tablename__]
         value_columns = [column for column in table.columns if not column.primary_key]
@@ -60,7 +60,7 @@ SIGN = bindparam("sign", type_=BigInteger)
 
 DAILY_SALES_KEY = (Order.company_id, Order.order_date, Order.distributor_id)
 DAILY_PRODUCT_SALES_KEY = (OrderLine.product_id, Order.order_date)
-SALES_SOURCES: dict[type[Base], Select[*tuple[Any, ...]]] = {
+SALES_SOURCES: dict[type[Base], AnySelect] = {
     DailySales: select(
         *DAILY_SALES_KEY,
         SIGN * figures.count_matches(figures.IS_SALE),
