@@ -114,24 +114,28 @@ def complete_delivery(
 ) -> Delivery:
     delivery = get_open_delivery(session, membership, body.order_id)
     with perform_action(session, membership, body.order_id, OrderAction.DELIVER) as order:
-        record_delivered_lines(order, body.lines)
-        is_short = any(
-            (line.delivered_qty, line.delivered_free_qty) != (line.qty, line.free_qty)
-            for line in order.lines
-        )
-        if is_short and not body.short_reason:
-            raise errors.ShortReasonRequiredError()
-        order.status = OrderStatus.PARTIALLY_DELIVERED if is_short else OrderStatus.DELIVERED
-        order.delivered_qty = sum(line.delivered_qty or 0 for line in order.lines)
-        order.delivered_net = sum(line.delivered_net or 0 for line in order.lines)
-
-        delivered_at = resolve_finish_time(delivery, body.delivered_at)
-        delivery.set_status(DeliveryStatus.DELIVERED, delivered_at)
-        delivery.client_id = body.client_id
-        delivery.lat, delivery.lng = body.lat, body.lng
-        delivery.received_by = body.received_by
-        delivery.short_reason = body.short_reason if is_short else None
+        apply_completion(order, delivery, body)
     return delivery
+
+
+def apply_completion(order: Order, delivery: Delivery, body: DeliveryCreate) -> None:
+    record_delivered_lines(order, body.lines)
+    is_short = any(
+        (line.delivered_qty, line.delivered_free_qty) != (line.qty, line.free_qty)
+        for line in order.lines
+    )
+    if is_short and not body.short_reason:
+        raise errors.ShortReasonRequiredError()
+    order.status = OrderStatus.PARTIALLY_DELIVERED if is_short else OrderStatus.DELIVERED
+    order.delivered_qty = sum(line.delivered_qty or 0 for line in order.lines)
+    order.delivered_net = sum(line.delivered_net or 0 for line in order.lines)
+
+    delivered_at = resolve_finish_time(delivery, body.delivered_at)
+    delivery.set_status(DeliveryStatus.DELIVERED, delivered_at)
+    delivery.client_id = body.client_id
+    delivery.lat, delivery.lng = body.lat, body.lng
+    delivery.received_by = body.received_by
+    delivery.short_reason = body.short_reason if is_short else None
 
 
 def record_delivered_lines(order: Order, entries: list[DeliveryLineCreate]) -> None:
