@@ -91,6 +91,14 @@ class Database:
 
         return await asyncio.wrap_future(self._write_executor.submit(run_transaction))
 
+    def update_statistics(self) -> None:
+        """Refresh the statistics that SQLite chooses indexes by. PostgreSQL does so itself."""
+        if self.is_sqlite:
+            with self.begin_write() as session:
+                session.connection().exec_driver_sql("ANALYZE")
+            # A connection keeps the statistics that it loaded when it opened.
+            self.read_engine.dispose()
+
     def close(self) -> None:
         self._write_executor.shutdown()
         self.read_engine.dispose()
