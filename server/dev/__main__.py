@@ -5,6 +5,7 @@ import secrets
 import shutil
 from pathlib import Path
 
+import structlog
 import uvicorn
 from fastapi import FastAPI
 from pydantic import SecretStr
@@ -61,6 +62,7 @@ def main() -> None:
     parser.add_argument("--no-seed", action="store_true", help="create it without demo data")
     arguments = parser.parse_args()
 
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     data_directory = DATA_ROOT / Path(arguments.data).stem
     if arguments.reset:
         shutil.rmtree(data_directory, ignore_errors=True)

@@ -3,6 +3,7 @@ import json
 import sys
 from pathlib import Path
 
+import structlog
 import uvicorn
 from pydantic import ValidationError
 
@@ -10,21 +11,41 @@ from shelfway.auth.identifiers import normalize_identifier
 from shelfway.auth.service import get_or_create_user
 from shelfway.companies.schemas import CompanyCreate
 from shelfway.companies.service import create_company
+from shelfway.core.backups import BackupError, create_backup
 from shelfway.core.database import Database
 from shelfway.core.errors import DomainError
+from shelfway.core.logs import configure_logging
 from shelfway.core.settings import Settings, StorageSettings
 from shelfway.main import create_api, create_app
 from shelfway.messaging.senders import SmtpMailSender, create_sms_sender
 from shelfway.migrations.runner import migrate_database
 from shelfway.reports.summaries import rebuild_summaries
 
+# Longer than a proxy's usual 60 s, so that the proxy closes an idle connection first.
+KEEP_ALIVE_SECONDS = 75
+
 
 def run_serve(arguments: argparse.Namespace) -> None:
     settings = Settings()
+    configure_logging(settings.log_level)
     migrate_database(settings.database_url)
     app = create_app(settings, SmtpMailSender(settings), create_sms_sender(settings))
-    # The access log is off because a search query can hold a phone number.
-    uvicorn.run(app, host=arguments.host, port=arguments.port, access_log=False)
+    structlog.get_logger().info("starting", host=arguments.host, port=arguments.port)
+    uvicorn.run(
+        app,
+        host=arguments.host,
+        port=arguments.port,
+        forwarded_allow_ips=settings.forwarded_allow_ips,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        log_config=None,
+        # The access log would hold query strings, and a search can be a phone number.
+        access_log=False,
+    )
+
+
+def run_backup(arguments: argparse.Namespace) -> None:
+    create_backup(StorageSettings(), arguments.output_directory)
+    print(f"Wrote the backup to {arguments.output_directory}.")
 
 
 def run_migrate(_arguments: argparse.Namespace) -> None:
@@ -65,6 +86,10 @@ def create_parser() -> argparse.ArgumentParser:
     migrate = commands.add_parser("migrate", help="apply pending migrations")
     migrate.set_defaults(run=run_migrate)
 
+    backup = commands.add_parser("backup", help="copy the live SQLite database and its photos")
+    backup.add_argument("output_directory", type=Path, help="a directory that does not exist yet")
+    backup.set_defaults(run=run_backup)
+
     company = commands.add_parser("create-company", help="create a company and its first admin")
     company.add_argument("--name", required=True)
     company.add_argument("--currency", required=True, help="ISO 4217 code, such as INR")
@@ -89,5 +114,5 @@ def main() -> None:
         sys.exit(
             "\n".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
         )
-    except DomainError as error:
+    except (DomainError, BackupError) as error:
         sys.exit(str(error))

@@ -32,4 +32,5 @@ def create_scheduler(database: Database, messenger: Messenger) -> BackgroundSche
         scheduler.add_job(
             run_in_transaction, "interval", minutes=5, args=[job], next_run_time=get_current_time()
         )
+    scheduler.add_job(database.update_statistics, "interval", minutes=15)
     return scheduler

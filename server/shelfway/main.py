@@ -5,8 +5,10 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from shelfway.body_limits import BodyLimitMiddleware
 from shelfway.core.database import Database
 from shelfway.core.error_handlers import ERROR_RESPONSES, register_error_handlers
+from shelfway.core.logs import RequestLogMiddleware
 from shelfway.core.settings import Settings
 from shelfway.events.hub import EventHub
 from shelfway.jobs import create_scheduler
@@ -37,6 +39,8 @@ def create_api() -> FastAPI:
         docs=None,
     )
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

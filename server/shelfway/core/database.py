@@ -17,6 +17,8 @@ SQLITE_PRAGMAS = (
     "synchronous=FULL",
     "foreign_keys=ON",
     "cache_size=-16000",
+    # ANALYZE samples each index, so that it holds the write lock for milliseconds.
+    "analysis_limit=1000",
 )
 WRITE_LOCK_KEY = 0
 

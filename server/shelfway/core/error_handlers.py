@@ -11,6 +11,7 @@ from starlette.exceptions import HTTPException
 
 from shelfway.core import errors
 from shelfway.core.errors import DomainError
+from shelfway.core.logs import REQUEST_ID_HEADER, get_request_id
 from shelfway.core.schemas import ApiModel
 
 
@@ -77,7 +78,12 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        error_classes = {404: errors.NotFoundError, 405: errors.MethodNotAllowedError}
+        error_classes = {
+            401: errors.UnauthenticatedError,
+            404: errors.NotFoundError,
+            405: errors.MethodNotAllowedError,
+            413: errors.BodyTooLargeError,
+        }
         error_class = error_classes.get(error.status_code, errors.InvalidValueError)
         response = build_error_response(error_class())
         response.headers.update(error.headers or {})
@@ -85,4 +91,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        return build_error_response(errors.InternalError())
+        # This handler runs outside the middleware that adds the header.
+        response = build_error_response(errors.InternalError())
+        response.headers[REQUEST_ID_HEADER] = get_request_id()
+        return response

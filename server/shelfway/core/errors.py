@@ -47,6 +47,12 @@ class MethodNotAllowedError(DomainError):
     message = "This action is not available"
 
 
+class BodyTooLargeError(DomainError):
+    status_code = 413
+    code = "body_too_large"
+    message = "This is too large to send"
+
+
 class RateLimitError(DomainError):
     status_code = 429
     code = "rate_limited"

@@ -35,6 +35,9 @@ class Settings(StorageSettings):
     insights_llm_model: str = ""
     # Below the app's 15 s request timeout, so that the built-in findings still reach the user.
     insights_llm_timeout_seconds: float = 10
+    # The proxies whose X-Forwarded-For header gives the client address, separated by commas.
+    forwarded_allow_ips: str = "127.0.0.1,::1"
+    log_level: Literal["info", "warning", "error"] = "info"
 
     @field_validator("jwt_secret")
     @classmethod
