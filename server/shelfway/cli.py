@@ -23,6 +23,7 @@ from shelfway.reports.summaries import rebuild_summaries
 
 # Longer than a proxy's usual 60 s, so that the proxy closes an idle connection first.
 KEEP_ALIVE_SECONDS = 75
+MAX_SOCKET_MESSAGE_BYTES = 16 * 1024
 
 
 def run_serve(arguments: argparse.Namespace) -> None:
@@ -37,6 +38,7 @@ def run_serve(arguments: argparse.Namespace) -> None:
         port=arguments.port,
         forwarded_allow_ips=settings.forwarded_allow_ips,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         log_config=None,
         # The access log would hold query strings, and a search can be a phone number.
         access_log=False,

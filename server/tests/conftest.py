@@ -4,6 +4,7 @@ import os
 from uuid import uuid4
 
 import pytest
+import structlog
 from fastapi.testclient import TestClient
 from sqlalchemy import create_engine, make_url
 
@@ -17,6 +18,7 @@ from tests.support.actors import Api
 from tests.support.network import create_network
 
 password_context.update(bcrypt_sha256__rounds=4)
+structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
 
 
 @pytest.fixture(scope="session")

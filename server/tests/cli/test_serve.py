@@ -1,0 +1,78 @@
+"""The logs and the proxy handling of a running `shelfway serve`."""
+
+import json
+
+import pytest
+from sqlalchemy import update
+
+from shelfway.auth.service import FAILURES_PER_ADDRESS
+from shelfway.companies.models import Company
+from shelfway.core.rate_limits import RateLimitCounter
+from tests.support.actors import generate_email
+from tests.support.servers import connect_actor, create_http_client, create_server
+from tests.support.smtp import wait_until
+
+
+@pytest.fixture(scope="module")
+def server(shared_app, tmp_path_factory):
+    with create_server(shared_app, tmp_path_factory.mktemp("server")) as running_server:
+        yield running_server
+
+
+@pytest.fixture
+def client(app, server):
+    with create_http_client(server) as http_client:
+        yield http_client
+
+
+def wait_for_log_entries(server, response, entry_count=1):
+    def list_entries():
+        *lines, _unfinished_line = server.log_path.read_text().split("\n")
+        request_id = response.headers["X-Request-Id"]
+        return [entry for entry in map(json.loads, lines) if entry.get("request_id") == request_id]
+
+    wait_until(lambda: len(list_entries()) >= entry_count)
+    return list_entries()
+
+
+def test_request_is_logged_with_its_id_and_route_template(server, client):
+    response = client.get("/orders/9845012345")
+
+    [entry] = wait_for_log_entries(server, response)
+    assert (entry["method"], entry["route"], entry["status"]) == ("GET", "/orders/{order_id}", 401)
+
+
+def test_log_holds_no_token_code_password_or_phone(server, client, network):
+    client.post("/auth/login", json={"identifier": "+919845012345", "password": "my password"})
+    client.post("/auth/login", json={"identifier": "+919845012345", "code": "code 123456"})
+    with connect_actor(network.admin, server) as admin:
+        response = admin.get("/retailers", params={"search": "9845012345"})
+
+    wait_for_log_entries(server, response)
+    secrets = [admin.token, "code 123456", "my password", "9845012345"]
+    assert [secret for secret in secrets if secret in server.log_path.read_text()] == []
+
+
+def test_exception_is_logged_with_its_type_and_without_its_message(server, database, network):
+    with database.begin_write() as session:
+        session.execute(update(Company).values(time_zone="quoted-in-the-message"))
+
+    with connect_actor(network.retailer, server) as retailer:
+        response = retailer.post("/orders", network.build_order())
+
+    _request_entry, error_entry = wait_for_log_entries(server, response, 2)
+    assert error_entry["exception"][0]["type"] == "ZoneInfoNotFoundError"
+    assert "quoted-in-the-message" not in server.log_path.read_text()
+
+
+def test_rate_limit_counts_the_address_that_a_local_proxy_forwards(client, database):
+    with database.begin_write() as session:
+        FAILURES_PER_ADDRESS.record_attempt(session, "192.0.2.1")
+        session.execute(update(RateLimitCounter).values(attempt_count=300))
+
+    def sign_in_from(address):
+        body = {"identifier": generate_email(), "code": "000000"}
+        return client.post("/auth/login", json=body, headers={"X-Forwarded-For": address})
+
+    assert sign_in_from("192.0.2.2, 192.0.2.1").json()["code"] == "rate_limited"
+    assert sign_in_from("192.0.2.1, 192.0.2.2").json()["code"] == "wrong_code"

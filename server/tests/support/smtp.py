@@ -1,0 +1,39 @@
+import time
+from contextlib import contextmanager
+from types import SimpleNamespace
+
+from aiosmtpd.controller import Controller
+
+from benchmarks.server_process import HOST
+
+WAIT_TIMEOUT_SECONDS = 60
+
+
+@contextmanager
+def run_smtp_server(port):
+    """Yield the list of the recipients that the server has received mail for."""
+    recipients = []
+
+    async def handle_data(_server, _session, envelope):
+        recipients.extend(envelope.rcpt_tos)
+        return "250 OK"
+
+    controller = Controller(
+        SimpleNamespace(handle_DATA=handle_data),
+        hostname=HOST,
+        port=port,
+        server_hostname="localhost",
+        ready_timeout=WAIT_TIMEOUT_SECONDS,
+    )
+    controller.start()
+    try:
+        yield recipients
+    finally:
+        controller.stop()
+
+
+def wait_until(is_ready):
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    while not is_ready():
+        assert time.monotonic() < deadline, f"condition not met in {WAIT_TIMEOUT_SECONDS} s"
+        time.sleep(0.02)
