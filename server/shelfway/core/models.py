@@ -8,6 +8,9 @@ from uuid_utils.compat import uuid7
 
 from shelfway.core.clock import get_current_time
 
+# Table option: SQLite stores the rows in primary key order, so a key range is one sequential read.
+CLUSTERED = {"sqlite_with_rowid": False}
+
 
 class UtcDateTime(sa.TypeDecorator[datetime]):
     """Stores an instant as naive UTC, because SQLite discards the offset."""

@@ -7,7 +7,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import Dialect, ForeignKey, Index, Text, TypeDecorator, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from shelfway.core.models import Base, Record
+from shelfway.core.models import CLUSTERED, Base, Record
 from shelfway.orders.pricing import LinePrice, SchemeTerms
 from shelfway.orders.states import OrderStatus
 
@@ -36,6 +36,7 @@ class OrderLine(Base):
     """One product of an order, with a snapshot of what it was priced from."""
 
     __tablename__ = "order_lines"
+    __table_args__ = CLUSTERED
 
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), primary_key=True)
     position: Mapped[int] = mapped_column(primary_key=True)
@@ -71,6 +72,7 @@ class OrderLine(Base):
 
 class OrderStatusChange(Base):
     __tablename__ = "order_status_changes"
+    __table_args__ = CLUSTERED
 
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), primary_key=True)
     status: Mapped[OrderStatus] = mapped_column(primary_key=True)
@@ -84,6 +86,7 @@ class Order(Record):
         UniqueConstraint("membership_id", "client_id"),
         UniqueConstraint("company_id", "number"),
         Index(None, "company_id", "id"),
+        Index(None, "company_id", "status", "id"),
         Index(None, "company_id", "order_date", "distributor_id"),
         Index(None, "distributor_id", "id"),
         Index(None, "distributor_id", "status", "id"),

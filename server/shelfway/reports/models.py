@@ -6,10 +6,7 @@ from uuid import UUID
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from shelfway.core.models import Base
-
-# SQLite then stores the rows in primary key order, and a date range is one sequential read.
-CLUSTERED = {"sqlite_with_rowid": False}
+from shelfway.core.models import CLUSTERED, Base
 
 
 class DailySales(Base):

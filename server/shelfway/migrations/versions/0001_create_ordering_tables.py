@@ -520,6 +520,7 @@ def upgrade() -> None:
             ["scheme_id"], ["schemes.id"], name=op.f("fk_order_lines_scheme_id")
         ),
         sa.PrimaryKeyConstraint("order_id", "position", name=op.f("pk_order_lines")),
+        sqlite_with_rowid=False,
     )
     op.create_table(
         "order_status_changes",
@@ -549,4 +550,5 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_order_status_changes_user_id")
         ),
         sa.PrimaryKeyConstraint("order_id", "status", name=op.f("pk_order_status_changes")),
+        sqlite_with_rowid=False,
     )
