@@ -8,11 +8,12 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from shelfway.auth.tokens import decode_token
 from shelfway.core.errors import UnauthenticatedError
+from shelfway.imports.sheets import MAX_IMPORT_BYTES
 from shelfway.photos.files import MAX_PHOTO_BYTES
 
 MAX_BODY_BYTES = 1024 * 1024
 # By the first path segment. An upload may have MAX_BODY_BYTES of form data beside its file.
-MAX_FILE_BYTES = {"photos": MAX_PHOTO_BYTES}
+MAX_FILE_BYTES = {"imports": MAX_IMPORT_BYTES, "photos": MAX_PHOTO_BYTES}
 
 
 class BodyLimitMiddleware:

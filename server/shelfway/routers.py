@@ -8,6 +8,7 @@ from shelfway.core.router import router as health_router
 from shelfway.deliveries.router import router as deliveries_router
 from shelfway.distributors.router import router as distributors_router
 from shelfway.events.router import router as events_router
+from shelfway.imports.router import router as imports_router
 from shelfway.insights.router import router as insights_router
 from shelfway.memberships.router import router as memberships_router
 from shelfway.notifications.router import router as notifications_router
@@ -31,6 +32,7 @@ ROUTERS = [
     distributors_router,
     events_router,
     health_router,
+    imports_router,
     insights_router,
     memberships_router,
     notifications_router,

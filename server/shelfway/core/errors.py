@@ -1,3 +1,4 @@
+from functools import partial
 from typing import ClassVar
 
 
@@ -17,6 +18,10 @@ class DomainError(ValueError):
         super().__init__(self.message.format(**params))
         self.field = field or self.field
         self.params = params
+
+    def __reduce__(self) -> tuple[object, ...]:
+        """Pickle by keyword arguments, so that a worker process can raise the error."""
+        return partial(type(self), field=self.field, **self.params), ()
 
 
 def list_error_codes() -> list[str]:

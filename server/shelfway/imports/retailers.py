@@ -1,0 +1,194 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.orm import Session
+
+from shelfway.areas.models import ROOT_AREA_NAME
+from shelfway.areas.service import select_visible_areas
+from shelfway.areas.tree import get_root_area_id
+from shelfway.core.clock import get_current_time
+from shelfway.core.models import generate_id
+from shelfway.distributors.service import select_visible_distributors
+from shelfway.imports.parsing import ParsedRow
+from shelfway.imports.plans import (
+    ImportPlan,
+    RecordRow,
+    build_update,
+    find_changes,
+    get_single_match,
+    index_by_text,
+)
+from shelfway.imports.schemas import RowAction
+from shelfway.imports.values import build_match_key
+from shelfway.memberships.models import ActiveMembership, OrgType
+from shelfway.retailers.errors import IncompletePinError
+from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Retailer
+from shelfway.retailers.scope import select_visible_retailers
+from shelfway.retailers.service import check_can_edit_details, resolve_company_ids
+
+DEFAULT_CATEGORY = "other"
+PHONE_KEY_LENGTH = 10
+DETAIL_COLUMNS = {"name": "name", "ownerName": "owner_name", "lat": "lat", "lng": "lng"}
+COMPANY_LINK_COLUMNS = {"category": "category", "area": "area_id"}
+
+
+def build_phone_key(phone: str) -> str:
+    """Drop the plus sign, leading zeros and country code, which spreadsheets often lose."""
+    return phone.lstrip("+0")[-PHONE_KEY_LENGTH:]
+
+
+class RetailerPlanner:
+    """Matches rows to shops by phone. It adds links to distributors and removes none."""
+
+    @staticmethod
+    def select_records(membership: ActiveMembership) -> Select[Retailer]:
+        return select_visible_retailers(membership)
+
+    def __init__(
+        self, session: Session, membership: ActiveMembership, rows: Sequence[ParsedRow]
+    ) -> None:
+        self.plan = ImportPlan()
+        self.session, self.membership = session, membership
+        self.is_company = membership.org_type is OrgType.COMPANY
+        self.now = get_current_time()
+        # A company keeps its own category and area on its link to the shop.
+        self.columns = DETAIL_COLUMNS | ({} if self.is_company else {"category": "category"})
+        self.link_columns = COMPANY_LINK_COLUMNS if self.is_company else {}
+
+        statement = self.select_records(membership).with_only_columns(
+            Retailer.id,
+            Retailer.phone,
+            Retailer.created_by_org_id,
+            *(getattr(Retailer, column) for column in self.columns.values()),
+            *(getattr(CompanyRetailer, column) for column in self.link_columns.values()),
+        )
+        self.retailers_by_phone = index_by_text(
+            session.execute(statement), lambda retailer: build_phone_key(retailer.phone)
+        )
+        areas = session.scalars(select_visible_areas(membership))
+        self.areas_by_name = index_by_text(areas, lambda area: area.name)
+        self.root_area_ids = {
+            company_id: get_root_area_id(session, company_id)
+            for company_id in resolve_company_ids(session, membership, None)
+        }
+        self.distributors = session.scalars(select_visible_distributors(membership)).all()
+        self.distributors_by_name = index_by_text(self.distributors, lambda record: record.name)
+        links = select(DistributorRetailer.distributor_id, DistributorRetailer.retailer_id).where(
+            DistributorRetailer.distributor_id.in_([record.id for record in self.distributors])
+        )
+        self.distributor_links = {tuple(link) for link in session.execute(links)}
+        self.plan.inserts[Retailer] = []
+
+    def add_row(self, row: ParsedRow) -> None:
+        if ("lat" in row.values) != ("lng" in row.values):
+            raise IncompletePinError()
+        row = self.resolve_references(row)
+        phone_key = build_phone_key(row.values["phone"])
+        self.plan.check_not_repeated(row, phone_key, field="phone")
+        matches = self.retailers_by_phone.get(phone_key)
+        if not matches:
+            self.add_insert(row)
+            return
+        name_key = build_match_key(row.values["name"])
+        named_matches = [match for match in matches if build_match_key(match.name) == name_key]
+        self.add_update(row, get_single_match(named_matches or matches, field="phone"))
+
+    def resolve_references(self, row: ParsedRow) -> ParsedRow:
+        """Replace the names of the area and the distributor with ids, and lower the category."""
+        values = dict(row.values)
+        if "area" in values:
+            areas = self.areas_by_name.get(build_match_key(values["area"]), [])
+            values["area"] = get_single_match(areas, field="area").id
+        if "distributor" in values:
+            matches = self.distributors_by_name.get(build_match_key(values["distributor"]), [])
+            values["distributor"] = get_single_match(matches, field="distributor").id
+        if "category" in values:
+            values["category"] = values["category"].lower()
+        return ParsedRow(row.number, values)
+
+    def add_insert(self, row: ParsedRow) -> None:
+        plan, values, retailer_id = self.plan, row.values, generate_id()
+        category = plan.resolve_value(row, "category", DEFAULT_CATEGORY)
+        if "ownerName" not in values:
+            plan.default_counts["ownerName", None] += 1
+        plan.inserts[Retailer].append(
+            {
+                "id": retailer_id,
+                "created_at": self.now,
+                "name": values["name"],
+                "name_key": values["name"].casefold(),
+                "owner_name": values.get("ownerName", values["name"]),
+                "phone": values["phone"],
+                "category": category,
+                "lat": values.get("lat"),
+                "lng": values.get("lng"),
+                "created_by": self.membership.user_id,
+                "created_by_org_id": self.membership.org_id,
+                "membership_id": self.membership.id,
+            }
+        )
+        if self.is_company and "area" not in values:
+            plan.default_counts["area", ROOT_AREA_NAME] += 1
+        plan.inserts[CompanyRetailer] += (
+            {
+                "company_id": company_id,
+                "retailer_id": retailer_id,
+                "area_id": values.get("area", root_area_id),
+                "category": category,
+            }
+            for company_id, root_area_id in self.root_area_ids.items()
+        )
+        self.add_distributor_link(self.resolve_distributor_id(row), retailer_id)
+        plan.record_action(row, RowAction.CREATE, name=values["name"], key=values["phone"])
+
+    def resolve_distributor_id(self, row: ParsedRow) -> UUID | None:
+        """Return the row's distributor, or else the only one that the caller sees."""
+        distributor_id: UUID | None = row.values.get("distributor")
+        if distributor_id:
+            return distributor_id
+        default = self.distributors[0] if len(self.distributors) == 1 else None
+        if self.is_company:
+            self.plan.default_counts["distributor", default.name if default else None] += 1
+        return default.id if default else None
+
+    def add_update(self, row: ParsedRow, retailer: RecordRow) -> None:
+        plan = self.plan
+        changes = find_changes(retailer, row, self.columns)
+        link_changes = find_changes(retailer, row, self.link_columns)
+        if changes and self.is_company and retailer.created_by_org_id != self.membership.org_id:
+            record = self.session.get_one(Retailer, retailer.id)
+            check_can_edit_details(self.session, self.membership, record, changes)
+        if changes:
+            plan.updates[Retailer].append(build_update(retailer, self.columns, changes))
+        if link_changes:
+            link = {
+                "company_id": self.membership.org_id,
+                "retailer_id": retailer.id,
+                "category": retailer.category,
+                "area_id": retailer.area_id,
+            }
+            plan.updates[CompanyRetailer].append(link | link_changes)
+        changed_fields = [
+            name
+            for name, column in (self.columns | self.link_columns).items()
+            if column in changes or column in link_changes
+        ]
+        if self.add_distributor_link(row.values.get("distributor"), retailer.id):
+            changed_fields.append("distributor")
+        if changed_fields:
+            plan.record_action(
+                row,
+                RowAction.UPDATE,
+                name=row.values["name"],
+                key=retailer.phone,
+                changed_fields=changed_fields,
+            )
+
+    def add_distributor_link(self, distributor_id: UUID | None, retailer_id: UUID) -> bool:
+        """Plan the link unless it exists, and return whether it was planned."""
+        if distributor_id is None or (distributor_id, retailer_id) in self.distributor_links:
+            return False
+        link = {"distributor_id": distributor_id, "retailer_id": retailer_id}
+        self.plan.inserts[DistributorRetailer].append(link)
+        return True
