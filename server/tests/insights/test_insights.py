@@ -1,5 +1,4 @@
 import re
-from string import Formatter
 
 import pytest
 
@@ -10,11 +9,7 @@ from shelfway.insights.rendering import load_texts
 from tests.support.actors import expect_json
 from tests.support.deliveries import add_executive, build_delivery, send_out_order
 from tests.support.field import build_survey, create_sales_team
-from tests.support.reports import place_orders, post_insight
-
-
-def list_placeholders(texts):
-    return {name for text in texts.values() for _, name, _, _ in Formatter().parse(text) if name}
+from tests.support.reports import list_placeholders, place_orders, post_insight
 
 
 @pytest.mark.parametrize("order_count", [5, 19])
@@ -122,5 +117,6 @@ def test_no_name_or_phone_number_reaches_either_engine(api, network, chat_server
     post_insight(network)
 
     [built_in_input], [llm_input] = built_in_inputs, chat_server.request_bodies
-    names = "Sunfield|Sunflower|P-01|Metro|Lakshmi|Shop Owner|98450|Route Seller|Goldrop|Green Basket|All areas|@"
+    names = "Sunfield|Sunflower|P-01|Metro|Lakshmi|Shop Owner|98450"
+    names += "|Route Seller|Goldrop|Green Basket|All areas|@"
     assert re.findall(names, built_in_input + llm_input, re.IGNORECASE) == []

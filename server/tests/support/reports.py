@@ -1,4 +1,5 @@
 from dataclasses import replace
+from string import Formatter
 
 from tests.support.actors import expect_json
 from tests.support.bodies import build_retailer
@@ -43,3 +44,7 @@ def place_orders(network, order_count):
 
 def post_insight(network, start="2026-12-06", end="2027-01-04"):
     return network.admin.post("/insights", {"periodFrom": start, "periodTo": end})
+
+
+def list_placeholders(texts):
+    return {name for text in texts.values() for _, name, _, _ in Formatter().parse(text) if name}
