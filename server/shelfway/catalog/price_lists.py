@@ -1,19 +1,25 @@
 from uuid import UUID
 
-from sqlalchemy import exists, func, true
+from sqlalchemy import bindparam, exists, func, true
 from sqlalchemy.orm import Session
 
 from shelfway.catalog.events import publish_catalog_event
 from shelfway.catalog.models import PriceListItem, Product
-from shelfway.catalog.products import build_search_filter, select_visible_products
-from shelfway.catalog.schemas import PriceListItemRead, PriceListItemUpdate, PriceListQuery
+from shelfway.catalog.products import fetch_product_page, select_visible_products
+from shelfway.catalog.schemas import (
+    PriceListItemRead,
+    PriceListItemUpdate,
+    PriceListQuery,
+    ProductRead,
+)
 from shelfway.companies.models import Company
 from shelfway.core.errors import NotFoundError, RequiredValueError
-from shelfway.core.pagination import Page, fetch_page
-from shelfway.core.queries import AnySelect, IdOrParameter
+from shelfway.core.pagination import Page
+from shelfway.core.queries import AnySelect, IdOrParameter, list_schema_columns
 from shelfway.distributors.models import CompanyDistributor
 from shelfway.distributors.service import get_distributor
 from shelfway.memberships.models import ActiveMembership, Role
+from shelfway.memberships.statements import ScopedStatement
 from shelfway.retailers.models import CompanyRetailer
 
 
@@ -24,7 +30,8 @@ def select_priced_products(
     return (
         select_visible_products(membership)
         .with_only_columns(
-            *Product.__table__.columns,
+            *list_schema_columns(Product, ProductRead),
+            Product.name_key,
             func.coalesce(PriceListItem.price, Product.base_price).label("price"),
             func.coalesce(PriceListItem.in_stock, true()).label("in_stock"),
         )
@@ -57,9 +64,10 @@ def select_products_on_sale(
     return statement.where(~is_shop_deactivated)
 
 
-def select_price_list(membership: ActiveMembership, distributor_id: IdOrParameter) -> AnySelect:
+@ScopedStatement
+def select_price_list(membership: ActiveMembership) -> AnySelect:
     return (
-        select_products_on_sale(membership, distributor_id)
+        select_products_on_sale(membership, bindparam("distributor_id"))
         .join(Company, Company.id == Product.company_id)
         .add_columns(
             Product.id.label("product_id"),
@@ -76,18 +84,16 @@ def list_prices(
         raise RequiredValueError(field="distributorId")
     distributor_id = query.distributor_id or membership.org_id
     get_distributor(session, membership, distributor_id, field="distributorId")
-    statement = select_price_list(membership, distributor_id)
-    if query.search:
-        statement = statement.where(build_search_filter(query.search))
-    rows, next_cursor = fetch_page(session, statement, query, [Product.name_key, Product.id])
-    items = [PriceListItemRead.model_validate(row._asdict()) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    statement = select_price_list.bind(membership, distributor_id=distributor_id)
+    items, next_cursor = fetch_product_page(session, statement, query)
+    return Page[PriceListItemRead](items=items, next_cursor=next_cursor)
 
 
 def update_price(
     session: Session, membership: ActiveMembership, product_id: UUID, body: PriceListItemUpdate
 ) -> PriceListItemRead:
-    statement = select_price_list(membership, membership.org_id).where(Product.id == product_id)
+    statement = select_price_list.bind(membership, distributor_id=membership.org_id)
+    statement = statement.where(Product.id == product_id)
     product = session.execute(statement).first()
     if product is None:
         raise NotFoundError()

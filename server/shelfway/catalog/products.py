@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, or_, select
@@ -9,9 +10,10 @@ from shelfway.catalog.models import Product
 from shelfway.catalog.schemas import ProductCreate, ProductRead, ProductUpdate
 from shelfway.companies.models import Company
 from shelfway.companies.service import select_visible_companies
-from shelfway.core.pagination import Page, PageQuery, fetch_named_page
-from shelfway.core.queries import assign_attributes, get_one
+from shelfway.core.pagination import Page, PageQuery, fetch_dict_page
+from shelfway.core.queries import AnySelect, assign_attributes, get_one, list_schema_columns
 from shelfway.memberships.models import ActiveMembership, OrgType
+from shelfway.memberships.statements import ScopedStatement
 
 
 def select_visible_products(membership: ActiveMembership) -> Select[Product]:
@@ -33,17 +35,25 @@ def get_product(session: Session, membership: ActiveMembership, product_id: UUID
     return get_one(session, select_visible_products(membership).where(Product.id == product_id))
 
 
+@ScopedStatement
+def select_product_columns(membership: ActiveMembership) -> AnySelect:
+    columns = list_schema_columns(Product, ProductRead)
+    return select_visible_products(membership).with_only_columns(*columns, Product.name_key)
+
+
+def fetch_product_page(
+    session: Session, statement: AnySelect, query: PageQuery
+) -> tuple[list[dict[str, Any]], str | None]:
+    if query.search:
+        statement = statement.where(build_search_filter(query.search))
+    return fetch_dict_page(session, statement, query, [Product.name_key, Product.id])
+
+
 def list_products(
     session: Session, membership: ActiveMembership, query: PageQuery
 ) -> Page[ProductRead]:
-    products, next_cursor = fetch_named_page(
-        session,
-        select_visible_products(membership),
-        Product,
-        query,
-        build_search_filter(query.search),
-    )
-    return Page(items=list(map(ProductRead.model_validate, products)), next_cursor=next_cursor)
+    items, next_cursor = fetch_product_page(session, select_product_columns.bind(membership), query)
+    return Page[ProductRead](items=items, next_cursor=next_cursor)
 
 
 def create_product(session: Session, membership: ActiveMembership, body: ProductCreate) -> Product:

@@ -14,6 +14,7 @@ from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.core.errors import InvalidValueError
 from shelfway.core.models import NamedRecord
+from shelfway.core.queries import AnySelect, execute_core, fetch_dicts
 from shelfway.core.schemas import TEXT_PATTERN, ApiModel, CalendarDate, Instant, constrain_text
 
 Item = TypeVar("Item")
@@ -47,27 +48,49 @@ PageQueryDependency = Annotated[PageQuery, Query()]
 
 def fetch_page(
     session: Session,
-    statement: Select[*tuple[Any, ...]],
+    statement: AnySelect,
     query: PageQuery,
     sort_columns: SortColumns,
     *,
     descending: bool = False,
 ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
     """Return one page of rows and the next cursor. `sort_columns` must identify a row."""
-    if query.cursor:
-        sort_key, boundary = (
-            tuple_(*sort_columns),
-            tuple_(*decode_cursor(query.cursor, sort_columns)),
-        )
-        statement = statement.where(sort_key < boundary if descending else sort_key > boundary)
-    statement = statement.add_columns(
+    statement = limit_to_page(statement, query, sort_columns, descending=descending).add_columns(
         *(column.label(f"sort_{index}") for index, column in enumerate(sort_columns))
-    ).order_by(*(column.desc() if descending else column for column in sort_columns))
-    rows = session.execute(statement.limit(query.limit + 1)).all()
+    )
+    rows = session.execute(statement).all()
     if len(rows) <= query.limit:
         return rows, None
-    last_sort_values = rows[query.limit - 1][-len(sort_columns) :]
-    return rows[: query.limit], base64.urlsafe_b64encode(to_json(last_sort_values)).decode()
+    return rows[: query.limit], encode_cursor(rows[query.limit - 1][-len(sort_columns) :])
+
+
+def fetch_dict_page(
+    session: Session,
+    statement: AnySelect,
+    query: PageQuery,
+    sort_columns: Sequence[QueryableAttribute[Any]],
+    *,
+    descending: bool = False,
+) -> tuple[list[dict[str, Any]], str | None]:
+    """Like `fetch_page` but without the ORM, for a statement that selects `sort_columns`."""
+    statement = limit_to_page(statement, query, sort_columns, descending=descending)
+    rows = fetch_dicts(execute_core(session, statement))
+    if len(rows) <= query.limit:
+        return rows, None
+    last_row = rows[query.limit - 1]
+    return rows[: query.limit], encode_cursor([last_row[column.key] for column in sort_columns])
+
+
+def limit_to_page(
+    statement: AnySelect, query: PageQuery, sort_columns: SortColumns, *, descending: bool
+) -> AnySelect:
+    """Select the page and one more row, which shows whether another page follows."""
+    if query.cursor:
+        sort_key = tuple_(*sort_columns)
+        boundary = tuple_(*decode_cursor(query.cursor, sort_columns))
+        statement = statement.where(sort_key < boundary if descending else sort_key > boundary)
+    ordering = [column.desc() if descending else column for column in sort_columns]
+    return statement.order_by(*ordering).limit(query.limit + 1)
 
 
 def fetch_named_page(
@@ -84,6 +107,10 @@ def fetch_named_page(
         statement = statement.where(search_filter)
     rows, next_cursor = fetch_page(session, statement, query, [model.name_key, model.id])
     return [row[0] for row in rows], next_cursor
+
+
+def encode_cursor(sort_values: Sequence[Any]) -> str:
+    return base64.urlsafe_b64encode(to_json(sort_values)).decode()
 
 
 def decode_cursor(cursor: str, sort_columns: SortColumns) -> list[Any]:

@@ -4,7 +4,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import BindParameter, Executable, Result, Select
+from sqlalchemy import BindParameter, ColumnElement, Executable, Result, Select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -32,6 +32,11 @@ def fetch_dicts(result: AnyResult) -> list[dict[str, Any]]:
     """Return the rows as dicts, which Pydantic validates several times faster than objects."""
     names = tuple(result.keys())
     return [dict(zip(names, row, strict=True)) for row in result.all()]
+
+
+def list_schema_columns(model: type[Base], schema: type[BaseModel]) -> list[ColumnElement[Any]]:
+    """List the columns of `model` that are fields of `schema`."""
+    return [column for column in model.__table__.columns if column.key in schema.model_fields]
 
 
 def get_column_values(record: Base) -> dict[str, Any]:

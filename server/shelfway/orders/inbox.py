@@ -13,7 +13,7 @@ from shelfway.core.errors import NotFoundError, RequiredValueError
 from shelfway.deliveries.service import assign_order, get_executive
 from shelfway.memberships.models import ActiveMembership
 from shelfway.orders.errors import OrderStatusConflictError
-from shelfway.orders.filters import build_search_filter
+from shelfway.orders.filters import build_indexed_search_filter
 from shelfway.orders.models import Order
 from shelfway.orders.schemas import (
     BulkAction,
@@ -39,7 +39,9 @@ def count_orders(
     if query.company_id:
         orders = orders.where(Order.company_id == query.company_id)
     if query.search:
-        orders = orders.join(Retailer).where(build_search_filter(query.search))
+        orders = orders.join(Retailer).where(
+            build_indexed_search_filter(session, membership, query.search)
+        )
     counts = {status: StatusCount(status=status) for status in OrderStatus}
     by_status = orders.with_only_columns(Order.status, func.count()).group_by(Order.status)
     for status, count in session.execute(by_status):

@@ -26,6 +26,7 @@ from shelfway.memberships.statements import ScopedStatement
 from shelfway.orders import errors
 from shelfway.orders.events import announce_new_order
 from shelfway.orders.models import Order, OrderChannel, OrderLine, OrderStatusChange
+from shelfway.orders.numbers import format_order_number
 from shelfway.orders.pricing import SchemeTerms, calculate_line_price
 from shelfway.orders.schemas import OrderCreate, OrderLineCreate
 from shelfway.orders.states import OrderStatus
@@ -185,7 +186,7 @@ def reserve_order_number(session: Session, company_id: UUID) -> tuple[str, str]:
     sequence_number, time_zone = execute_core(
         session, INCREMENT_ORDER_NUMBER, {"company_id": company_id}
     ).one()
-    return f"SF-{sequence_number:06d}", time_zone
+    return format_order_number(sequence_number), time_zone
 
 
 def get_or_link_area_id(session: Session, retailer_id: UUID, company_id: UUID) -> UUID:

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cache
 
 from shelfway.memberships.models import Role
 
@@ -47,9 +48,12 @@ def is_action_permitted(action: OrderAction, role: Role, *, is_placer: bool) -> 
     return role in ACTION_RULES[action].roles and (is_placer or action is not OrderAction.CANCEL)
 
 
-def list_allowed_actions(status: OrderStatus, role: Role, *, is_placer: bool) -> list[OrderAction]:
-    return [
+@cache
+def list_allowed_actions(
+    status: OrderStatus, role: Role, *, is_placer: bool
+) -> tuple[OrderAction, ...]:
+    return tuple(
         action
         for action, rule in ACTION_RULES.items()
         if status in rule.from_statuses and is_action_permitted(action, role, is_placer=is_placer)
-    ]
+    )

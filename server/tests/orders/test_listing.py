@@ -1,3 +1,6 @@
+import pytest
+
+from shelfway.orders import filters
 from tests.support.actors import expect_json
 
 
@@ -36,3 +39,24 @@ def test_admin_cannot_read_a_competitor_order_of_a_shared_shop(network):
 
     assert network.admin.list_items("/orders") == []
     assert network.admin.get(f"/orders/{order['id']}").status_code == 404
+
+
+@pytest.mark.parametrize("search", ["2", "sf-000002", "#SF 2"])
+def test_search_finds_an_order_by_its_number(network, search):
+    for _ in range(3):
+        network.place_order()
+
+    orders = network.distributor.list_items("/orders", search=search)
+
+    assert [order["number"] for order in orders] == ["SF-000002"]
+
+
+@pytest.mark.parametrize("max_indexed_shop_count", [0, 200])
+def test_search_finds_orders_by_part_of_the_shop_name(network, monkeypatch, max_indexed_shop_count):
+    monkeypatch.setattr(filters, "MAX_INDEXED_SHOP_COUNT", max_indexed_shop_count)
+    order = network.place_order()
+    network.add_competitor().place_order()
+
+    orders = network.admin.list_items("/orders", search="KSHMI")
+
+    assert [item["id"] for item in orders] == [order["id"]]
