@@ -1,4 +1,5 @@
 import argparse
+import gc
 import json
 import sys
 from pathlib import Path
@@ -31,6 +32,8 @@ def run_serve(arguments: argparse.Namespace) -> None:
     configure_logging(settings.log_level)
     migrate_database(settings.database_url)
     app = create_app(settings, SmtpMailSender(settings), create_sms_sender(settings))
+    # Objects created by imports live forever, so the garbage collector need not visit them.
+    gc.freeze()
     structlog.get_logger().info("starting", host=arguments.host, port=arguments.port)
     uvicorn.run(
         app,

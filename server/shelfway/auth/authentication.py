@@ -12,7 +12,6 @@ from shelfway.auth.tokens import decode_token
 from shelfway.core.clock import get_current_time
 from shelfway.core.database import Database
 from shelfway.core.errors import UnauthenticatedError
-from shelfway.core.queries import execute_core
 from shelfway.core.settings import Settings
 from shelfway.memberships.models import ActiveMembership, Membership, MembershipStatus
 
@@ -48,18 +47,18 @@ class Caller:
     membership: ActiveMembership | None
 
 
-def authenticate_caller(
+async def authenticate_caller(
     database: Database, settings: Settings, token: str, membership_id: UUID | None
 ) -> Caller:
     auth_session_id = decode_token(settings, token)
-    with database.begin_read() as session:
-        parameters = {"auth_session_id": auth_session_id, "membership_id": membership_id}
-        row = execute_core(session, SELECT_CALLER, parameters).one_or_none()
+    parameters = {"auth_session_id": auth_session_id, "membership_id": membership_id}
+    row = await database.look_up_row(SELECT_CALLER, parameters)
     now = get_current_time()
     if row is None or row.expires_at <= now:
         raise UnauthenticatedError()
     if row.expires_at < now + service.SESSION_LIFETIME - RENEWAL_INTERVAL:
-        with database.begin_write() as session:
-            service.renew_auth_session(session, auth_session_id)
+        await database.run_write(
+            lambda session: service.renew_auth_session(session, auth_session_id)
+        )
     membership = row.id and ActiveMembership(row.id, row.user_id, row.org_id, row.role)
     return Caller(row.user_id, auth_session_id, membership)

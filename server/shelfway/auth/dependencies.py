@@ -11,7 +11,7 @@ from shelfway.core.errors import UnauthenticatedError
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
-def get_caller(
+async def get_caller(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
     database: DatabaseDependency,
     settings: SettingsDependency,
@@ -19,7 +19,7 @@ def get_caller(
 ) -> Caller:
     if credentials is None:
         raise UnauthenticatedError()
-    return authenticate_caller(database, settings, credentials.credentials, x_membership_id)
+    return await authenticate_caller(database, settings, credentials.credentials, x_membership_id)
 
 
 CallerDependency = Annotated[Caller, Depends(get_caller)]

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 from jose import JWTError, jwt
@@ -24,14 +25,23 @@ def encode_token(settings: Settings, auth_session_id: UUID) -> str:
 
 def decode_token(settings: Settings, token: str) -> UUID:
     """Return the session id in a valid token, or raise UnauthenticatedError."""
+    auth_session_id, expiry_timestamp = verify_token(settings.jwt_secret.get_secret_value(), token)
+    if expiry_timestamp < get_current_time().timestamp():
+        raise UnauthenticatedError()
+    return auth_session_id
+
+
+@lru_cache(maxsize=1024)
+def verify_token(secret: str, token: str) -> tuple[UUID, int]:
+    """Return the session id and the expiry. Only valid tokens are cached, as others raise."""
     try:
         claims = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            secret,
             algorithms=[ALGORITHM],
             audience=AUDIENCE,
             options={"require_exp": True, "require_sub": True, "require_aud": True},
         )
-        return UUID(claims["sub"])
+        return UUID(claims["sub"]), claims["exp"]
     except (JWTError, ValueError):
         raise UnauthenticatedError() from None

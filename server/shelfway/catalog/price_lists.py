@@ -17,7 +17,7 @@ from shelfway.core.errors import NotFoundError, RequiredValueError
 from shelfway.core.pagination import Page
 from shelfway.core.queries import AnySelect, IdOrParameter, list_schema_columns
 from shelfway.distributors.models import CompanyDistributor
-from shelfway.distributors.service import get_distributor
+from shelfway.distributors.service import check_distributor_visible
 from shelfway.memberships.models import ActiveMembership, Role
 from shelfway.memberships.statements import ScopedStatement
 from shelfway.retailers.models import CompanyRetailer
@@ -83,7 +83,7 @@ def list_prices(
     if query.distributor_id is None and membership.role is not Role.DISTRIBUTOR:
         raise RequiredValueError(field="distributorId")
     distributor_id = query.distributor_id or membership.org_id
-    get_distributor(session, membership, distributor_id, field="distributorId")
+    check_distributor_visible(session, membership, distributor_id)
     statement = select_price_list.bind(membership, distributor_id=distributor_id)
     items, next_cursor = fetch_product_page(session, statement, query)
     return Page[PriceListItemRead](items=items, next_cursor=next_cursor)

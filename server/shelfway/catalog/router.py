@@ -31,11 +31,12 @@ router = APIRouter(tags=["catalog"])
 
 
 @router.get("/products")
-def list_products(
+async def list_products(
     query: PageQueryDependency, membership: TradingMembership, database: DatabaseDependency
 ) -> Page[ProductRead]:
-    with database.begin_read() as session:
-        return products.list_products(session, membership, query)
+    return await database.run_read(
+        lambda session: products.list_products(session, membership, query)
+    )
 
 
 @router.post("/products", status_code=201)
@@ -64,13 +65,14 @@ def update_product(
 
 
 @router.get("/price-list")
-def list_prices(
+async def list_prices(
     query: Annotated[PriceListQuery, Query()],
     membership: TradingMembership,
     database: DatabaseDependency,
 ) -> Page[PriceListItemRead]:
-    with database.begin_read() as session:
-        return price_lists.list_prices(session, membership, query)
+    return await database.run_read(
+        lambda session: price_lists.list_prices(session, membership, query)
+    )
 
 
 @router.put("/price-list/{product_id}")

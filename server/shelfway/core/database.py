@@ -1,13 +1,14 @@
 import asyncio
 import sqlite3
 import threading
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Mapping
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Connection, Engine, create_engine, event, func, make_url, select
+from sqlalchemy import Engine, Executable, Row, create_engine, event, func, make_url, select
+from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.orm import Session
 
 SQLITE_PRAGMAS = (
@@ -25,8 +26,10 @@ WRITE_LOCK_KEY = 0
 Value = TypeVar("Value")
 
 
-def create_sqlite_engine(url: str, *, begin_statement: str, pool_size: int) -> Engine:
-    engine = create_engine(url, pool_size=pool_size, max_overflow=0, hide_parameters=True)
+def create_sqlite_engine(url: str, *, pool_size: int, max_overflow: int = 0) -> Engine:
+    engine = create_engine(
+        url, pool_size=pool_size, max_overflow=max_overflow, hide_parameters=True
+    )
 
     @event.listens_for(engine, "connect")
     def configure_connection(connection: sqlite3.Connection, _record: object) -> None:
@@ -35,11 +38,13 @@ def create_sqlite_engine(url: str, *, begin_statement: str, pool_size: int) -> E
         for pragma in SQLITE_PRAGMAS:
             connection.execute(f"PRAGMA {pragma}")
 
-    @event.listens_for(engine, "begin")
-    def begin_transaction(connection: Connection) -> None:
-        connection.exec_driver_sql(begin_statement)
-
     return engine
+
+
+def create_postgresql_engine(url: str, isolation_level: IsolationLevel) -> Engine:
+    return create_engine(
+        url, isolation_level=isolation_level, pool_pre_ping=True, hide_parameters=True
+    )
 
 
 class Database:
@@ -48,22 +53,25 @@ class Database:
     def __init__(self, url: str) -> None:
         self.is_sqlite = make_url(url).get_backend_name() == "sqlite"
         self._sqlite_write_lock = threading.Lock()
-        self._write_executor = ThreadPoolExecutor(1 if self.is_sqlite else 4, "writer")
         if self.is_sqlite:
-            self.write_engine = create_sqlite_engine(
-                url, begin_statement="BEGIN IMMEDIATE", pool_size=1
-            )
-            self.read_engine = create_sqlite_engine(url, begin_statement="BEGIN", pool_size=4)
+            self.write_engine = create_sqlite_engine(url, pool_size=1)
+            self.read_engine = create_sqlite_engine(url, pool_size=4)
+            self._lookup_engine = create_sqlite_engine(url, pool_size=1, max_overflow=-1)
         else:
-            self.write_engine = create_engine(url, pool_pre_ping=True, hide_parameters=True)
-            self.read_engine = create_engine(
-                url, pool_pre_ping=True, hide_parameters=True, isolation_level="REPEATABLE READ"
-            )
+            self.write_engine = create_postgresql_engine(url, "READ COMMITTED")
+            self.read_engine = create_postgresql_engine(url, "REPEATABLE READ")
+            self._lookup_engine = create_postgresql_engine(url, "AUTOCOMMIT")
+        # SQLite releases the interpreter lock for each row, so more threads only contend for it.
+        thread_count = 1 if self.is_sqlite else 4
+        self._write_executor = ThreadPoolExecutor(thread_count, "writer")
+        self._read_executor = ThreadPoolExecutor(thread_count, "reader")
 
     @contextmanager
     def begin_read(self) -> Iterator[Session]:
         """Read one consistent snapshot."""
         with Session(self.read_engine) as session:
+            if self.is_sqlite:
+                session.connection().exec_driver_sql("BEGIN")
             yield session
 
     @contextmanager
@@ -76,11 +84,21 @@ class Database:
         with Session(self.write_engine, expire_on_commit=False) as session:
             if self.is_sqlite:
                 with self._sqlite_write_lock, session.begin():
+                    session.connection().exec_driver_sql("BEGIN IMMEDIATE")
                     yield session
             else:
                 with session.begin():
                     acquire_advisory_locks(session, partition_id)
                     yield session
+
+    async def run_read(self, read: Callable[[Session], Value]) -> Value:
+        """Queue a short `read` of a hot path. A report would delay the others in the queue."""
+
+        def run_transaction() -> Value:
+            with self.begin_read() as session:
+                return read(session)
+
+        return await asyncio.wrap_future(self._read_executor.submit(run_transaction))
 
     async def run_write(
         self, write: Callable[[Session], Value], *, partition_id: UUID | None = None
@@ -93,6 +111,18 @@ class Database:
 
         return await asyncio.wrap_future(self._write_executor.submit(run_transaction))
 
+    async def look_up_row(
+        self, statement: Executable, parameters: Mapping[str, object]
+    ) -> Row[*tuple[Any, ...]] | None:
+        """Run one lookup by key, on a connection that no long read can occupy."""
+
+        def fetch_row() -> Row[*tuple[Any, ...]] | None:
+            with self._lookup_engine.connect() as connection:
+                return connection.execute(statement, parameters).one_or_none()
+
+        # A SQLite reader waits for no writer, and the lookup is quicker than a thread switch.
+        return fetch_row() if self.is_sqlite else await asyncio.to_thread(fetch_row)
+
     def update_statistics(self) -> None:
         """Refresh the statistics that SQLite chooses indexes by. PostgreSQL does so itself."""
         if self.is_sqlite:
@@ -102,7 +132,9 @@ class Database:
             self.read_engine.dispose()
 
     def close(self) -> None:
+        self._read_executor.shutdown()
         self._write_executor.shutdown()
+        self._lookup_engine.dispose()
         self.read_engine.dispose()
         self.write_engine.dispose()
 

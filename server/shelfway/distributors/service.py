@@ -1,20 +1,27 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import Select, bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from shelfway.areas.models import Area
 from shelfway.areas.service import resolve_area_ids, select_visible_areas
 from shelfway.companies.models import Company
 from shelfway.companies.service import select_visible_companies
-from shelfway.core.errors import ForbiddenError
+from shelfway.core.errors import ForbiddenError, NotFoundError
 from shelfway.core.pagination import Page, PageQuery, fetch_named_page
-from shelfway.core.queries import assign_attributes, get_changed_values, get_one, group_rows
+from shelfway.core.queries import (
+    AnySelect,
+    assign_attributes,
+    get_changed_values,
+    get_one,
+    group_rows,
+)
 from shelfway.distributors.errors import SharedDistributorError
 from shelfway.distributors.models import CompanyDistributor, Distributor, DistributorArea
 from shelfway.distributors.schemas import DistributorCreate, DistributorRead, DistributorUpdate
 from shelfway.memberships.models import ActiveMembership, OrgType, Role
+from shelfway.memberships.statements import ScopedStatement
 from shelfway.retailers.models import DistributorRetailer
 
 
@@ -42,6 +49,21 @@ def get_distributor(
 ) -> Distributor:
     statement = select_visible_distributors(membership).where(Distributor.id == distributor_id)
     return get_one(session, statement, field=field)
+
+
+@ScopedStatement
+def select_distributor_id(membership: ActiveMembership) -> AnySelect:
+    statement = select_visible_distributors(membership).with_only_columns(Distributor.id)
+    return statement.where(Distributor.id == bindparam("distributor_id"))
+
+
+def check_distributor_visible(
+    session: Session, membership: ActiveMembership, distributor_id: UUID
+) -> None:
+    if not select_distributor_id.execute(
+        session, membership, distributor_id=distributor_id
+    ).first():
+        raise NotFoundError(field="distributorId")
 
 
 def count_companies(session: Session, distributor_id: UUID) -> int:

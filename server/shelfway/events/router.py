@@ -75,7 +75,7 @@ class EventStream:
             await self._renew_subscription("heartbeat")
 
     async def _renew_subscription(self, message_type: str) -> None:
-        caller = await run_in_threadpool(self._authenticate_caller)
+        caller = await self._authenticate_caller()
         self._hub.set_topics(self._subscription, await run_in_threadpool(self._list_topics, caller))
         await run_in_threadpool(self._hub.start_listening)
         await self._send_message(message_type, self._credentials.membership_id or caller.user_id)
@@ -84,7 +84,7 @@ class EventStream:
         events = await self._subscription.receive_events(timeout_seconds)
         if not events:
             return
-        await run_in_threadpool(self._authenticate_caller)
+        await self._authenticate_caller()
         for event_type, record_id in dict.fromkeys((event.type, event.id) for event in events):
             if event_type is not EventType.ACCESS:
                 await self._send_message(event_type, record_id)
@@ -93,9 +93,9 @@ class EventStream:
     async def _send_message(self, message_type: str, record_id: UUID) -> None:
         await self._websocket.send_json({"type": message_type, "id": str(record_id)})
 
-    def _authenticate_caller(self) -> Caller:
+    async def _authenticate_caller(self) -> Caller:
         token, membership_id = self._credentials.token, self._credentials.membership_id
-        caller = authenticate_caller(self._database, self._settings, token, membership_id)
+        caller = await authenticate_caller(self._database, self._settings, token, membership_id)
         if membership_id is not None and caller.membership is None:
             raise InactiveMembershipError()
         return caller

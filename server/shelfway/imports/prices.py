@@ -28,7 +28,8 @@ class PricePlanner:
     ) -> None:
         self.plan = ImportPlan()
         self.distributor_id = membership.org_id
-        statement = select_price_list(membership, membership.org_id).with_only_columns(
+        price_list = select_price_list.bind(membership, distributor_id=membership.org_id)
+        statement = price_list.with_only_columns(
             Product.id,
             Product.company_id,
             Product.sku,

@@ -2,7 +2,7 @@ import sqlite3
 from typing import Literal
 
 from alembic import context
-from sqlalchemy import TypeDecorator, event
+from sqlalchemy import TypeDecorator, Uuid, event
 
 import shelfway.routers  # noqa: F401  (registers every model)
 from shelfway.core.database import Database
@@ -14,6 +14,8 @@ def render_item(kind: str, item: object, _context: object) -> str | Literal[Fals
     """Write a custom type as its storage type, so that migrations import no application code."""
     if kind == "type" and isinstance(item, TypeDecorator):
         return f"sa.{item.impl!r}"
+    if kind == "type" and isinstance(item, Uuid):
+        return "sa.Uuid()"
     return False
 
 

@@ -20,7 +20,7 @@ from shelfway.core.money import MAX_ORDER_TOTAL, format_money
 from shelfway.core.queries import AnySelect, execute_core, get_column_values
 from shelfway.core.schemas import MAX_QTY
 from shelfway.distributors.models import CompanyDistributor
-from shelfway.distributors.service import get_distributor
+from shelfway.distributors.service import check_distributor_visible
 from shelfway.memberships.models import ActiveMembership
 from shelfway.memberships.statements import ScopedStatement
 from shelfway.orders import errors
@@ -39,6 +39,7 @@ from shelfway.schemes.service import find_eligible_terms
 MAX_BOOKING_AGE = timedelta(hours=72)
 
 PricedProduct = Row[*tuple[Any, ...]]
+LineValues = dict[str, Any]
 
 # The statements below are built once, because placement is the server's hottest path.
 SELECT_REPLAYED_ID = select(Order.id).filter_by(
@@ -89,7 +90,7 @@ def find_replayed_order_id(session: Session, membership_id: UUID, client_id: UUI
 
 
 def place_order(session: Session, membership: ActiveMembership, body: OrderCreate) -> Order:
-    """Store the order and return a copy of it that is not attached to `session`."""
+    """Store the order and return a copy, without lines, that is not attached to `session`."""
     quantities = merge_quantities(body.lines)
     check_distributor_supplies(session, membership, body.distributor_id, body.retailer_id)
     products = get_orderable_products(session, membership, body.distributor_id, quantities)
@@ -100,6 +101,10 @@ def place_order(session: Session, membership: ActiveMembership, body: OrderCreat
     booked_at = resolve_booking_time(body.booked_at)
     order_date = get_local_date(booked_at, time_zone)
     schemes = find_eligible_terms(session, quantities, area_id=area_id, order_date=order_date)
+    lines = [
+        build_line(products[product_id], qty, schemes[product_id])
+        for product_id, qty in quantities.items()
+    ]
     order = Order(
         id=generate_id(),
         number=number,
@@ -115,14 +120,15 @@ def place_order(session: Session, membership: ActiveMembership, body: OrderCreat
         booked_at=booked_at,
         order_date=order_date,
         note=body.note or None,
-        lines=[
-            build_line(position, products[product_id], qty, schemes[product_id])
-            for position, (product_id, qty) in enumerate(quantities.items())
-        ],
+        line_count=len(lines),
+        gross=sum(line["net"] + line["discount"] for line in lines),
+        discount=sum(line["discount"] for line in lines),
+        net=sum(line["net"] for line in lines),
+        free_qty=sum(line["free_qty"] for line in lines),
+        ordered_qty=quantities.total(),
     )
-    order.update_totals()
     check_totals(order, body)
-    insert_order(session, order)
+    insert_order(session, order, lines)
     add_order_to_summaries(session.connection(), order.id)
     announce_new_order(session, order)
     return order
@@ -148,7 +154,7 @@ def check_distributor_supplies(
     if link is None:
         raise NotFoundError(field="retailerId")
     if link.active is None:
-        get_distributor(session, membership, distributor_id, field="distributorId")
+        check_distributor_visible(session, membership, distributor_id)
     if not link.active:
         raise errors.DistributorUnavailableError()
 
@@ -207,21 +213,21 @@ def resolve_booking_time(booked_at: datetime | None) -> datetime:
     return booked_at if booked_at and now - MAX_BOOKING_AGE <= booked_at <= now else now
 
 
-def build_line(
-    position: int, product: PricedProduct, qty: int, schemes: list[SchemeTerms]
-) -> OrderLine:
-    line = OrderLine(
-        position=position,
-        product_id=product.id,
-        name=product.name,
-        sku=product.sku,
-        unit_price=product.price,
-        eligible_schemes=schemes,
-        ordered_qty=qty,
-        qty=qty,
-    )
-    line.set_price(calculate_line_price(qty=qty, unit_price=product.price, schemes=schemes))
-    return line
+def build_line(product: PricedProduct, qty: int, schemes: list[SchemeTerms]) -> LineValues:
+    price = calculate_line_price(qty=qty, unit_price=product.price, schemes=schemes)
+    return {
+        "product_id": product.id,
+        "name": product.name,
+        "sku": product.sku,
+        "unit_price": product.price,
+        "eligible_schemes": schemes,
+        "ordered_qty": qty,
+        "qty": qty,
+        "scheme_id": price.scheme_id,
+        "discount": price.discount,
+        "net": price.net,
+        "free_qty": price.free_qty,
+    }
 
 
 def check_totals(order: Order, body: OrderCreate) -> None:
@@ -232,13 +238,12 @@ def check_totals(order: Order, body: OrderCreate) -> None:
         raise errors.PriceChangedError(net=format_money(order.net), freeQty=order.free_qty)
 
 
-def insert_order(session: Session, order: Order) -> None:
-    """Insert with Core, which takes a third of the time of a flush."""
+def insert_order(session: Session, order: Order, lines: list[LineValues]) -> None:
     execute_core(session, INSERT_ORDER, get_column_values(order))
     execute_core(
         session,
         INSERT_LINES,
-        [get_column_values(line) | {"order_id": order.id} for line in order.lines],
+        [line | {"order_id": order.id, "position": index} for index, line in enumerate(lines)],
     )
     execute_core(
         session,

@@ -28,11 +28,10 @@ router = APIRouter(prefix="/orders", tags=["orders"])
 
 
 @router.get("")
-def list_orders(
+async def list_orders(
     query: Annotated[OrderQuery, Query()], membership: AnyMembership, database: DatabaseDependency
 ) -> Page[OrderSummary]:
-    with database.begin_read() as session:
-        return reading.list_orders(session, membership, query)
+    return await database.run_read(lambda session: reading.list_orders(session, membership, query))
 
 
 @router.post("", status_code=201, responses=describe_replay(OrderRead))
