@@ -14,6 +14,7 @@ class NotificationType(StrEnum):
     ORDER_STATUS_CHANGED = "order_status_changed"
     ORDER_EDITED = "order_edited"
     DELIVERY_ASSIGNED = "delivery_assigned"
+    DELIVERY_FAILED = "delivery_failed"
     INVITE_RECEIVED = "invite_received"
 
 

@@ -57,6 +57,8 @@ def announce_order_action(
     elif action is OrderAction.ASSIGN and order.delivery_user_id != previous_delivery_user_id:
         notification_type = NotificationType.DELIVERY_ASSIGNED
         audiences = [party for party in list_parties(order) if party.role is Role.DELIVERY]
+    elif action is OrderAction.DELIVER:
+        notification_type, audiences = NotificationType.DELIVERY_FAILED, list_parties(order)
     else:
         return
     for audience in audiences:

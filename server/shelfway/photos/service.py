@@ -36,8 +36,8 @@ def get_subject_record(
 def get_writable_subject(
     membership: ActiveMembership, subject_type: PhotoSubjectType
 ) -> PhotoSubject:
-    subject = PHOTO_SUBJECTS.get(subject_type)
-    if subject is None or membership.role is not subject.uploader_role:
+    subject = PHOTO_SUBJECTS[subject_type]
+    if membership.role is not subject.uploader_role:
         raise ForbiddenError()
     return subject
 

@@ -2,6 +2,8 @@ from dataclasses import replace
 
 import pytest
 
+from tests.support.deliveries import add_executive, post_assignment, send_out_order
+from tests.support.field import create_sales_team
 from tests.support.network import Network, create_network
 from tests.support.photos import upload_photo
 from tests.support.sockets import collect_events
@@ -47,6 +49,24 @@ def test_staff_receive_no_order_of_others(api, network, role, inviter):
     member = api.add_member(getattr(network, inviter), role)
 
     assert collect_events(member, network.place_order, "order") == []
+
+
+def test_previous_executive_receives_a_reassignment(network):
+    executive, colleague = add_executive(network), add_executive(network)
+    order = send_out_order(network, executive)
+
+    ids = collect_events(executive, lambda: post_assignment(network, order, colleague), "order")
+
+    assert ids == [order["id"]]
+
+
+def test_sales_executive_receives_a_change_to_an_order_they_booked(network):
+    sales = create_sales_team(network).sales
+    order = sales.create("/orders", network.build_order())
+
+    ids = collect_events(sales, lambda: network.advance_order(order, "accept"), "order")
+
+    assert ids == [order["id"]]
 
 
 def test_socket_of_another_workspace_receives_no_order(api, network):

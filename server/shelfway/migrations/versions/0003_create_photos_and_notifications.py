@@ -51,6 +51,7 @@ def upgrade() -> None:
                 "order_status_changed",
                 "order_edited",
                 "delivery_assigned",
+                "delivery_failed",
                 "invite_received",
                 name="notificationtype",
                 native_enum=False,
