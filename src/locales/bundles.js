@@ -1,0 +1,8 @@
+/** Each feature's texts. They are merged, so several can add keys under `errors` or `tabs`. */
+export const BUNDLES = [
+  {en: require('./common/en.json'), hi: require('./common/hi.json')},
+  {en: require('./errors/en.json'), hi: require('./errors/hi.json')},
+  {en: require('./ordering/en.json'), hi: require('./ordering/hi.json')},
+  {en: require('./session/en.json'), hi: require('./session/hi.json')},
+  {en: require('./sync/en.json'), hi: require('./sync/hi.json')},
+];

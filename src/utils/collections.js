@@ -1,0 +1,32 @@
+export const sumBy = (items, getValue) =>
+  items.reduce((sum, item) => sum + getValue(item), 0);
+
+/** @returns {Map} The items by key, in the order of first appearance. */
+export const groupBy = (items, getKey) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return groups;
+};
+
+/** Caches the result of a function of one string. */
+export const memoize = compute => {
+  const results = new Map();
+  return key => {
+    if (!results.has(key)) {
+      results.set(key, compute(key));
+    }
+    return results.get(key);
+  };
+};
+
+/** Chooses the same option for the same text on every phone. */
+export const pickByText = (options, text) =>
+  options[
+    sumBy([...text], character => character.codePointAt(0)) % options.length
+  ];
