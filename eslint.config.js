@@ -25,6 +25,12 @@ const DEVICE_IMPORTS = {
   group: [...DEVICE_LIBRARIES, '**/device/**'],
   message: 'Use the adapter in `services`, which index.js passes to App.',
 };
+const AUTO_OBSERVABLE = {
+  name: 'mobx',
+  importNames: ['makeAutoObservable'],
+  message:
+    'It throws on the #private fields that Babel compiles for the phone.',
+};
 const declareGlobals = names =>
   Object.fromEntries(names.map(name => [name, 'readonly']));
 
@@ -55,7 +61,7 @@ module.exports = [
       'no-console': 'error',
       'no-restricted-imports': [
         'error',
-        {patterns: [DEV_IMPORTS, DEVICE_IMPORTS]},
+        {patterns: [DEV_IMPORTS, DEVICE_IMPORTS], paths: [AUTO_OBSERVABLE]},
       ],
     },
   },

@@ -1,0 +1,14 @@
+import {ShopStore} from '../models/shop/shop-store';
+import {useWorkspaceStore} from './use-stores';
+
+/** The chosen distributor and cart of `retailer`, by default the retailer user's own shop. */
+export const useCart = otherRetailer => {
+  const shop = useWorkspaceStore(ShopStore);
+  const retailer = otherRetailer ?? shop.ownRetailer;
+  const distributor = shop.getChosenDistributor(retailer);
+  return {
+    shop,
+    retailer,
+    cart: distributor && shop.getCart(retailer, distributor),
+  };
+};

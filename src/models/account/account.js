@@ -1,0 +1,127 @@
+import {action, makeObservable, observableRef, reaction} from 'mobx';
+import {AppState} from 'react-native';
+import {getCurrentUser} from '../../services/api/auth';
+import * as membershipsApi from '../../services/api/memberships';
+import {Cache} from '../data/cache';
+import {ChangeFeed} from '../data/change-feed';
+import {fetchAllPages} from '../data/paged-list';
+import {Resource} from '../data/resource';
+import {ITEM_TYPES} from '../sync/item-types';
+import {SyncQueue} from '../sync/sync-queue';
+import {Workspace} from '../workspace/workspace';
+
+const ACTIVE_MEMBERSHIP_CACHE_NAME = 'activeMembershipId';
+
+/** Everything that belongs to one sign-in: the user, the queue and the open workspace. */
+export class Account {
+  /** @type {Workspace | null} */
+  workspace = null;
+
+  #saveUser;
+  #disposers = [];
+  #isDisposed = false;
+
+  constructor({services, connectivity, api, user, saveUser}) {
+    Object.assign(this, {services, connectivity, api, user});
+    this.#saveUser = saveUser;
+    this.cache = new Cache(services.storage, user.id);
+    this.changes = new ChangeFeed();
+    this.memberships = new Resource(this, {
+      cacheName: 'memberships',
+      topics: ['membership'],
+      fetchData: () =>
+        fetchAllPages(params => membershipsApi.listMemberships(api, params)),
+    });
+    this.syncQueue = new SyncQueue({
+      userId: user.id,
+      api,
+      services,
+      itemTypes: ITEM_TYPES,
+      onSent: item =>
+        this.workspace?.changes.publish(...ITEM_TYPES[item.type].topics),
+    });
+    makeObservable(this, {
+      user: observableRef,
+      workspace: observableRef,
+      setUser: action,
+      openWorkspace: action,
+    });
+  }
+
+  /** Reopens the last workspace from storage alone, so that the app starts with no signal. */
+  async restore() {
+    await Promise.all([this.memberships.restore(), this.syncQueue.restore()]);
+    this.openWorkspace(
+      (await this.cache.read(ACTIVE_MEMBERSHIP_CACHE_NAME))?.value,
+    );
+  }
+
+  start() {
+    const appState = AppState.addEventListener(
+      'change',
+      state => state === 'active' && this.refresh(),
+    );
+    this.#disposers = [
+      () => appState.remove(),
+      this.memberships.watch(),
+      reaction(
+        () => this.connectivity.isOnline,
+        isOnline => isOnline && this.refresh(),
+      ),
+      reaction(
+        () => this.memberships.data,
+        () => this.openWorkspace(this.workspace?.membership.id),
+      ),
+    ];
+    this.syncQueue.flush();
+    // Offline, the stored profile stays in use.
+    getCurrentUser(this.api)
+      .then(user => this.setUser(user))
+      .catch(() => {});
+  }
+
+  /** Reloads the shown data, and resolves when the queue has been tried. */
+  refresh() {
+    this.changes.publishAll();
+    this.workspace?.changes.publishAll();
+    return this.syncQueue.flush();
+  }
+
+  async setUser(user) {
+    if (!this.#isDisposed) {
+      this.user = user;
+      await this.#saveUser(user);
+    }
+  }
+
+  /** Closes the open workspace instead if `membershipId` is not an active membership. */
+  openWorkspace(membershipId) {
+    const membership = this.memberships.data?.find(
+      ({id, status}) => id === membershipId && status === 'active',
+    );
+    if (membership && membership.id === this.workspace?.membership.id) {
+      this.workspace.setMembership(membership);
+      return;
+    }
+    this.workspace?.dispose();
+    this.workspace = membership ? new Workspace(this, membership) : null;
+    this.cache.write(ACTIVE_MEMBERSHIP_CACHE_NAME, membership?.id ?? null);
+  }
+
+  async acceptInvite(inviteId) {
+    const membership = await membershipsApi.acceptInvite(this.api, inviteId);
+    const others = this.memberships.data.filter(
+      ({id}) => ![inviteId, membership.id].includes(id),
+    );
+    this.memberships.setData([...others, membership]);
+    this.openWorkspace(membership.id);
+  }
+
+  dispose() {
+    this.#isDisposed = true;
+    this.#disposers.forEach(dispose => dispose());
+    this.workspace?.dispose();
+    this.syncQueue.dispose();
+    this.cache.close();
+  }
+}

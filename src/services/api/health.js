@@ -1,0 +1,1 @@
+export const checkHealth = api => api.get('/health');

@@ -1,0 +1,6 @@
+/** @returns {Promise<import('./schema').PageMembershipRead>} */
+export const listMemberships = (api, params) => api.get('/memberships', params);
+
+/** @returns {Promise<import('./schema').MembershipRead>} */
+export const acceptInvite = (api, membershipId) =>
+  api.post(`/memberships/${membershipId}/accept`);
