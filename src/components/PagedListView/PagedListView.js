@@ -1,0 +1,71 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {useColors} from '../../theme';
+import {getErrorMessage} from '../../utils/errors';
+import {ErrorState} from '../EmptyState/ErrorState';
+import {NoResults} from '../EmptyState/NoResults';
+import {List} from '../List/List';
+import {Notice} from '../Notice/Notice';
+import {ResourceView} from '../ResourceView/ResourceView';
+import {Skeleton} from '../Skeleton/Skeleton';
+
+const NextPageStatus = observer(({list}) => {
+  const {t} = useTranslation();
+  const colors = useColors();
+  return list.nextPageError ? (
+    <Notice
+      tone="warning"
+      text={getErrorMessage(list.nextPageError)}
+      action={{title: t('common.tryAgain'), onPress: list.loadMore}}
+    />
+  ) : (
+    <ActivityIndicator color={colors.primary} />
+  );
+});
+
+/**
+ * Shows a PagedList in all its states; other props go to List. With `isHeaderContent`, a `header`
+ * holds records of its own, so it is shown even when the list is empty or cannot be loaded.
+ */
+export const PagedListView = ({
+  list,
+  emptyState,
+  isHeaderContent,
+  ...props
+}) => {
+  const hasOwnContent = Boolean(isHeaderContent && props.header);
+  const renderContent = ({items, nextCursor, search}) => {
+    if (list.error && search !== list.searchText.trim()) {
+      return <ErrorState error={list.error} onRetry={list.load} />;
+    }
+    if (items.length === 0 && search) {
+      return (
+        <NoResults query={search} onClear={() => list.setSearchText('')} />
+      );
+    }
+    if (items.length === 0 && !hasOwnContent) {
+      return emptyState;
+    }
+    return (
+      <List
+        scrollResetKey={search}
+        items={items}
+        onRefresh={list.load}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        footer={nextCursor && <NextPageStatus list={list} />}
+        {...props}
+      />
+    );
+  };
+
+  return (
+    <ResourceView
+      resource={list}
+      skeleton={<Skeleton hasTile={props.isGrouped} />}
+      fallback={hasOwnContent ? <List items={[]} {...props} /> : undefined}>
+      {renderContent}
+    </ResourceView>
+  );
+};

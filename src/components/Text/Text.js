@@ -1,0 +1,37 @@
+import {Text as NativeText} from 'react-native';
+import {typography, useColors} from '../../theme';
+
+const TITLE_VARIANTS = ['display', 'figure', 'title', 'button', 'rowTitle'];
+const TABULAR_DIGITS = {fontVariant: ['tabular-nums']};
+export const MAX_FONT_SCALE = 1.6;
+
+const getDefaultColor = variant => {
+  if (variant === 'caption') {
+    return 'muted';
+  }
+  return TITLE_VARIANTS.includes(variant) ? 'title' : 'text';
+};
+
+/** `variant` names a style in `typography`, and `color` a theme color. */
+export const Text = ({
+  variant = 'body',
+  color = getDefaultColor(variant),
+  align,
+  tabular,
+  style,
+  ...props
+}) => {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        {color: colors[color], textAlign: align},
+        tabular && TABULAR_DIGITS,
+        style,
+      ]}
+      {...props}
+    />
+  );
+};

@@ -1,0 +1,35 @@
+import {observer} from 'mobx-react-lite';
+import {Fragment, useState} from 'react';
+import {View} from 'react-native';
+import {useAccount} from '../../hooks';
+import {getErrorMessage} from '../../utils/errors';
+import {Divider} from '../Card/Card';
+import {Notice} from '../Notice/Notice';
+import {WorkspaceRow} from './WorkspaceRow';
+
+/** The user's memberships and invites. Choosing one opens it, then calls `onChosen`. */
+export const WorkspaceList = observer(({onChosen}) => {
+  const account = useAccount();
+  const [error, setError] = useState(null);
+
+  const openWorkspace = membershipId => {
+    onChosen?.();
+    account.openWorkspace(membershipId);
+  };
+
+  return (
+    <View>
+      {error && <Notice tone="danger" text={getErrorMessage(error)} />}
+      {account.memberships.data.map((membership, index) => (
+        <Fragment key={membership.id}>
+          {index > 0 && <Divider />}
+          <WorkspaceRow
+            membership={membership}
+            onOpen={() => openWorkspace(membership.id)}
+            onAccept={() => account.acceptInvite(membership.id).catch(setError)}
+          />
+        </Fragment>
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,62 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {useAccount} from '../../hooks';
+import {Avatar} from '../Avatar/Avatar';
+import {Badge} from '../Badge/Badge';
+import {Button} from '../Button/Button';
+import {Icon} from '../Icon/Icon';
+import {ListRow} from '../ListRow/ListRow';
+
+const ORG_TONES = {
+  company: 'warning',
+  distributor: 'primary',
+  retailer: 'success',
+};
+
+export const WorkspaceRow = observer(({membership, onOpen, onAccept}) => {
+  const {t} = useTranslation();
+  const {workspace, syncQueue} = useAccount();
+  const {id, orgName, orgType, role, status} = membership;
+
+  if (status === 'invited') {
+    return (
+      <ListRow
+        leading={<Avatar name={orgName} tone="violet" />}
+        title={orgName}
+        subtitle={t('workspaces.invitedAs', {role: t(`roles.${role}`)})}
+        action={
+          <Button
+            compact
+            variant="secondary"
+            title={t('common.accept')}
+            onPress={onAccept}
+          />
+        }
+      />
+    );
+  }
+
+  const waitingCount = syncQueue.countItems(
+    syncQueue.items.filter(item => item.membershipId === id),
+  );
+  let trailing;
+  if (id === workspace?.membership.id) {
+    trailing = <Icon name="check-circle" color="primary" />;
+  } else if (waitingCount > 0) {
+    trailing = (
+      <Badge
+        tone="warning"
+        text={t('workspaces.waiting', {count: waitingCount})}
+      />
+    );
+  }
+  return (
+    <ListRow
+      leading={<Avatar name={orgName} tone={ORG_TONES[orgType]} />}
+      title={orgName}
+      subtitle={t(`roles.${role}`)}
+      trailing={trailing}
+      onPress={onOpen}
+    />
+  );
+});

@@ -1,0 +1,21 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAccount} from '../../hooks';
+import {Sheet} from '../Sheet/Sheet';
+import {WorkspaceList} from './WorkspaceList';
+
+export const WorkspaceSheet = ({isOpen, onClose}) => {
+  const {t} = useTranslation();
+  const {memberships} = useAccount();
+  useEffect(() => {
+    if (isOpen) {
+      memberships.load();
+    }
+  }, [isOpen, memberships]);
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('workspaces.switch')}>
+      <WorkspaceList onChosen={onClose} />
+    </Sheet>
+  );
+};
