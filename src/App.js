@@ -1,0 +1,59 @@
+import {observer} from 'mobx-react-lite';
+import {useEffect, useState} from 'react';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {ToastHost} from './components';
+import {
+  AccountContext,
+  StoresContext,
+  WorkspaceContext,
+  useStores,
+} from './hooks';
+import './locales/i18n';
+import {createStores} from './models/create-stores';
+import {RootNavigator} from './navigation/RootNavigator';
+import {ThemeProvider, createStyles, useIsDark} from './theme';
+
+const SessionGate = observer(() => {
+  const {isRestored, account} = useStores().session;
+  return isRestored ? (
+    <AccountContext value={account}>
+      <WorkspaceContext value={account?.workspace}>
+        <RootNavigator
+          key={account?.workspace?.membership.id ?? account?.user.id}
+        />
+      </WorkspaceContext>
+    </AccountContext>
+  ) : null;
+});
+
+const AppRoot = ({services}) => {
+  const styles = useStyles();
+  const [stores, setStores] = useState(null);
+
+  useEffect(() => {
+    const newStores = createStores(services);
+    newStores.session.restore();
+    setStores(newStores);
+    return newStores.dispose;
+  }, [services]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
+      <StoresContext value={stores}>{stores && <SessionGate />}</StoresContext>
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+};
+
+/** `services` holds the adapters for everything native: real on a phone, fake in dev/. */
+export const App = ({services}) => (
+  <ThemeProvider>
+    <AppRoot services={services} />
+  </ThemeProvider>
+);
+
+const useStyles = createStyles(colors => ({
+  root: {flex: 1, backgroundColor: colors.background},
+}));

@@ -1,0 +1,62 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {Button, IconTile, ListRow} from '../../../components';
+import {formatCurrency, formatNumber} from '../../../utils/format-number';
+import {CartProductRow} from '../Shop/CartProductRow';
+
+export const CartLine = observer(({cart, product, onEditQuantity}) => {
+  const {t} = useTranslation();
+  const {currency} = product.company;
+  const {qty, net, discount, freeQty} = cart.priceProduct(
+    product,
+    cart.getQty(product.id),
+  );
+
+  let badgeText;
+  if (discount > 0) {
+    badgeText = t('cart.saved', {
+      amount: formatCurrency(discount, currency, {trimZeros: true}),
+    });
+  } else if (freeQty > 0) {
+    badgeText = t('cart.freeBadge', {qty: formatNumber(freeQty)});
+  }
+
+  return (
+    <CartProductRow
+      cart={cart}
+      product={product}
+      qty={qty}
+      subtitle={`${formatNumber(qty)} × ${formatCurrency(product.unitPrice, currency)}`}
+      amount={formatCurrency(net, currency)}
+      badgeText={badgeText}
+      onEditQuantity={onEditQuantity}
+    />
+  );
+});
+
+export const UnavailableCartLine = observer(
+  ({cart, line: {productId, name}}) => {
+    const {t} = useTranslation();
+    return (
+      <ListRow
+        leading={<IconTile icon="cart-off" tone="danger" size={48} />}
+        title={name}
+        subtitle={
+          cart.catalog.productsById.has(productId)
+            ? t('shop.outOfStock')
+            : t('cart.noLongerSold')
+        }
+        subtitleColor="danger"
+        action={
+          <Button
+            compact
+            variant="danger"
+            title={t('common.remove')}
+            label={t('cart.removeProduct', {name})}
+            onPress={() => cart.removeProduct(productId)}
+          />
+        }
+      />
+    );
+  },
+);

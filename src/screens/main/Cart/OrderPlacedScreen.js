@@ -1,0 +1,94 @@
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  ListCard,
+  ListRow,
+  Screen,
+  Text,
+} from '../../../components';
+import {useAccount, useWorkspace} from '../../../hooks';
+import {getErrorMessage} from '../../../utils/errors';
+import {formatAmount} from '../../../utils/format-number';
+
+const OUTCOME_LOOKS = {
+  sent: {icon: 'check-bold', tone: 'success'},
+  waiting: {icon: 'cloud-upload-outline', tone: 'primary'},
+  failed: {icon: 'alert-circle-outline', tone: 'danger'},
+};
+
+const PlacedOrderRow = observer(({item, onOpen}) => {
+  const {t} = useTranslation();
+  const order = useAccount().syncQueue.sentRecords.get(item.clientId);
+  const {companyName, currency, lines} = item.summary;
+  return (
+    <ListRow
+      title={order?.number ?? companyName}
+      subtitle={t('common.itemCount', {count: lines.length})}
+      trailing={
+        <Text variant="rowTitle">
+          {formatAmount(order?.net ?? item.payload.expectedNet, currency)}
+        </Text>
+      }
+      onPress={order && (() => onOpen(order.id))}
+    />
+  );
+});
+
+/** Follows the queued orders `route.params.items` until the server has them. */
+const OrderPlacedScreen = observer(({navigation, route}) => {
+  const {t} = useTranslation();
+  const {syncQueue} = useAccount();
+  const {role} = useWorkspace().membership;
+  const {items} = route.params;
+  const unsentItems = items
+    .map(item => syncQueue.findItem(item.clientId))
+    .filter(Boolean);
+  const error = unsentItems.find(item => item.error)?.error;
+  const outcome = error
+    ? 'failed'
+    : unsentItems.length > 0
+      ? 'waiting'
+      : 'sent';
+  const distributor = items[0].summary.distributor.name;
+
+  const finish = () =>
+    role === 'retailer'
+      ? navigation.popTo('Tabs', {screen: 'MyOrdersTab'})
+      : navigation.goBack();
+  const footer = error ? (
+    <Button
+      grow
+      title={t('orderPlaced.review')}
+      onPress={() => navigation.replace('SyncStatus')}
+    />
+  ) : (
+    <Button grow title={t('common.done')} onPress={finish} />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <EmptyState
+        {...OUTCOME_LOOKS[outcome]}
+        title={t(`orderPlaced.${outcome}Title`)}
+        message={
+          error
+            ? getErrorMessage(error)
+            : t(`orderPlaced.${outcome}Message`, {distributor})
+        }>
+        <ListCard>
+          {items.map(item => (
+            <PlacedOrderRow
+              key={item.clientId}
+              item={item}
+              onOpen={orderId => navigation.replace('OrderDetail', {orderId})}
+            />
+          ))}
+        </ListCard>
+      </EmptyState>
+    </Screen>
+  );
+});
+
+export default OrderPlacedScreen;

@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {Avatar, IconButton, ListCard, ListRow} from '../../../components';
+import {useServices, useWorkspace} from '../../../hooks';
+
+const PartyRow = ({name, subtitle, phone, tone}) => {
+  const {t} = useTranslation();
+  const {links} = useServices();
+  return (
+    <ListRow
+      leading={<Avatar name={name} tone={tone} />}
+      title={name}
+      subtitle={subtitle}
+      action={
+        phone && (
+          <IconButton
+            icon="phone-outline"
+            tone="success"
+            label={t('common.call', {name})}
+            onPress={() => links.callPhone(phone)}
+          />
+        )
+      }
+    />
+  );
+};
+
+/** The parties of the order other than the user's own organization. */
+export const OrderPartiesCard = ({order}) => {
+  const {t} = useTranslation();
+  const {orgType} = useWorkspace().membership;
+  return (
+    <ListCard>
+      {orgType !== 'retailer' && (
+        <PartyRow
+          name={order.retailerName}
+          subtitle={t('roles.retailer')}
+          phone={order.retailerPhone}
+          tone="success"
+        />
+      )}
+      {orgType !== 'distributor' && (
+        <PartyRow
+          name={order.distributorName}
+          subtitle={
+            orgType === 'retailer'
+              ? t('orderDetail.yourDistributor')
+              : t('roles.distributor')
+          }
+          phone={order.distributorPhone}
+        />
+      )}
+      {orgType === 'distributor' && (
+        <PartyRow
+          name={order.companyName}
+          subtitle={t('orderDetail.company')}
+          tone="warning"
+        />
+      )}
+      {order.channel === 'sales' && (
+        <PartyRow
+          name={order.placedByName}
+          subtitle={t('orderDetail.bookedBy')}
+          tone="violet"
+        />
+      )}
+    </ListCard>
+  );
+};

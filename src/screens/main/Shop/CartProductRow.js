@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {
+  Badge,
+  Button,
+  ListRow,
+  ProductThumbnail,
+  Row,
+  Stepper,
+  Text,
+} from '../../../components';
+
+const NARROW_SCREEN_WIDTH = 360;
+
+/** The layout that Shop and Cart share: a product, an amount with its badge, and a stepper. */
+export const CartProductRow = ({
+  cart,
+  product,
+  qty,
+  subtitle,
+  amount,
+  badgeText,
+  onEditQuantity,
+}) => {
+  const {t} = useTranslation();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const {name} = product;
+
+  let control = (
+    <Stepper
+      name={name}
+      value={qty}
+      onChange={value => cart.setQty(product, value)}
+      onPressValue={() => onEditQuantity(product)}
+    />
+  );
+  if (!product.inStock) {
+    control = <Badge text={t('shop.outOfStock')} />;
+  } else if (qty === 0) {
+    control = (
+      <Button
+        compact
+        variant="secondary"
+        title={t('common.add')}
+        label={t('shop.addProduct', {name})}
+        onPress={() => cart.setQty(product, 1)}
+      />
+    );
+  }
+
+  return (
+    <ListRow
+      leading={<ProductThumbnail product={product} size={isNarrow ? 36 : 56} />}
+      title={name}
+      subtitle={subtitle}
+      action={control}>
+      <Row wrap gap={6} style={styles.amount}>
+        <Text variant="rowTitle">{amount}</Text>
+        {badgeText && <Badge tone="success" text={badgeText} />}
+      </Row>
+    </ListRow>
+  );
+};
+
+const styles = StyleSheet.create({amount: {minHeight: 24, rowGap: 2}});

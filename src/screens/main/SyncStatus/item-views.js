@@ -1,0 +1,15 @@
+import {orderItemView} from './order-item-view';
+
+/**
+ * @typedef {object} ItemView
+ * @property {string} icon
+ * @property {(item: object) => {title: string, subtitle: string}} describe
+ * @property {(item: object) => string} [describeError] Replaces the server's message.
+ * @property {(item: object) => ?{title: string, changes: object}} [getConfirmation] A one-tap fix.
+ * @property {string} [editRoute] The screen that edits a refused item; it receives `{item}`.
+ */
+
+/** @type {Record<string, ItemView>} One entry for each of the queue's item types. */
+export const ITEM_VIEWS = {
+  order: orderItemView,
+};
