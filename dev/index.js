@@ -3,6 +3,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import {registerRootComponent} from 'expo';
 import {useFonts} from 'expo-font';
+import i18next from 'i18next';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {App} from '../src/App';
 import {createFakeServices} from './fakes/create-fake-services';
@@ -23,8 +24,8 @@ const services = createFakeServices({
   storage: createAsyncStorage('shelfway'),
   persistence: window.localStorage,
 });
-// The end-to-end flows drive the fakes through this global.
-window.fakeServices = services;
+// The end-to-end flows drive the fakes and the language through these globals.
+Object.assign(window, {fakeServices: services, i18next});
 
 const PreviewRoot = () => {
   const [areFontsLoaded] = useFonts(FONTS);

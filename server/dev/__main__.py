@@ -13,6 +13,7 @@ from starlette.middleware.cors import CORSMiddleware
 
 from dev.demo.seed import seed_demo_data
 from dev.fake_senders import FakeSender, SentMessage
+from shelfway.auth.passwords import password_context
 from shelfway.core.settings import Settings
 from shelfway.main import create_app
 from shelfway.migrations.runner import migrate_database
@@ -61,6 +62,8 @@ def main() -> None:
     parser.add_argument("--reset", action="store_true", help="delete that directory first")
     parser.add_argument("--no-seed", action="store_true", help="create it without demo data")
     arguments = parser.parse_args()
+    # The lowest cost, since the end-to-end flows sign in many users.
+    password_context.update(bcrypt_sha256__rounds=4)
 
     structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     data_directory = DATA_ROOT / Path(arguments.data).stem

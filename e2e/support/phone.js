@@ -1,0 +1,107 @@
+import {expect} from '@playwright/test';
+import {TEST_PASSWORD} from '../../dev/test-logins';
+
+/** One browser context that runs the app, with the actions that many flows share. */
+export class Phone {
+  constructor(page) {
+    this.page = page;
+  }
+
+  /** A string `name` matches the whole label, and a RegExp any part of it. */
+  getControl(role, name) {
+    return this.page.getByRole(role, {name, exact: true}).last();
+  }
+
+  getText(text) {
+    // Inactive tabs stay in the document, hidden from assistive technology.
+    const shownElements = this.page.locator(':not([aria-hidden="true"] *)');
+    return this.page
+      .getByText(text, {exact: true})
+      .and(shownElements)
+      .filter({visible: true});
+  }
+
+  /** Presses a button. While a sheet or dialog is open, its button is the one meant. */
+  press(name, role = 'button') {
+    return this.getControl(role, name).click();
+  }
+
+  openTab(name) {
+    return this.press(name, 'tab');
+  }
+
+  async fill(valuesByLabel) {
+    for (const [label, value] of Object.entries(valuesByLabel)) {
+      await this.page
+        .getByLabel(label, {exact: true})
+        .filter({visible: true})
+        .last()
+        .fill(value);
+    }
+  }
+
+  async expectText(...texts) {
+    for (const text of texts) {
+      await expect(this.getText(text).first()).toBeVisible();
+    }
+  }
+
+  expectNoText(text) {
+    return expect(this.getText(text)).toHaveCount(0);
+  }
+
+  /** Calls a control of a fake in dev/fakes/, such as `('location', 'setPermission', 'denied')`. */
+  callFake(service, method, ...parameters) {
+    return this.page.evaluate(
+      ([serviceName, methodName, values]) =>
+        window.fakeServices[serviceName][methodName](...values),
+      [service, method, parameters],
+    );
+  }
+
+  getFakeState(service) {
+    return this.page.evaluate(
+      name => JSON.parse(JSON.stringify(window.fakeServices[name].state)),
+      service,
+    );
+  }
+
+  setConnected(isConnected) {
+    return this.callFake('network', 'setConnected', isConnected);
+  }
+
+  restart() {
+    return this.page.reload();
+  }
+
+  async signIn({identifier, orgName}) {
+    await this.fill({'Email or phone': identifier, Password: TEST_PASSWORD});
+    await this.press('Sign in');
+    await this.press(new RegExp(`^${orgName}`));
+    await expect(this.page.getByRole('tab').last()).toBeVisible();
+  }
+
+  async signOut() {
+    await this.openTab('Menu');
+    await this.press('Sign out');
+    await this.page
+      .getByRole('dialog')
+      .getByRole('button', {name: 'Sign out'})
+      .click();
+  }
+
+  async addToCart(productName, qty) {
+    await this.press(`Add ${productName}`);
+    await this.press(`Quantity of ${productName}: 1`);
+    await this.fill({Quantity: String(qty)});
+    await this.press('Done');
+  }
+
+  /** Orders one product as a retailer, and stops at the confirmation screen. */
+  async orderProduct(productName, qty) {
+    await this.openTab('Shop');
+    await this.addToCart(productName, qty);
+    await this.press(/View cart/);
+    await this.press(/^Place order/);
+  }
+}
