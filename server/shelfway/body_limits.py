@@ -9,7 +9,6 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from shelfway.auth.tokens import decode_token
 from shelfway.core.errors import UnauthenticatedError
 from shelfway.imports.sheets import MAX_IMPORT_BYTES
-from shelfway.imports.sheets import MAX_IMPORT_BYTES
 from shelfway.photos.files import MAX_PHOTO_BYTES
 
 MAX_BODY_BYTES = 1024 * 1024

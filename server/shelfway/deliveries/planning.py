@@ -21,7 +21,7 @@ from shelfway.memberships.models import ActiveMembership, Membership, Membership
 from shelfway.orders.filters import build_search_filter
 from shelfway.orders.models import Order
 from shelfway.orders.scope import select_visible_orders
-from shelfway.orders.states import ACTION_RULES, OrderAction
+from shelfway.orders.states import ACTION_RULES, OrderAction, list_allowed_actions
 from shelfway.retailers.models import Retailer
 
 HAS_FAILED_ATTEMPT = exists().where(
@@ -65,10 +65,15 @@ def list_open_orders(
     if query.search:
         statement = statement.where(build_search_filter(query.search))
     rows, next_cursor = fetch_page(session, statement, query, [Area.name_key, Order.id])
-    items = [OpenOrderRead.model_validate(row) for row in rows]
-    deliveries = read_order_deliveries(session, [item.id for item in items])
-    for item in items:
-        item.delivery = next(reversed(deliveries[item.id]), None)
+    deliveries = read_order_deliveries(session, [row.id for row in rows])
+    items = [
+        OpenOrderRead(
+            **row._asdict(),
+            allowed_actions=list_allowed_actions(row.status, membership.role, is_placer=False),
+            delivery=next(reversed(deliveries[row.id]), None),
+        )
+        for row in rows
+    ]
     return Page(items=items, next_cursor=next_cursor)
 
 

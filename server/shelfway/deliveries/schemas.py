@@ -19,7 +19,7 @@ from shelfway.core.schemas import (
 )
 from shelfway.deliveries.models import DeliveryStatus
 from shelfway.orders.schemas import MAX_LINE_COUNT, OrderDeliveryRead, OrderSelection
-from shelfway.orders.states import OrderStatus
+from shelfway.orders.states import OrderAction, OrderStatus
 from shelfway.schemes.schemas import SchemeTermsRead
 
 
@@ -112,8 +112,9 @@ class OpenOrderRead(ApiModel):
     currency: str
     line_count: int
     net: Money
+    allowed_actions: list[OrderAction]
     # The current assignment, or the last failed attempt.
-    delivery: OrderDeliveryRead | None = None
+    delivery: OrderDeliveryRead | None
 
 
 class ExecutiveLoad(ApiModel):

@@ -22,6 +22,7 @@ from shelfway.orders.schemas import (
     OrderRead,
     OrderRejection,
     OrderSummary,
+    ReductionPreview,
 )
 
 router = APIRouter(prefix="/orders", tags=["orders"])
@@ -135,3 +136,14 @@ def reduce_order_lines(
     with database.begin_write() as session:
         service.reduce_order_lines(session, membership, order_id, body.lines)
         return reading.read_order(session, membership, order_id)
+
+
+@router.post("/{order_id}/lines/preview")
+def preview_order_lines(
+    order_id: UUID,
+    body: OrderLinesUpdate,
+    membership: DistributorMembership,
+    database: DatabaseDependency,
+) -> ReductionPreview:
+    with database.begin_read() as session:
+        return service.preview_reductions(session, membership, order_id, body.lines)

@@ -195,3 +195,14 @@ class StatusCount(ApiModel):
 
 class OrderCounts(ApiModel):
     items: list[StatusCount]
+
+
+class LinePreview(ApiModel):
+    product_id: UUID
+    net: Money
+    free_qty: int
+
+
+class ReductionPreview(ApiModel):
+    net: Money
+    lines: list[LinePreview]

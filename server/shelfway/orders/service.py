@@ -12,9 +12,9 @@ from shelfway.core.errors import ForbiddenError, NotFoundError
 from shelfway.memberships.models import ActiveMembership
 from shelfway.orders import errors
 from shelfway.orders.events import announce_order_action
-from shelfway.orders.models import Order, OrderStatusChange
-from shelfway.orders.pricing import calculate_line_price, limit_net
-from shelfway.orders.schemas import OrderLineReduction
+from shelfway.orders.models import Order, OrderLine, OrderStatusChange
+from shelfway.orders.pricing import LinePrice, calculate_line_price, limit_net
+from shelfway.orders.schemas import LinePreview, OrderLineReduction, ReductionPreview
 from shelfway.orders.scope import get_order
 from shelfway.orders.states import ACTION_RULES, OrderAction, OrderStatus, is_action_permitted
 from shelfway.reports.summaries import track_order_change
@@ -88,18 +88,46 @@ def reduce_order_lines(
     reductions: list[OrderLineReduction],
 ) -> None:
     with perform_action(session, membership, order_id, OrderAction.EDIT) as order:
-        lines_by_product = {line.product_id: line for line in order.lines}
-        for reduction in reductions:
-            line = lines_by_product.get(reduction.product_id)
-            if line is None:
-                raise NotFoundError(field="lines")
-            if reduction.qty > line.qty:
-                raise errors.QuantityIncreaseError()
-            price = calculate_line_price(
-                qty=reduction.qty, unit_price=line.unit_price, schemes=line.eligible_schemes
-            )
-            line.qty = reduction.qty
-            line.set_price(limit_net(price, max_net=line.net))
+        for line, qty, price in price_reductions(order, reductions):
+            line.qty = qty
+            line.set_price(price)
         order.update_totals()
         if order.line_count == 0:
             raise errors.EmptyOrderError()
+
+
+def preview_reductions(
+    session: Session,
+    membership: ActiveMembership,
+    order_id: UUID,
+    reductions: list[OrderLineReduction],
+) -> ReductionPreview:
+    """Return what `reduce_order_lines` would charge, without changing the order."""
+    order = get_order(session, membership, order_id)
+    priced_lines = price_reductions(order, reductions)
+    return ReductionPreview(
+        net=order.net - sum(line.net - price.net for line, _, price in priced_lines),
+        lines=[
+            LinePreview(product_id=line.product_id, net=price.net, free_qty=price.free_qty)
+            for line, _, price in priced_lines
+        ],
+    )
+
+
+def price_reductions(
+    order: Order, reductions: list[OrderLineReduction]
+) -> list[tuple[OrderLine, int, LinePrice]]:
+    """Return each reduced line with its new quantity and price. A product's last entry counts."""
+    lines_by_product = {line.product_id: line for line in order.lines}
+    priced_lines = []
+    for product_id, qty in {entry.product_id: entry.qty for entry in reductions}.items():
+        line = lines_by_product.get(product_id)
+        if line is None:
+            raise NotFoundError(field="lines")
+        if qty > line.qty:
+            raise errors.QuantityIncreaseError()
+        price = calculate_line_price(
+            qty=qty, unit_price=line.unit_price, schemes=line.eligible_schemes
+        )
+        priced_lines.append((line, qty, limit_net(price, max_net=line.net)))
+    return priced_lines

@@ -77,3 +77,24 @@ def test_removing_the_last_line_is_refused(network):
     response = reduce_quantity(network, network.place_order(), 0)
 
     assert expect_json(response, 422)["code"] == "empty_order"
+
+
+def preview_reduction(network, order, qty):
+    body = {"lines": [{"productId": network.product_id, "qty": qty}]}
+    return expect_json(network.distributor.post(f"/orders/{order['id']}/lines/preview", body))
+
+
+def test_preview_prices_a_reduction(network):
+    network.add_scheme(type="bxgy", minQty=10, freeQty=1)
+
+    preview = preview_reduction(network, network.place_order(qty=25), 19)
+
+    assert (preview["net"], preview["lines"][0]["freeQty"]) == ("2280.00", 1)
+
+
+def test_preview_leaves_the_order_unchanged(network):
+    order = network.place_order(qty=25)
+
+    preview_reduction(network, order, 9)
+
+    assert expect_json(network.retailer.get(f"/orders/{order['id']}")) == order
