@@ -22,6 +22,7 @@ export * from './IconTile/IconTile';
 export * from './Input/Input';
 export * from './List/List';
 export * from './ListRow/ListRow';
+export * from './LocationErrorNotice/LocationErrorNotice';
 export * from './Logo/Logo';
 export * from './Notice/Notice';
 export * from './OrderCard/OrderCard';
