@@ -4,6 +4,7 @@ export const BUNDLES = [
   {en: require('./errors/en.json'), hi: require('./errors/hi.json')},
   {en: require('./field/en.json'), hi: require('./field/hi.json')},
   {en: require('./ordering/en.json'), hi: require('./ordering/hi.json')},
+  {en: require('./photos/en.json'), hi: require('./photos/hi.json')},
   {en: require('./session/en.json'), hi: require('./session/hi.json')},
   {en: require('./sync/en.json'), hi: require('./sync/hi.json')},
 ];

@@ -1,5 +1,7 @@
+import {deletePhoto} from '../../services/api/photos';
 import * as productsApi from '../../services/api/products';
 import {PagedList} from '../data/paged-list';
+import {buildPhotoItem} from '../photo/photo-queue-item';
 
 const TOPICS = ['catalog'];
 
@@ -27,5 +29,25 @@ export class ProductCatalogStore {
       ? productsApi.updateProduct(api, productId, values)
       : productsApi.createProduct(api, values);
     return this.#workspace.applyChange(TOPICS, request);
+  }
+
+  /** Applies the value of a PhotoField to a saved product. A new photo uploads in the background. */
+  async savePhoto(product, photo) {
+    const {api, services} = this.#workspace;
+    if (photo?.path) {
+      await this.#workspace.enqueue(
+        buildPhotoItem(services, {
+          path: photo.path,
+          name: product.name,
+          subjectType: 'product',
+          subjectId: product.id,
+        }),
+      );
+    } else if (photo === null && product.photoUrl) {
+      await this.#workspace.applyChange(
+        TOPICS,
+        deletePhoto(api, product.photoUrl),
+      );
+    }
   }
 }

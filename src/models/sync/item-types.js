@@ -1,4 +1,5 @@
 import {orderItemType} from '../order/order-queue-item';
+import {photoItemType} from '../photo/photo-queue-item';
 
 /**
  * @typedef {object} ItemType
@@ -12,4 +13,5 @@ import {orderItemType} from '../order/order-queue-item';
 /** @type {Record<string, ItemType>} The keys are stored with the items, so they never change. */
 export const ITEM_TYPES = {
   order: orderItemType,
+  photo: photoItemType,
 };

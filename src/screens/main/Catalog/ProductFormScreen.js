@@ -3,6 +3,7 @@ import {
   Card,
   FormScreen,
   ListCard,
+  PhotoField,
   PickerField,
   Row,
   TextField,
@@ -36,7 +37,7 @@ const ProductFormScreen = ({route}) => {
   const {t} = useTranslation();
   const {currency} = useWorkspace().membership;
   const store = useWorkspaceStore(ProductCatalogStore);
-  const {id, name, sku, brand, unit, packSize, basePrice, active} =
+  const {id, name, sku, brand, unit, packSize, basePrice, active, photoUrl} =
     route.params?.product ?? NEW_PRODUCT;
   const form = useServerForm({
     name,
@@ -46,6 +47,7 @@ const ProductFormScreen = ({route}) => {
     packSize: String(packSize),
     basePrice,
     active,
+    photo: photoUrl ? {url: photoUrl} : null,
   });
   const {control} = form;
   const unitOptions = [...new Set([...PRODUCT_UNITS, unit])].map(value => ({
@@ -53,12 +55,16 @@ const ProductFormScreen = ({route}) => {
     label: PRODUCT_UNITS.includes(value) ? t(`units.${value}`) : value,
   }));
 
-  const save = async values => {
-    await store.saveProduct(id, {
+  const save = async ({photo, ...values}) => {
+    const product = await store.saveProduct(id, {
       ...values,
       packSize: Number(values.packSize),
       basePrice: normalizeTypedAmount(values.basePrice),
     });
+    // An untouched field must not remove a photo that arrived while the form was open.
+    if (photo || photoUrl) {
+      await store.savePhoto(product, photo);
+    }
     showToast(t('catalog.saved'));
   };
 
@@ -124,6 +130,15 @@ const ProductFormScreen = ({route}) => {
           hint={t('catalog.priceHint')}
           prefix={currency}
           inputMode="decimal"
+        />
+      </Card>
+      <Card>
+        <PhotoField
+          canPick
+          control={control}
+          name="photo"
+          label={t('photos.productLabel')}
+          title={t('photos.takeProduct')}
         />
       </Card>
       <ListCard>

@@ -1,4 +1,5 @@
 import {orderItemView} from './order-item-view';
+import {photoItemView} from './photo-item-view';
 
 /**
  * @typedef {object} ItemView
@@ -12,4 +13,5 @@ import {orderItemView} from './order-item-view';
 /** @type {Record<string, ItemView>} One entry for each of the queue's item types. */
 export const ITEM_VIEWS = {
   order: orderItemView,
+  photo: photoItemView,
 };
