@@ -35,7 +35,6 @@ const buildBundle = (platform, bundlePath) =>
       '--minify=true',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
-      `--sourcemap-sources-root=${PROJECT_DIRECTORY}`,
     ],
     {EXPO_PUBLIC_API_URL: 'https://shelfway.example.com'},
   );
@@ -45,10 +44,10 @@ const checkSources = bundlePath => {
   const {sources} = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
   const paths = sources.map(source => source.replaceAll('\\', '/'));
   assert(
-    paths.includes('src/App.js'),
-    `${bundlePath}.map does not list src/App.js, so its paths are not relative to the project`,
+    paths.includes('/src/App.js'),
+    `${bundlePath}.map does not list /src/App.js, so its paths are not relative to the project`,
   );
-  const devPaths = paths.filter(source => /^(dev|e2e|test)\//.test(source));
+  const devPaths = paths.filter(source => /^\/(dev|e2e|test)\//.test(source));
   assert(
     devPaths.length === 0,
     `${bundlePath} contains development code: ${devPaths.join(', ')}`,

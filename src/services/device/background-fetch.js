@@ -3,13 +3,18 @@ import BackgroundFetch from 'react-native-background-fetch';
 // The shortest interval that either platform accepts.
 const FETCH_INTERVAL_MINUTES = 15;
 
-const runTasks = async (taskId, tasks) => {
-  await Promise.allSettled(tasks.map(async task => task()));
-  BackgroundFetch.finish(taskId);
+const runTask = async (taskId, task) => {
+  try {
+    await task();
+  } finally {
+    BackgroundFetch.finish(taskId);
+  }
 };
 
 export const createBackgroundFetch = () => {
   const listeners = new Set();
+  const runListeners = () =>
+    Promise.allSettled([...listeners].map(async listener => listener()));
 
   BackgroundFetch.configure(
     {
@@ -18,7 +23,7 @@ export const createBackgroundFetch = () => {
       stopOnTerminate: false,
       startOnBoot: true,
     },
-    taskId => runTasks(taskId, [...listeners]),
+    taskId => runTask(taskId, runListeners),
     taskId => BackgroundFetch.finish(taskId),
     // Rejects when the user has switched off Background App Refresh on iOS.
   ).catch(() => {});
@@ -33,10 +38,15 @@ export const createBackgroundFetch = () => {
       return () => listeners.delete(listener);
     },
 
-    /** Android runs `task` instead of the listeners after the app was terminated. */
+    /**
+     * Android runs `task` when the app has been terminated, so nothing has subscribed yet.
+     * @param {(runListeners: () => Promise<void>) => Promise<void>} task
+     */
     registerHeadlessTask(task) {
-      BackgroundFetch.registerHeadlessTask(({taskId, timeout}) =>
-        runTasks(taskId, timeout ? [] : [task]),
+      BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
+        timeout
+          ? BackgroundFetch.finish(taskId)
+          : runTask(taskId, () => task(runListeners)),
       );
     },
   };

@@ -73,3 +73,16 @@ test.each([
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1');
   },
 );
+
+test('the headless task can run a listener that it subscribed', async () => {
+  const backgroundFetch = createBackgroundFetch();
+  const listener = jest.fn();
+  backgroundFetch.registerHeadlessTask(runListeners => {
+    backgroundFetch.subscribe(listener);
+    return runListeners();
+  });
+
+  await emitHeadlessEvent(false);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
