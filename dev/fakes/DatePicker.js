@@ -6,21 +6,10 @@ import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {useState} from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  Text,
-  TextInput,
-  View,
-  useColorScheme,
-} from 'react-native';
+import {Pressable, StyleSheet, Text, TextInput, View} from 'react-native';
+import {fonts, useColors} from '../../src/theme';
 
 const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const LIGHT_COLORS = {text: '#1C2233', accent: '#0066DB', input: '#F6F7F9'};
-const DARK_COLORS = {text: '#F9F9FF', accent: '#5CA8FF', input: '#262C3C'};
-
-const useColors = () =>
-  useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 
 const Cell = ({text, label, isSelected, isDisabled, onPress}) => {
   const colors = useColors();
@@ -32,11 +21,14 @@ const Cell = ({text, label, isSelected, isDisabled, onPress}) => {
       onPress={onPress}
       style={[
         styles.cell,
-        isSelected && {backgroundColor: colors.accent},
+        isSelected && {backgroundColor: colors.primary},
         isDisabled && styles.disabled,
       ]}>
       <Text
-        style={[styles.text, {color: isSelected ? colors.input : colors.text}]}>
+        style={[
+          styles.text,
+          {color: isSelected ? colors.onPrimary : colors.text},
+        ]}>
         {text}
       </Text>
     </Pressable>
@@ -79,7 +71,7 @@ export const FakeDatePicker = ({
           testID="date-picker-input"
           accessibilityLabel={accessibilityLabel}
           placeholder={value}
-          placeholderTextColor={colors.accent}
+          placeholderTextColor={colors.primary}
           onChangeText={selectDate}
           style={[
             styles.text,
@@ -130,7 +122,7 @@ const styles = StyleSheet.create({
     borderRadius: 12,
   },
   disabled: {opacity: 0.3},
-  text: {fontFamily: 'Inter-Regular', fontSize: 15},
-  month: {flex: 1, fontFamily: 'Inter-SemiBold'},
+  text: {fontFamily: fonts.regular, fontSize: 15},
+  month: {flex: 1, fontFamily: fonts.semiBold},
   input: {width: 108, height: 34, borderRadius: 8, textAlign: 'center'},
 });

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {Pressable, StyleSheet, View, useColorScheme} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import Svg, {Polyline} from 'react-native-svg';
 import {
   MAP_PADDING,
@@ -8,6 +8,7 @@ import {
   hasCoordinates,
 } from '../../src/services/device/map-bounds';
 import {MapPin, PIN_SIZE} from '../../src/services/device/MapPin';
+import {useColors, useIsDark} from '../../src/theme';
 import {createFakeState} from './fake-state';
 import {StreetBackdrop} from './StreetBackdrop';
 
@@ -46,7 +47,8 @@ const SvgMap = ({
   style,
   accessibilityLabel,
 }) => {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
+  const colors = useColors();
   const [size, setSize] = useState(INITIAL_SIZE);
   const locatedPins = pins.filter(hasCoordinates);
   const linePoints = line.filter(hasCoordinates);
@@ -80,7 +82,7 @@ const SvgMap = ({
         <Polyline
           points={linePoints.map(projectPoint).join(' ')}
           fill="none"
-          stroke={isDark ? '#5CA8FF' : '#0066DB'}
+          stroke={colors.primary}
           strokeWidth={3}
           strokeLinecap="round"
           strokeLinejoin="round"

@@ -1,10 +1,11 @@
-import {Pressable, StyleSheet, Text, useColorScheme} from 'react-native';
+import {Pressable, StyleSheet, Text} from 'react-native';
+import {fonts, sizes, useColors} from '../../theme';
 
 export const PIN_SIZE = 26;
-const HIT_SLOP = (48 - PIN_SIZE) / 2;
+const HIT_SLOP = (sizes.touchTarget - PIN_SIZE) / 2;
 
 export const MapPin = ({pin, onPress}) => {
-  const contrastColor = useColorScheme() === 'dark' ? '#1D2230' : '#FFFFFF';
+  const contrastColor = useColors().surface;
   return (
     <Pressable
       accessibilityRole={onPress ? 'button' : 'image'}
@@ -37,5 +38,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   pressed: {opacity: 0.7},
-  label: {fontFamily: 'Inter-Bold', fontSize: 11, lineHeight: 14},
+  label: {fontFamily: fonts.bold, fontSize: 11, lineHeight: 14},
 });

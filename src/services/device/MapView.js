@@ -1,6 +1,7 @@
 import Mapbox from '@rnmapbox/maps';
 import {useMemo} from 'react';
-import {StyleSheet, View, useColorScheme} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useColors, useIsDark} from '../../theme';
 import {MAP_PADDING, calculateBounds, hasCoordinates} from './map-bounds';
 import {MapPin} from './MapPin';
 
@@ -54,7 +55,8 @@ const MapboxView = ({
   style,
   accessibilityLabel,
 }) => {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
+  const colors = useColors();
   const locatedPins = pins.filter(hasCoordinates);
   const linePoints = line.filter(hasCoordinates);
   const bounds = calculateBounds([...locatedPins, ...linePoints], center);
@@ -81,10 +83,7 @@ const MapboxView = ({
         onPress={handlePress}>
         {bounds && <BoundsCamera {...bounds} />}
         {linePoints.length > 1 && (
-          <RouteLine
-            points={linePoints}
-            color={isDark ? '#5CA8FF' : '#0066DB'}
-          />
+          <RouteLine points={linePoints} color={colors.primary} />
         )}
         {locatedPins.map(pin => (
           <Mapbox.MarkerView
