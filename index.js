@@ -5,6 +5,7 @@ import {
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import {App} from './src/App';
+import {runHeadlessSync} from './src/models/sync/headless-sync';
 import {createBackgroundFetch} from './src/services/device/background-fetch';
 import {createBiometrics} from './src/services/device/biometrics';
 import {createCrashReporter} from './src/services/device/crash-reporter';
@@ -38,6 +39,10 @@ const services = {
   storage: createStorage(),
   tokenStorage: createTokenStorage(),
 };
+
+services.backgroundFetch.registerHeadlessTask(runListeners =>
+  runHeadlessSync(services, runListeners),
+);
 
 const PhoneRoot = () => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -64,6 +64,7 @@ export class Account {
     this.#disposers = [
       () => appState.remove(),
       this.memberships.watch(),
+      this.services.backgroundFetch.subscribe(this.syncQueue.flush),
       reaction(
         () => this.connectivity.isOnline,
         isOnline => isOnline && this.refresh(),
