@@ -2,7 +2,9 @@ import {test as baseTest, expect} from '@playwright/test';
 import {Phone} from './phone';
 
 // The browser logs each refused request and closed socket; the app handles those.
-const IGNORED_ERROR_PATTERN = /Failed to load resource|WebSocket connection/;
+// Victory passes the phone's accessibilityHint to SVG elements, which the DOM does not know.
+const IGNORED_ERROR_PATTERN =
+  /Failed to load resource|WebSocket connection|accessibilityHint accessibilityhint/;
 
 export const test = baseTest.extend({
   /** Opens the app on a new phone, signed in as `actor` if given. A console error fails the test. */

@@ -5,6 +5,7 @@ export const BUNDLES = [
   {en: require('./field/en.json'), hi: require('./field/hi.json')},
   {en: require('./ordering/en.json'), hi: require('./ordering/hi.json')},
   {en: require('./photos/en.json'), hi: require('./photos/hi.json')},
+  {en: require('./reports/en.json'), hi: require('./reports/hi.json')},
   {en: require('./session/en.json'), hi: require('./session/hi.json')},
   {en: require('./sync/en.json'), hi: require('./sync/hi.json')},
 ];

@@ -5,7 +5,11 @@ import CartScreen from '../screens/main/Cart/CartScreen';
 import EditQueuedOrderScreen from '../screens/main/Cart/EditQueuedOrderScreen';
 import OrderPlacedScreen from '../screens/main/Cart/OrderPlacedScreen';
 import ProductFormScreen from '../screens/main/Catalog/ProductFormScreen';
+import InsightsScreen from '../screens/main/Insights/InsightsScreen';
 import OrderDetailScreen from '../screens/main/OrderDetail/OrderDetailScreen';
+import OverdueRetailersScreen from '../screens/main/Reports/OverdueRetailersScreen';
+import ReportScreen from '../screens/main/Reports/ReportScreen';
+import UncoveredRetailersScreen from '../screens/main/Reports/UncoveredRetailersScreen';
 import ShopScreen from '../screens/main/Shop/ShopScreen';
 import SyncStatusScreen from '../screens/main/SyncStatus/SyncStatusScreen';
 import {RoleTabs} from './RoleTabs';
@@ -22,9 +26,13 @@ export const WORKSPACE_SCREENS = {
   Tabs: RoleTabs,
   Cart: CartScreen,
   EditQueuedOrder: EditQueuedOrderScreen,
+  Insights: InsightsScreen,
   OrderDetail: OrderDetailScreen,
   OrderPlaced: OrderPlacedScreen,
+  OverdueRetailers: OverdueRetailersScreen,
   ProductForm: ProductFormScreen,
+  Report: ReportScreen,
   Shop: ShopScreen,
   SyncStatus: SyncStatusScreen,
+  UncoveredRetailers: UncoveredRetailersScreen,
 };

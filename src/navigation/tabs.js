@@ -1,24 +1,28 @@
 import CartScreen from '../screens/main/Cart/CartScreen';
 import CatalogScreen from '../screens/main/Catalog/CatalogScreen';
+import DashboardScreen from '../screens/main/Dashboard/DashboardScreen';
 import MenuScreen from '../screens/main/Menu/MenuScreen';
 import MyOrdersScreen from '../screens/main/MyOrders/MyOrdersScreen';
 import OrderInboxScreen from '../screens/main/OrderInbox/OrderInboxScreen';
+import ReportsScreen from '../screens/main/Reports/ReportsScreen';
 import ShopScreen from '../screens/main/Shop/ShopScreen';
 
 /** Each tab's label is `tabs.<name>`. An inactive tab shows the icon's outline variant. */
 export const TABS = {
   CartTab: {component: CartScreen, icon: 'cart'},
   CatalogTab: {component: CatalogScreen, icon: 'archive'},
+  DashboardTab: {component: DashboardScreen, icon: 'home'},
   InboxTab: {component: OrderInboxScreen, icon: 'inbox'},
   MenuTab: {component: MenuScreen, icon: 'view-grid'},
   MyOrdersTab: {component: MyOrdersScreen, icon: 'receipt-text'},
+  ReportsTab: {component: ReportsScreen, icon: 'chart-box'},
   ShopTab: {component: ShopScreen, icon: 'storefront'},
 };
 
 export const TAB_NAMES_BY_ROLE = {
-  admin: ['CatalogTab', 'MenuTab'],
+  admin: ['DashboardTab', 'CatalogTab', 'ReportsTab', 'MenuTab'],
 
-  distributor: ['InboxTab', 'MenuTab'],
+  distributor: ['InboxTab', 'ReportsTab', 'MenuTab'],
 
   sales: ['MyOrdersTab', 'MenuTab'],
 

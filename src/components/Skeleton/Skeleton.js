@@ -11,8 +11,11 @@ import {createStyles, radii, spacing} from '../../theme';
 import {Card} from '../Card/Card';
 import {Column, Row} from '../Stack/Stack';
 
-/** Pulsing placeholders in the shape of cards. `hasTile` adds the square that leads a row. */
-export const Skeleton = ({count = 6, hasTile}) => {
+/**
+ * Pulsing placeholders in the shape of cards. `hasTile` adds the square that leads a row, and
+ * `heights` gives each card its own height.
+ */
+export const Skeleton = ({heights, count = heights?.length ?? 6, hasTile}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const opacity = useSharedValue(1);
@@ -29,7 +32,7 @@ export const Skeleton = ({count = 6, hasTile}) => {
       aria-label={t('common.loading')}
       style={[styles.list, pulseStyle]}>
       {Array.from({length: count}, (_, index) => (
-        <Card key={index}>
+        <Card key={index} style={{height: heights?.[index]}}>
           <Row gap={spacing.gap}>
             {hasTile && <View style={styles.tile} />}
             <Column grow>

@@ -1,6 +1,6 @@
 /** The Menu's rows for each role, as `{route, icon, tone}`. A row's title is `menu.<route>`. */
 export const MENU_ENTRIES_BY_ROLE = {
-  admin: [],
+  admin: [{route: 'Insights', icon: 'creation', tone: 'violet'}],
 
   distributor: [],
 

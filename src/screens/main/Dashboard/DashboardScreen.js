@@ -1,0 +1,82 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  Button,
+  Card,
+  HomeHeader,
+  PeriodControl,
+  ResourceView,
+  SalesChart,
+  Screen,
+  ScreenContent,
+  Skeleton,
+  Toolbar,
+} from '../../../components';
+import {useWatch, useWorkspaceStore} from '../../../hooks';
+import {DEFAULT_PERIOD} from '../../../models/report/period';
+import {ReportStore} from '../../../models/report/report-store';
+import {AttentionCard} from './AttentionCard';
+import {DashboardTiles} from './DashboardTiles';
+
+const SKELETON_HEIGHTS = [144, 80, 176, 128];
+
+const DashboardScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const store = useWorkspaceStore(ReportStore);
+  const [period, setPeriod] = useState(DEFAULT_PERIOD);
+  const resource = useMemo(
+    () => store.createDashboard(period.period),
+    [store, period.period],
+  );
+  const attention = useMemo(() => store.createAttention(), [store]);
+  useWatch(attention);
+  const openReport = (name, reportPeriod = period) =>
+    navigation.navigate('Report', {name, period: reportPeriod});
+
+  const renderDashboard = dashboard => (
+    <ScreenContent
+      onRefresh={() => Promise.all([resource.load(), attention.load()])}>
+      <DashboardTiles
+        dashboard={dashboard}
+        preset={period.period}
+        onOpenReport={openReport}
+      />
+      <Card
+        title={t('dashboard.salesLine')}
+        accessory={
+          <Button
+            variant="link"
+            title={t('dashboard.report')}
+            onPress={() => openReport('sales-by-product', DEFAULT_PERIOD)}
+            style={styles.link}
+          />
+        }>
+        <SalesChart days={dashboard.dailySales} currency={dashboard.currency} />
+      </Card>
+      <AttentionCard attention={attention} currency={dashboard.currency} />
+    </ScreenContent>
+  );
+
+  return (
+    <Screen header={<HomeHeader />}>
+      <Toolbar>
+        <PeriodControl
+          period={period}
+          onChange={setPeriod}
+          hasCustomRange={false}
+        />
+      </Toolbar>
+      <ResourceView
+        resource={resource}
+        skeleton={<Skeleton heights={SKELETON_HEIGHTS} />}>
+        {renderDashboard}
+      </ResourceView>
+    </Screen>
+  );
+};
+
+// The link keeps its touch target without making the title row taller.
+const styles = StyleSheet.create({link: {marginVertical: -14}});
+
+export default DashboardScreen;

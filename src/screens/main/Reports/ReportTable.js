@@ -1,0 +1,185 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {
+  Column,
+  Icon,
+  List,
+  MAX_FONT_SCALE,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components';
+import {sizes, spacing} from '../../../theme';
+import {formatField} from './report-fields';
+
+const DIGIT_WIDTH = 9;
+const MIN_COLUMN_WIDTH = 64;
+const HEADER_ITEM = {key: 'header', type: 'header'};
+const TOTALS_ITEM = {key: 'totals', type: 'totals'};
+
+const SortButton = ({title, field, sort, onSort, style}) => {
+  const {t} = useTranslation();
+  const isSorted = sort?.field === field;
+  return (
+    <Touchable
+      label={t('reports.sortBy', {title})}
+      aria-selected={isSorted}
+      onPress={() => onSort(field)}
+      style={[styles.sortButton, style]}>
+      <Text
+        variant="caption"
+        align={field === 'name' ? 'left' : 'right'}
+        style={styles.shrinking}>
+        {title}
+      </Text>
+      {isSorted && (
+        <Icon
+          name={sort.isDescending ? 'arrow-down' : 'arrow-up'}
+          size={14}
+          color="muted"
+        />
+      )}
+    </Touchable>
+  );
+};
+
+const TableRow = ({
+  name,
+  caption,
+  cells,
+  isTotal,
+  hasChevronColumn,
+  onPress,
+}) => {
+  const Container = onPress ? Touchable : Row;
+  return (
+    <Container accessible onPress={onPress} style={styles.row}>
+      <Column grow gap={0}>
+        <Text variant={isTotal ? 'rowTitle' : 'body'} numberOfLines={2}>
+          {name}
+        </Text>
+        {Boolean(caption) && <Text variant="caption">{caption}</Text>}
+      </Column>
+      {cells.map(({field, text, width}, index) => (
+        <Text
+          key={field}
+          tabular
+          align="right"
+          variant={isTotal || index === cells.length - 1 ? 'rowTitle' : 'body'}
+          style={{minWidth: width}}>
+          {text}
+        </Text>
+      ))}
+      {hasChevronColumn && (
+        <View style={styles.chevron}>
+          {onPress && <Icon name="chevron-right" size={18} color="muted" />}
+        </View>
+      )}
+    </Container>
+  );
+};
+
+/** The sortable, virtualized table. `getRowAction(row)` returns a row's press handler, if any. */
+export const ReportTable = ({
+  name,
+  definition,
+  report,
+  rows,
+  nameTitle,
+  sort,
+  onSort,
+  getRowAction,
+  ...listProps
+}) => {
+  const {t} = useTranslation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const {totals, currency} = report;
+  const hasChevronColumn = rows.some(getRowAction);
+  // A total is the longest text of its column, so it sets the width.
+  const columns = definition.columns.map(field => ({
+    field,
+    width:
+      fontScale *
+      Math.max(
+        MIN_COLUMN_WIDTH,
+        DIGIT_WIDTH * formatField(totals, field, currency).length,
+      ),
+  }));
+
+  const renderHeader = () => (
+    <Row>
+      <SortButton
+        title={nameTitle}
+        field="name"
+        sort={sort}
+        onSort={onSort}
+        style={styles.nameTitle}
+      />
+      {columns.map(({field, width}) => (
+        <SortButton
+          key={field}
+          title={t(`columns.${field}`)}
+          field={field}
+          sort={sort}
+          onSort={onSort}
+          style={{minWidth: width}}
+        />
+      ))}
+      {hasChevronColumn && <View style={styles.chevron} />}
+    </Row>
+  );
+
+  const renderItem = item => {
+    if (item === HEADER_ITEM) {
+      return renderHeader();
+    }
+    const isTotal = item === TOTALS_ITEM;
+    const figures = isTotal ? totals : item;
+    return (
+      <TableRow
+        name={
+          isTotal ? t([`reports.${name}.total`, 'reports.total']) : item.name
+        }
+        caption={definition.getCaption?.(figures, t)}
+        cells={columns.map(column => ({
+          ...column,
+          text: formatField(figures, column.field, currency),
+        }))}
+        isTotal={isTotal}
+        hasChevronColumn={hasChevronColumn}
+        onPress={isTotal ? undefined : getRowAction(item)}
+      />
+    );
+  };
+
+  return (
+    <List
+      isGrouped
+      items={[HEADER_ITEM, ...rows, TOTALS_ITEM]}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      renderItem={renderItem}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.inner,
+    paddingVertical: 6,
+  },
+  sortButton: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+  },
+  nameTitle: {flex: 1, justifyContent: 'flex-start'},
+  chevron: {width: 18, marginLeft: -6, marginRight: -6},
+  shrinking: {flexShrink: 1},
+});

@@ -1,0 +1,122 @@
+import {STATUS_TONES} from '../../../models/order/order';
+import {formatPercent} from '../../../utils/format-figures';
+
+/**
+ * What the Report screen shows for each report. Its texts are under `reports.<name>`, and a
+ * field's labels are `figures.<field>` and, in the table, `columns.<field>`.
+ *
+ * - `headline`: the fields of the totals above the chart. The first is compared with the
+ *   previous period.
+ * - `chartField` and `columns`: the fields of each row.
+ * - `getName(row, t)`, `getCaption(row, t)`, `getTone(row)`: optional.
+ * - `getDrillDown(row, filters)`: optional; the route and parameters that a row opens.
+ */
+const SALES = {
+  section: 'sales',
+  headline: ['orderValue'],
+  chartField: 'orderValue',
+  columns: ['orderCount', 'orderValue'],
+  initialSort: {field: 'orderValue', isDescending: true},
+};
+
+const openSubareas = (name, row) => [
+  'Report',
+  {name, areaId: row.id, title: row.name},
+];
+
+export const REPORT_DEFINITIONS = {
+  'sales-by-product': {
+    ...SALES,
+    icon: 'package-variant-closed',
+    tone: 'primary',
+    isForDistributors: true,
+    columns: ['qty', 'orderValue'],
+  },
+  'sales-by-area': {
+    ...SALES,
+    icon: 'map-outline',
+    tone: 'success',
+    getDrillDown: row => row.hasSubareas && openSubareas('sales-by-area', row),
+  },
+  'sales-by-distributor': {
+    ...SALES,
+    icon: 'warehouse',
+    tone: 'violet',
+    getCaption: (row, t) =>
+      `${t('figures.fillRate')} ${formatPercent(row.fillRate)}`,
+  },
+  'sales-by-salesperson': {
+    ...SALES,
+    icon: 'account-tie-outline',
+    tone: 'warning',
+    isForDistributors: true,
+    getName: (row, t) => (row.id ? row.name : t('reports.retailerOrders')),
+  },
+  'order-status': {
+    ...SALES,
+    section: 'operations',
+    icon: 'truck-check-outline',
+    tone: 'primary',
+    isForDistributors: true,
+    headline: ['orderCount', 'fillRate'],
+    chartField: 'orderCount',
+    initialSort: null,
+    getName: (row, t) => t(`orderStatus.${row.status}`),
+    getCaption: (row, t) =>
+      row.isInTotals === false && t('reports.notInTotals'),
+    getTone: row => STATUS_TONES[row.status],
+  },
+  'visit-compliance': {
+    section: 'operations',
+    icon: 'map-marker-check-outline',
+    tone: 'success',
+    headline: ['compliance', 'stopCompletion'],
+    chartField: 'compliance',
+    columns: ['visitCount', 'compliance'],
+    initialSort: {field: 'visitCount', isDescending: true},
+    getCaption: (row, t) =>
+      t('reports.stopsVisited', {
+        visited: row.visitedStopCount,
+        planned: row.plannedStopCount,
+      }),
+  },
+  coverage: {
+    section: 'market',
+    icon: 'store-check-outline',
+    tone: 'warning',
+    isForDistributors: true,
+    headline: ['coverage', 'activeRetailerCount'],
+    chartField: 'coverage',
+    columns: ['uncoveredRetailerCount', 'coverage'],
+    initialSort: {field: 'uncoveredRetailerCount', isDescending: true},
+    getCaption: (row, t) =>
+      t('reports.shopsCovered', {
+        covered: row.coveredRetailerCount,
+        active: row.activeRetailerCount,
+      }),
+    getDrillDown: (row, filters) => {
+      if (row.hasSubareas) {
+        return openSubareas('coverage', row);
+      }
+      // A distributor's rows are shop categories, which have no id.
+      const rowFilters = row.id
+        ? {areaId: row.id, includeSubareas: false}
+        : {category: row.name};
+      return [
+        'UncoveredRetailers',
+        {title: row.name, filters: {...filters, ...rowFilters}},
+      ];
+    },
+  },
+  'brand-coverage': {
+    section: 'market',
+    icon: 'tag-multiple-outline',
+    tone: 'violet',
+    headline: ['coverage', 'surveyCount'],
+    chartField: 'coverage',
+    columns: ['coverage', 'topShelfShare'],
+    initialSort: {field: 'coverage', isDescending: true},
+    getCaption: (row, t) => row.isOwnBrand && t('reports.ownBrand'),
+    getTone: row => (row.isOwnBrand ? 'primary' : 'muted'),
+  },
+};
