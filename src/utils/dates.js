@@ -1,3 +1,4 @@
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {format} from 'date-fns/format';
 import {isThisYear} from 'date-fns/isThisYear';
@@ -51,6 +52,11 @@ export const formatDay = isoText => {
   return isYesterday(parseISO(isoText))
     ? i18next.t('time.yesterday')
     : formatDate(isoText);
+};
+
+export const formatDaysAgo = isoText => {
+  const count = differenceInCalendarDays(new Date(), parseISO(isoText));
+  return count > 1 ? i18next.t('time.daysAgo', {count}) : formatDay(isoText);
 };
 
 export const formatDateTime = isoText =>

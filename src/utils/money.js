@@ -14,6 +14,9 @@ export const serializeMoney = minorUnits => {
   return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
 };
 
+export const roundToWholeAmount = minorUnits =>
+  Math.round(minorUnits / 100) * 100;
+
 /** Converts a typed amount to the API's form. Some keypads offer only a decimal comma. */
 export const normalizeTypedAmount = text =>
   text.trim().replace(/,(?=\d{1,2}$)/, '.');

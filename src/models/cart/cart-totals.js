@@ -1,6 +1,7 @@
 import {MAX_LINE_COUNT, MAX_ORDER_TOTAL} from '../../constants/limits';
 import {groupBy, sumBy} from '../../utils/collections';
 import {formatCurrency} from '../../utils/format-number';
+import {roundToWholeAmount} from '../../utils/money';
 
 const sumLines = lines => ({
   gross: sumBy(lines, line => line.gross),
@@ -30,6 +31,13 @@ export const sumByCurrency = orders =>
 
 export const formatNetTotals = totals =>
   totals.map(({net, currency}) => formatCurrency(net, currency)).join(' + ');
+
+export const formatRoundedNetTotals = totals =>
+  totals
+    .map(({net, currency}) =>
+      formatCurrency(roundToWholeAmount(net), currency, {trimZeros: true}),
+    )
+    .join(' + ');
 
 export const isOrderTooLarge = order =>
   order.lines.length > MAX_LINE_COUNT || order.gross > MAX_ORDER_TOTAL;

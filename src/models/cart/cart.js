@@ -40,6 +40,7 @@ export class Cart {
       unavailableLines: computed,
       setContents: action,
       setQty: action,
+      addLines: action,
       setNote: action,
       removeProduct: action,
     });
@@ -129,6 +130,19 @@ export class Cart {
       return;
     }
     this.lines.set(productId, {productId, name, qty});
+    this.#save();
+  }
+
+  /** Raises each line's `product` to at least its `qty`, so a second call adds nothing. */
+  addLines(lines) {
+    for (const {product, qty} of lines) {
+      const {id: productId, name} = product;
+      this.lines.set(productId, {
+        productId,
+        name,
+        qty: Math.max(qty, this.getQty(productId)),
+      });
+    }
     this.#save();
   }
 

@@ -1,4 +1,5 @@
 import {ShopStore} from '../shop/shop-store';
+import {SuggestionStore} from '../suggestion/suggestion-store';
 
 /** The stores that start with a workspace. All others are created on first use. */
 export const STARTUP_STORES = {
@@ -7,5 +8,5 @@ export const STARTUP_STORES = {
   sales: [ShopStore],
   delivery: [],
   scout: [],
-  retailer: [ShopStore],
+  retailer: [ShopStore, SuggestionStore],
 };

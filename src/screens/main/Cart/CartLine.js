@@ -1,26 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {Button, IconTile, ListRow} from '../../../components';
+import {describeLineBenefit} from '../../../models/scheme/scheme-prompt';
 import {formatCurrency, formatNumber} from '../../../utils/format-number';
 import {CartProductRow} from '../Shop/CartProductRow';
 
 export const CartLine = observer(({cart, product, onEditQuantity}) => {
-  const {t} = useTranslation();
   const {currency} = product.company;
-  const {qty, net, discount, freeQty} = cart.priceProduct(
-    product,
-    cart.getQty(product.id),
-  );
-
-  let badgeText;
-  if (discount > 0) {
-    badgeText = t('cart.saved', {
-      amount: formatCurrency(discount, currency, {trimZeros: true}),
-    });
-  } else if (freeQty > 0) {
-    badgeText = t('cart.freeBadge', {qty: formatNumber(freeQty)});
-  }
-
+  const line = cart.priceProduct(product, cart.getQty(product.id));
+  const {qty, net} = line;
   return (
     <CartProductRow
       cart={cart}
@@ -28,7 +16,7 @@ export const CartLine = observer(({cart, product, onEditQuantity}) => {
       qty={qty}
       subtitle={`${formatNumber(qty)} × ${formatCurrency(product.unitPrice, currency)}`}
       amount={formatCurrency(net, currency)}
-      badgeText={badgeText}
+      badgeText={describeLineBenefit(line, currency)}
       onEditQuantity={onEditQuantity}
     />
   );

@@ -9,6 +9,7 @@ import {
   Stepper,
   Text,
 } from '../../../components';
+import {SchemePrompt} from './SchemePrompt';
 
 const NARROW_SCREEN_WIDTH = 360;
 
@@ -18,6 +19,7 @@ export const CartProductRow = ({
   product,
   qty,
   subtitle,
+  subtitleColor,
   amount,
   badgeText,
   onEditQuantity,
@@ -49,16 +51,22 @@ export const CartProductRow = ({
   }
 
   return (
-    <ListRow
-      leading={<ProductThumbnail product={product} size={isNarrow ? 36 : 56} />}
-      title={name}
-      subtitle={subtitle}
-      action={control}>
-      <Row wrap gap={6} style={styles.amount}>
-        <Text variant="rowTitle">{amount}</Text>
-        {badgeText && <Badge tone="success" text={badgeText} />}
-      </Row>
-    </ListRow>
+    <>
+      <ListRow
+        leading={
+          <ProductThumbnail product={product} size={isNarrow ? 36 : 56} />
+        }
+        title={name}
+        subtitle={subtitle}
+        subtitleColor={subtitleColor}
+        action={control}>
+        <Row wrap gap={6} style={styles.amount}>
+          <Text variant="rowTitle">{amount}</Text>
+          {badgeText && <Badge tone="success" text={badgeText} />}
+        </Row>
+      </ListRow>
+      <SchemePrompt cart={cart} product={product} qty={qty} />
+    </>
   );
 };
 

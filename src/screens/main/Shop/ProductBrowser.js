@@ -11,6 +11,7 @@ import {
   Toolbar,
 } from '../../../components';
 import {ProductRow} from './ProductRow';
+import {UsualOrderCard} from './UsualOrderCard';
 import {useQuantitySheet} from './use-quantity-sheet';
 
 const ALL = 'all';
@@ -82,6 +83,7 @@ export const ProductBrowser = observer(({cart}) => {
           value={searchText}
           onChangeText={setSearchText}
         />
+        <UsualOrderCard cart={cart} isHidden={searchText !== ''} />
         <Chips options={filterOptions} value={filter} onChange={setFilter} />
       </Toolbar>
       {products.length === 0 ? (

@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
+import {formatDaysAgo} from '../../utils/dates';
+import {formatCurrency} from '../../utils/format-number';
+import {parseMoney, roundToWholeAmount} from '../../utils/money';
+import {Card} from '../Card/Card';
+import {Row} from '../Stack/Stack';
+import {Text} from '../Text/Text';
+
+const Tile = ({label, value}) => (
+  <Card accessible aria-label={`${label} ${value}`} style={styles.tile}>
+    <Text variant="caption">{label}</Text>
+    <Text variant="rowTitle">{value}</Text>
+  </Card>
+);
+
+/** When a shop last ordered, for how much it usually does, and how often. */
+export const HabitTiles = ({habits}) => {
+  const {t} = useTranslation();
+  const {lastOrderDate, usualNet, currency, intervalDays} = habits;
+  const usualAmount = roundToWholeAmount(parseMoney(usualNet));
+  return (
+    <Row gap={spacing.inner} style={styles.tiles}>
+      <Tile
+        label={t('suggestions.lastOrder')}
+        value={formatDaysAgo(lastOrderDate)}
+      />
+      <Tile
+        label={t('suggestions.usualValue')}
+        value={formatCurrency(usualAmount, currency, {trimZeros: true})}
+      />
+      <Tile
+        label={t('suggestions.interval')}
+        value={
+          intervalDays ? t('suggestions.dayCount', {count: intervalDays}) : '–'
+        }
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  tiles: {alignItems: 'stretch'},
+  tile: {flex: 1, gap: 2, padding: spacing.gap},
+});

@@ -1,0 +1,3 @@
+/** @returns {Promise<import('./schema').OptimizedRoute>} */
+export const optimizeRoute = (api, retailerIds) =>
+  api.post('/routes/optimize', {retailerIds});
