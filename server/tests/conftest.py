@@ -10,11 +10,11 @@ from sqlalchemy import create_engine, make_url
 
 from dev.fake_senders import FakeSender
 from shelfway.auth.passwords import password_context
-from shelfway.core.models import Base
 from shelfway.core.settings import Settings
 from shelfway.main import create_app
 from shelfway.migrations.runner import migrate_database
 from tests.support.actors import Api
+from tests.support.databases import delete_all_rows
 from tests.support.network import create_network
 
 password_context.update(bcrypt_sha256__rounds=4)
@@ -59,9 +59,7 @@ def shared_app(create_database, tmp_path_factory):
 @pytest.fixture
 def app(shared_app):
     """The app with empty tables. Scheduled jobs do not run; a test calls the job itself."""
-    with shared_app.state.database.begin_write() as session:
-        for table in reversed(Base.metadata.sorted_tables):
-            session.execute(table.delete())
+    delete_all_rows(shared_app.state.database)
     sender = shared_app.state.messenger.mail_sender
     sender.messages.clear()
     sender.is_available = True

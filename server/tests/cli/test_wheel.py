@@ -4,7 +4,7 @@ from pathlib import Path
 
 import pytest
 
-from benchmarks.server_process import ServerProcess
+from tests.support.server_process import ServerProcess
 from tests.support.servers import create_http_client
 
 PROJECT_DIRECTORY = Path(__file__).parents[2]

@@ -3,12 +3,12 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from benchmarks.server_process import HOST, find_free_port
 from shelfway.core.clock import get_current_time
 from shelfway.messaging.messenger import Messenger
 from shelfway.messaging.outbox import send_due_messages
 from shelfway.messaging.senders import SmtpMailSender
 from tests.support.actors import expect_json
+from tests.support.server_process import HOST, find_free_port
 from tests.support.smtp import run_smtp_server
 
 

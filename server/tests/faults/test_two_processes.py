@@ -11,9 +11,9 @@ import pytest
 from sqlalchemy import select
 from websockets.sync.client import connect
 
-from benchmarks.server_process import find_free_port
 from shelfway.messaging.models import OutboxMessage
 from tests.support.actors import generate_email
+from tests.support.server_process import find_free_port
 from tests.support.servers import count_status_codes, create_http_client, create_server
 from tests.support.smtp import WAIT_TIMEOUT_SECONDS, run_smtp_server, wait_until
 

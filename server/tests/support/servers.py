@@ -6,7 +6,7 @@ from dataclasses import replace
 
 import httpx
 
-from benchmarks.server_process import ServerProcess
+from tests.support.server_process import ServerProcess
 
 REQUEST_TIMEOUT_SECONDS = 120
 

@@ -4,7 +4,7 @@ from types import SimpleNamespace
 
 from aiosmtpd.controller import Controller
 
-from benchmarks.server_process import HOST
+from tests.support.server_process import HOST
 
 WAIT_TIMEOUT_SECONDS = 60
 
