@@ -57,7 +57,12 @@ def send_case(case, example, records):
         for part in ("params", "json", "data", "files")
         if part in generated
     }
-    return records.actor.send_request(request["method"], request["path"], **parts)
+    if isinstance(parts.get("data"), bytes):
+        parts |= {"content": parts.pop("data"), "headers": {"Content-Type": case.media_type}}
+    response = records.actor.send_request(request["method"], request["path"], **parts)
+    # Schemathesis needs the request's content, which httpx streams for a multipart body.
+    response.request.read()
+    return response
 
 
 @pytest.mark.parametrize("example", FIRST_EXAMPLES, ids=str)

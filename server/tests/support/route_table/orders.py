@@ -53,6 +53,7 @@ ORDER_EXAMPLES = [
     Example("POST /orders/{order_id}/dispatch", "distributor", path=ACCEPTED_ORDER),
     Example("POST /orders/{order_id}/assign", "distributor", EXECUTIVE, path=ACCEPTED_ORDER),
     Example("PATCH /orders/{order_id}/lines", "distributor", LINES),
+    Example("POST /orders/{order_id}/lines/preview", "distributor", LINES),
     Example("GET /deliveries", "delivery"),
     Example("POST /deliveries", "delivery", ATTEMPT | PROOF),
     Example("POST /deliveries/failed-attempts", "delivery", ATTEMPT | {"reason": "Shop closed"}),
