@@ -4,6 +4,7 @@ import os
 import re
 
 import pytest
+import requests
 import schemathesis
 from hypothesis import HealthCheck, Phase, given, settings
 from schemathesis.checks import not_a_server_error
@@ -14,6 +15,7 @@ from tests.support.route_table.records import Records
 from tests.support.route_table.table import FIRST_EXAMPLES, UUID_PATTERN
 from tests.support.route_table.tenants import create_tenant
 
+BASE_URL = "http://testserver"
 CASE_COUNT = int(os.environ.get("FUZZ_CASE_COUNT", 4))
 CHECKS = [
     not_a_server_error,
@@ -50,19 +52,19 @@ def insert_ids(value, ids_by_name, name=None):
 
 def send_case(case, example, records):
     request = example.build_request(records)
-    generated = case.as_transport_kwargs(base_url="http://testserver")
+    generated = case.as_transport_kwargs(base_url=BASE_URL)
     ids_by_name = collect_ids({part: request.get(part) for part in ("params", "json", "data")})
     parts = {
         part: insert_ids(generated[part], ids_by_name)
         for part in ("params", "json", "data", "files")
         if part in generated
     }
-    if isinstance(parts.get("data"), bytes):
-        parts |= {"content": parts.pop("data"), "headers": {"Content-Type": case.media_type}}
-    response = records.actor.send_request(request["method"], request["path"], **parts)
-    # Schemathesis needs the request's content, which httpx streams for a multipart body.
-    response.request.read()
-    return response
+    # The parts are in the format of the requests library, so it encodes them.
+    encoded = requests.Request(url=f"{BASE_URL}{request['path']}", **parts).prepare()
+    content_type = encoded.headers.get("Content-Type", "application/json")
+    return records.actor.send_request(
+        request["method"], encoded.url, content=encoded.body, headers={"Content-Type": content_type}
+    )
 
 
 @pytest.mark.parametrize("example", FIRST_EXAMPLES, ids=str)
