@@ -20,6 +20,7 @@ import {createPhotos} from './src/services/device/photos';
 import {createSharing} from './src/services/device/sharing';
 import {createStorage} from './src/services/device/storage';
 import {createTokenStorage} from './src/services/device/token-storage';
+import {PushService} from './src/services/push/push-service';
 
 const services = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
@@ -35,6 +36,7 @@ const services = {
   network: createNetworkService(),
   notifications: createNotifications(),
   photos: createPhotos(),
+  push: new PushService(process.env.EXPO_PUBLIC_API_URL),
   sharing: createSharing(),
   storage: createStorage(),
   tokenStorage: createTokenStorage(),

@@ -6,6 +6,7 @@ import {useFonts} from 'expo-font';
 import i18next from 'i18next';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {App} from '../src/App';
+import {PushService} from '../src/services/push/push-service';
 import {createFakeServices} from './fakes/create-fake-services';
 import {ControlPanel} from './preview/ControlPanel';
 
@@ -21,6 +22,7 @@ const FONTS = {
 const services = createFakeServices({
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
   sendRequest: axios.getAdapter('xhr'),
+  serverPush: new PushService(process.env.EXPO_PUBLIC_API_URL),
   storage: createAsyncStorage('shelfway'),
   persistence: window.localStorage,
 });

@@ -11,11 +11,17 @@ import {
 } from './hooks';
 import './locales/i18n';
 import {createStores} from './models/create-stores';
+import {LiveUpdates} from './models/live/live-updates';
 import {RootNavigator} from './navigation/RootNavigator';
 import {ThemeProvider, createStyles, useIsDark} from './theme';
 
 const SessionGate = observer(() => {
   const {isRestored, account} = useStores().session;
+  // Started here, because Android's headless task has an account and needs no socket.
+  useEffect(
+    () => (account ? new LiveUpdates(account).start() : undefined),
+    [account],
+  );
   return isRestored ? (
     <AccountContext value={account}>
       <WorkspaceContext value={account?.workspace}>

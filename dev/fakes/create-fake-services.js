@@ -9,6 +9,7 @@ import {createFakeMapView} from './MapView';
 import {createFakeNetwork} from './network';
 import {createFakeNotifications} from './notifications';
 import {createFakePhotos} from './photos';
+import {createFakePush} from './push';
 import {createFakeSharing} from './sharing';
 import {createFakeTokenStorage} from './token-storage';
 
@@ -16,6 +17,7 @@ import {createFakeTokenStorage} from './token-storage';
 export const createFakeServices = ({
   apiUrl,
   sendRequest,
+  serverPush,
   storage,
   persistence,
 }) => {
@@ -34,6 +36,7 @@ export const createFakeServices = ({
     network: createFakeNetwork(sendRequest, persistence),
     notifications: createFakeNotifications(persistence),
     photos: createFakePhotos(persistence),
+    push: createFakePush(serverPush),
     sharing: createFakeSharing(),
     storage,
     tokenStorage: createFakeTokenStorage(persistence),

@@ -4,6 +4,7 @@ import {LocationControls} from './LocationControls';
 import {LoginControls} from './LoginControls';
 import {NetworkControls} from './NetworkControls';
 import {NotificationControls} from './NotificationControls';
+import {PushControls} from './PushControls';
 import {SensorControls} from './SensorControls';
 import {SentMessages} from './SentMessages';
 
@@ -21,6 +22,7 @@ export const ControlPanel = ({services}) =>
       <LocationControls {...services} />
       <SensorControls {...services} />
       <NotificationControls {...services} />
+      <PushControls {...services} />
       <SentMessages apiUrl={services.apiUrl} />
       <DeviceOutput {...services} />
     </>,

@@ -13,6 +13,7 @@ from starlette.middleware.cors import CORSMiddleware
 
 from dev.demo.seed import seed_demo_data
 from dev.fake_senders import FakeSender, SentMessage
+from dev.sample_notifications import router as sample_notifications_router
 from shelfway.auth.passwords import password_context
 from shelfway.core.settings import Settings
 from shelfway.main import create_app
@@ -46,6 +47,7 @@ def create_data_directory(data_directory: Path, *, seed: bool) -> None:
 def create_dev_app(settings: Settings) -> FastAPI:
     sender = FakeSender()
     app = create_app(settings, sender, sender)
+    app.include_router(sample_notifications_router)
 
     @app.get("/dev/messages", include_in_schema=False)
     def list_sent_messages() -> list[SentMessage]:

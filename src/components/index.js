@@ -28,6 +28,7 @@ export * from './ListRow/ListRow';
 export * from './LocationErrorNotice/LocationErrorNotice';
 export * from './Logo/Logo';
 export * from './Notice/Notice';
+export * from './NotificationBell/NotificationBell';
 export * from './OptimizeOrderControl/OptimizeOrderControl';
 export * from './OrderCard/OrderCard';
 export * from './OrderCard/PlacedOrderCard';

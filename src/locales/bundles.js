@@ -4,6 +4,10 @@ export const BUNDLES = [
   {en: require('./errors/en.json'), hi: require('./errors/hi.json')},
   {en: require('./field/en.json'), hi: require('./field/hi.json')},
   {en: require('./imports/en.json'), hi: require('./imports/hi.json')},
+  {
+    en: require('./notifications/en.json'),
+    hi: require('./notifications/hi.json'),
+  },
   {en: require('./ordering/en.json'), hi: require('./ordering/hi.json')},
   {en: require('./photos/en.json'), hi: require('./photos/hi.json')},
   {en: require('./reports/en.json'), hi: require('./reports/hi.json')},

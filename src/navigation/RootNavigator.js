@@ -1,7 +1,9 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useState} from 'react';
 import {useAccount, useWorkspace} from '../hooks';
 import {useColors, useIsDark} from '../theme';
+import {NotificationRouter} from './NotificationRouter';
 import {
   ACCOUNT_SCREENS,
   SIGNED_OUT_SCREENS,
@@ -16,6 +18,7 @@ export const RootNavigator = () => {
   const colors = useColors();
   const account = useAccount();
   const workspace = useWorkspace();
+  const [isReady, setIsReady] = useState(false);
   const theme = {
     ...DefaultTheme,
     dark: useIsDark(),
@@ -25,12 +28,16 @@ export const RootNavigator = () => {
   const screens = account ? signedInScreens : SIGNED_OUT_SCREENS;
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{enabled: false}}
+      onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      {account && isReady && <NotificationRouter />}
     </NavigationContainer>
   );
 };

@@ -6,6 +6,7 @@ import EditQueuedOrderScreen from '../screens/main/Cart/EditQueuedOrderScreen';
 import OrderPlacedScreen from '../screens/main/Cart/OrderPlacedScreen';
 import ProductFormScreen from '../screens/main/Catalog/ProductFormScreen';
 import InsightsScreen from '../screens/main/Insights/InsightsScreen';
+import NotificationsScreen from '../screens/main/Notifications/NotificationsScreen';
 import OrderDetailScreen from '../screens/main/OrderDetail/OrderDetailScreen';
 import OverdueRetailersScreen from '../screens/main/Reports/OverdueRetailersScreen';
 import ReportScreen from '../screens/main/Reports/ReportScreen';
@@ -27,6 +28,7 @@ export const WORKSPACE_SCREENS = {
   Cart: CartScreen,
   EditQueuedOrder: EditQueuedOrderScreen,
   Insights: InsightsScreen,
+  Notifications: NotificationsScreen,
   OrderDetail: OrderDetailScreen,
   OrderPlaced: OrderPlacedScreen,
   OverdueRetailers: OverdueRetailersScreen,

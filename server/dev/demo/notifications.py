@@ -1,16 +1,15 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, update
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
-from shelfway.notifications.models import Notification, NotificationType
+from shelfway.notifications.models import Notification
 from shelfway.notifications.service import delete_old_notifications
 
 
 def age_notifications(session: Session, now: datetime) -> None:
     """Leave unread only what the demo's recent orders produced."""
     delete_old_notifications(session)
-    session.execute(delete(Notification).filter_by(type=NotificationType.INVITE_RECEIVED))
     session.execute(
         update(Notification)
         .where(Notification.created_at < now - timedelta(days=2))

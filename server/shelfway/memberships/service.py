@@ -12,6 +12,7 @@ from shelfway.distributors.models import Distributor
 from shelfway.memberships.errors import InactiveMembershipError
 from shelfway.memberships.models import Membership, MembershipStatus
 from shelfway.memberships.schemas import MembershipRead
+from shelfway.notifications.sending import withdraw_invite_notification
 from shelfway.retailers.models import Retailer
 
 ORG_NAME = func.coalesce(Company.name, Distributor.name, Retailer.name)
@@ -80,6 +81,7 @@ def accept_invite(session: Session, user_id: UUID, membership_id: UUID) -> Membe
         invite.user_id = user.id
         invite.status = MembershipStatus.ACTIVE
         invite.invited_identifier = None
+        withdraw_invite_notification(session, user.id, invite.id)
         return invite
     if existing_membership.status is not MembershipStatus.ACTIVE:
         raise InactiveMembershipError()

@@ -26,6 +26,7 @@ class NotificationRead(ApiModel):
     order_id: UUID | None
     order_number: str | None
     order_status: OrderStatus | None
+    order_delivered_qty: int | None
     retailer_name: str | None
     distributor_name: str | None
 

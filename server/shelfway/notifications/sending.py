@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, insert, select
+from sqlalchemy import bindparam, delete, func, insert, select
 from sqlalchemy.orm import Session
 
 from shelfway.auth.service import find_user
@@ -94,3 +94,14 @@ def notify_of_invite(session: Session, invite_id: UUID, identifier: str) -> None
     )
     session.add(notification)
     publish_event(session, EventType.NOTIFICATION, notification.id, [get_user_topic(user.id)])
+
+
+def withdraw_invite_notification(session: Session, user_id: UUID, invite_id: UUID) -> None:
+    """Delete the notification of an accepted invite. A deleted invite takes its own with it."""
+    notification_id = session.scalar(
+        delete(Notification)
+        .filter_by(user_id=user_id, membership_id=invite_id, type=NotificationType.INVITE_RECEIVED)
+        .returning(Notification.id)
+    )
+    if notification_id is not None:
+        publish_event(session, EventType.NOTIFICATION, notification_id, [get_user_topic(user_id)])

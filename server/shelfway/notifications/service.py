@@ -54,6 +54,7 @@ def list_notifications(
         select_visible_notifications(session, user_id)
         .add_columns(
             Order.number.label("order_number"),
+            Order.delivered_qty.label("order_delivered_qty"),
             OrderRetailer.name.label("retailer_name"),
             OrderDistributor.name.label("distributor_name"),
         )

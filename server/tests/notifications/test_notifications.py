@@ -12,12 +12,12 @@ from tests.support.deliveries import add_executive, build_failed_attempt, send_o
 from tests.support.field import create_sales_team
 
 
-def list_order_notifications(actor, **params):
-    return [item for item in actor.list_items("/notifications", **params) if item["orderId"]]
+def list_notifications(actor, **params):
+    return actor.list_items("/notifications", **params)
 
 
 def list_statuses(actor):
-    return [(item["type"], item["orderStatus"]) for item in list_order_notifications(actor)]
+    return [(item["type"], item["orderStatus"]) for item in list_notifications(actor)]
 
 
 def get_unread_count(actor):
@@ -26,16 +26,13 @@ def get_unread_count(actor):
 
 @pytest.fixture
 def distributor(network):
-    """The distributor, who has read the notification of their invite."""
-    [invite] = network.distributor.list_items("/notifications")
-    network.distributor.post(f"/notifications/{invite['id']}/read")
     return network.distributor
 
 
 def test_new_order_names_its_shop_and_workspace(network, distributor):
     order = network.place_order()
 
-    [item] = list_order_notifications(distributor)
+    [item] = list_notifications(distributor)
 
     assert (item["type"], item["orderId"]) == ("order_placed", order["id"])
     assert (item["orderNumber"], item["retailerName"]) == ("SF-000001", "Lakshmi Stores")
@@ -125,6 +122,10 @@ def test_existing_user_is_notified_of_an_invite(api):
     assert (item["type"], item["orgName"]) == ("invite_received", "Sunfield Foods")
 
 
+def test_accepting_an_invite_removes_its_notification(api):
+    assert list_notifications(api.add_member(api.create_admin(), "scout")) == []
+
+
 def test_notifications_of_a_disabled_membership_are_hidden(database, network, distributor):
     network.place_order()
 
@@ -138,18 +139,18 @@ def test_notifications_of_a_disabled_membership_are_hidden(database, network, di
 def test_marking_one_read_leaves_the_others_unread(network, distributor):
     network.place_order()
     network.place_order()
-    newest = list_order_notifications(distributor)[0]
+    newest = list_notifications(distributor)[0]
 
     distributor.post(f"/notifications/{newest['id']}/read")
 
-    unread = list_order_notifications(distributor, unread=True)
+    unread = list_notifications(distributor, unread=True)
     assert [item["orderNumber"] for item in unread] == ["SF-000001"]
 
 
 def test_marking_all_read_leaves_a_later_notification_unread(network, distributor):
     network.place_order()
     network.place_order()
-    newest = list_order_notifications(distributor)[0]
+    newest = list_notifications(distributor)[0]
     network.place_order()
 
     response = distributor.post("/notifications/read", {"throughId": newest["id"]})
@@ -161,14 +162,14 @@ def test_marking_read_does_not_affect_a_colleague(api, network, distributor):
     colleague = api.add_member(distributor, "distributor")
     network.place_order()
 
-    colleague.post(f"/notifications/{list_order_notifications(colleague)[0]['id']}/read")
+    colleague.post(f"/notifications/{list_notifications(colleague)[0]['id']}/read")
 
     assert get_unread_count(distributor) == 1
 
 
 def test_notification_of_another_user_returns_404(network):
     network.place_order()
-    [item] = list_order_notifications(network.distributor)
+    [item] = list_notifications(network.distributor)
 
     assert network.retailer.post(f"/notifications/{item['id']}/read").status_code == 404
 
@@ -201,4 +202,4 @@ def test_notifications_are_kept_for_30_days(database, network, age_days, expecte
     ):
         service.delete_old_notifications(session)
 
-    assert len(list_order_notifications(network.distributor)) == expected_count
+    assert len(list_notifications(network.distributor)) == expected_count

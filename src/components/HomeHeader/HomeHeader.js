@@ -6,6 +6,7 @@ import {useWorkspace} from '../../hooks';
 import {sizes, spacing} from '../../theme';
 import {Avatar} from '../Avatar/Avatar';
 import {Icon} from '../Icon/Icon';
+import {NotificationBell} from '../NotificationBell/NotificationBell';
 import {Column, Row} from '../Stack/Stack';
 import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
@@ -40,6 +41,7 @@ export const HomeHeader = observer(
             </Text>
           </Column>
         </Container>
+        <NotificationBell />
         <WorkspaceSheet
           isOpen={isSheetOpen}
           onClose={() => setIsSheetOpen(false)}

@@ -6,6 +6,8 @@ import {Cache} from '../data/cache';
 import {ChangeFeed} from '../data/change-feed';
 import {fetchAllPages} from '../data/paged-list';
 import {Resource} from '../data/resource';
+import {NotificationAnnouncer} from '../notification/notification-announcer';
+import {NotificationStore} from '../notification/notification-store';
 import {ITEM_TYPES} from '../sync/item-types';
 import {SyncQueue} from '../sync/sync-queue';
 import {Workspace} from '../workspace/workspace';
@@ -32,6 +34,7 @@ export class Account {
       fetchData: () =>
         fetchAllPages(params => membershipsApi.listMemberships(api, params)),
     });
+    this.notifications = new NotificationStore(this);
     this.syncQueue = new SyncQueue({
       userId: user.id,
       api,
@@ -64,6 +67,7 @@ export class Account {
     this.#disposers = [
       () => appState.remove(),
       this.memberships.watch(),
+      new NotificationAnnouncer(this).start(),
       this.services.backgroundFetch.subscribe(this.syncQueue.flush),
       reaction(
         () => this.connectivity.isOnline,

@@ -1,3 +1,4 @@
+import {Image} from 'expo-image';
 import {makeObservable, observable, observableRef, runInAction} from 'mobx';
 import * as authApi from '../../services/api/auth';
 import {Account} from '../account/account';
@@ -58,6 +59,7 @@ export class SessionStore {
     authApi.signOut(this.account.api).catch(() => {});
     await this.#closeAccount({hasExpired: false});
     await clearAllCaches(this.#root.services.storage);
+    await Image.clearDiskCache();
   }
 
   dispose() {
@@ -102,5 +104,6 @@ export class SessionStore {
     runInAction(() => Object.assign(this, {account: null, hasExpired}));
     await tokenStorage.clearToken();
     await storage.removeItem(ACCOUNT_KEY);
+    await this.#root.services.notifications.cancelAll();
   }
 }

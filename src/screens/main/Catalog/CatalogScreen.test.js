@@ -45,3 +45,25 @@ test('a server error appears under its field', async () => {
 
   expect(await screen.findByText('SKU already exists')).toBeOnTheScreen();
 });
+
+test('a denied camera shows the settings link', async () => {
+  const {user, services} = await openProductForm();
+  services.photos.setResult('denied');
+
+  await user.press(screen.getByRole('button', {name: 'Take a product photo'}));
+
+  expect(
+    await screen.findByRole('link', {name: 'Open settings'}),
+  ).toBeOnTheScreen();
+});
+
+test('discarding the form deletes the photo that was taken', async () => {
+  const {user, services} = await openProductForm();
+  await user.press(screen.getByRole('button', {name: 'Take a product photo'}));
+  await screen.findByRole('button', {name: 'Retake'});
+
+  await user.press(screen.getByRole('button', {name: 'Back'}));
+  await user.press(await screen.findByRole('button', {name: 'Discard'}));
+
+  expect([...services.photos.state.paths]).toEqual([]);
+});
