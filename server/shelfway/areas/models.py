@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shelfway.core.models import NamedRecord
 
@@ -15,3 +15,9 @@ class Area(NamedRecord):
 
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
     parent_id: Mapped[UUID | None] = mapped_column(ForeignKey("areas.id"), index=True)
+
+    parent: Mapped["Area | None"] = relationship(remote_side="Area.id", viewonly=True)
+
+    @property
+    def parent_name(self) -> str | None:
+        return self.parent.name if self.parent else None

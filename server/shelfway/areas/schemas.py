@@ -18,3 +18,9 @@ class AreaRead(ApiModel):
     company_id: UUID
     name: str
     parent_id: UUID | None
+    parent_name: str | None
+
+
+class AreaReference(ApiModel):
+    id: UUID
+    name: str

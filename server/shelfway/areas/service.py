@@ -2,7 +2,7 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import Select, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, joinedload
 
 from shelfway.areas.errors import AreaCycleError, RootAreaError
 from shelfway.areas.models import Area
@@ -41,7 +41,8 @@ def resolve_area_ids(
 
 
 def list_areas(session: Session, membership: ActiveMembership, query: PageQuery) -> Page[AreaRead]:
-    areas, next_cursor = fetch_named_page(session, select_visible_areas(membership), Area, query)
+    statement = select_visible_areas(membership).options(joinedload(Area.parent))
+    areas, next_cursor = fetch_named_page(session, statement, Area, query)
     return Page(items=list(map(AreaRead.model_validate, areas)), next_cursor=next_cursor)
 
 

@@ -3,10 +3,11 @@ from fastapi import APIRouter
 from shelfway.auth.dependencies import CallerDependency
 from shelfway.companies import service
 from shelfway.companies.errors import CompanySignupDisabledError
-from shelfway.companies.schemas import CompanyCreate, CompanyCreated, CompanyRead
+from shelfway.companies.schemas import CompanyCreate, CompanyCreated, CompanyRead, SetupProgress
+from shelfway.companies.setup_progress import read_setup_progress
 from shelfway.core.dependencies import DatabaseDependency, SettingsDependency
 from shelfway.core.pagination import Page, PageQueryDependency
-from shelfway.memberships.dependencies import AnyMembership
+from shelfway.memberships.dependencies import AdminMembership, AnyMembership
 
 router = APIRouter(prefix="/companies", tags=["companies"])
 
@@ -17,6 +18,12 @@ def list_companies(
 ) -> Page[CompanyRead]:
     with database.begin_read() as session:
         return service.list_companies(session, membership, query)
+
+
+@router.get("/setup-progress")
+def get_setup_progress(membership: AdminMembership, database: DatabaseDependency) -> SetupProgress:
+    with database.begin_read() as session:
+        return read_setup_progress(session, membership)
 
 
 @router.post("", status_code=201)

@@ -34,3 +34,10 @@ class CompanyRead(ApiModel):
 
 class CompanyCreated(CompanyRead):
     membership_id: UUID
+
+
+class SetupProgress(ApiModel):
+    has_product: bool
+    has_distributor: bool
+    has_retailer: bool
+    has_invite: bool

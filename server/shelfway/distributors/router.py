@@ -1,12 +1,14 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from shelfway.core.dependencies import DatabaseDependency
-from shelfway.core.pagination import Page, PageQueryDependency
+from shelfway.core.pagination import Page
 from shelfway.distributors import link_codes, service
 from shelfway.distributors.schemas import (
     DistributorCreate,
+    DistributorQuery,
     DistributorRead,
     DistributorUpdate,
     LinkCodeRead,
@@ -24,7 +26,9 @@ router = APIRouter(prefix="/distributors", tags=["distributors"])
 
 @router.get("")
 def list_distributors(
-    query: PageQueryDependency, membership: AnyMembership, database: DatabaseDependency
+    query: Annotated[DistributorQuery, Query()],
+    membership: AnyMembership,
+    database: DatabaseDependency,
 ) -> Page[DistributorRead]:
     with database.begin_read() as session:
         return service.list_distributors(session, membership, query)

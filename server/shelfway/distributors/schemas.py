@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from shelfway.areas.schemas import AreaReference
+from shelfway.core.pagination import PageQuery
 from shelfway.core.schemas import ApiModel, ContactPhone, IdList, Label, Name
 
 
@@ -17,12 +19,17 @@ class DistributorUpdate(ApiModel):
     active: bool | None = None
 
 
+class DistributorQuery(PageQuery):
+    retailer_id: UUID | None = None
+
+
 class DistributorRead(ApiModel):
     id: UUID
     name: str
     phone: str | None
     company_ids: list[UUID]
     area_ids: list[UUID]
+    areas: list[AreaReference]
     active: bool
 
 

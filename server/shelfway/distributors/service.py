@@ -5,11 +5,12 @@ from sqlalchemy import Select, bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from shelfway.areas.models import Area
+from shelfway.areas.schemas import AreaReference
 from shelfway.areas.service import resolve_area_ids, select_visible_areas
 from shelfway.companies.models import Company
 from shelfway.companies.service import select_visible_companies
 from shelfway.core.errors import ForbiddenError, NotFoundError
-from shelfway.core.pagination import Page, PageQuery, fetch_named_page
+from shelfway.core.pagination import Page, fetch_named_page
 from shelfway.core.queries import (
     AnySelect,
     assign_attributes,
@@ -19,10 +20,16 @@ from shelfway.core.queries import (
 )
 from shelfway.distributors.errors import SharedDistributorError
 from shelfway.distributors.models import CompanyDistributor, Distributor, DistributorArea
-from shelfway.distributors.schemas import DistributorCreate, DistributorRead, DistributorUpdate
+from shelfway.distributors.schemas import (
+    DistributorCreate,
+    DistributorQuery,
+    DistributorRead,
+    DistributorUpdate,
+)
 from shelfway.memberships.models import ActiveMembership, OrgType, Role
 from shelfway.memberships.statements import ScopedStatement
 from shelfway.retailers.models import DistributorRetailer
+from shelfway.retailers.scope import get_retailer
 
 
 def select_visible_distributors(membership: ActiveMembership) -> Select[Distributor]:
@@ -84,14 +91,15 @@ def read_distributors(
             CompanyDistributor.company_id.in_(company_ids),
         ),
     )
-    area_ids = group_rows(
+    areas = group_rows(
         session,
-        select(DistributorArea.distributor_id, DistributorArea.area_id)
+        select(DistributorArea.distributor_id, Area)
         .join(Area)
         .where(
             DistributorArea.distributor_id.in_(distributor_ids),
             Area.company_id == membership.org_id,
-        ),
+        )
+        .order_by(Area.name_key),
     )
     return [
         DistributorRead(
@@ -99,7 +107,8 @@ def read_distributors(
             name=distributor.name,
             phone=distributor.phone,
             company_ids=[link.company_id for link in links[distributor.id]],
-            area_ids=area_ids[distributor.id],
+            area_ids=[area.id for area in areas[distributor.id]],
+            areas=list(map(AreaReference.model_validate, areas[distributor.id])),
             active=any(link.active for link in links[distributor.id]),
         )
         for distributor in distributors
@@ -113,9 +122,15 @@ def read_distributor(
 
 
 def list_distributors(
-    session: Session, membership: ActiveMembership, query: PageQuery
+    session: Session, membership: ActiveMembership, query: DistributorQuery
 ) -> Page[DistributorRead]:
     statement = select_visible_distributors(membership)
+    if query.retailer_id is not None:
+        get_retailer(session, membership, query.retailer_id, field="retailerId")
+        linked_ids = select(DistributorRetailer.distributor_id).filter_by(
+            retailer_id=query.retailer_id
+        )
+        statement = statement.where(Distributor.id.in_(linked_ids.correlate(None)))
     distributors, next_cursor = fetch_named_page(session, statement, Distributor, query)
     return Page(items=read_distributors(session, membership, distributors), next_cursor=next_cursor)
 

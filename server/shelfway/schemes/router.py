@@ -7,6 +7,7 @@ from shelfway.core.dependencies import DatabaseDependency
 from shelfway.core.pagination import Page
 from shelfway.memberships.dependencies import AdminMembership, CompanyMembership
 from shelfway.schemes import service
+from shelfway.schemes.reading import read_scheme
 from shelfway.schemes.schemas import SchemeCreate, SchemeQuery, SchemeRead, SchemeUpdate
 
 router = APIRouter(prefix="/schemes", tags=["schemes"])
@@ -27,7 +28,7 @@ def create_scheme(
     body: SchemeCreate, membership: AdminMembership, database: DatabaseDependency
 ) -> SchemeRead:
     with database.begin_write() as session:
-        return SchemeRead.model_validate(service.create_scheme(session, membership, body))
+        return read_scheme(session, service.create_scheme(session, membership, body))
 
 
 @router.get("/{scheme_id}")
@@ -35,7 +36,7 @@ def get_scheme(
     scheme_id: UUID, membership: CompanyMembership, database: DatabaseDependency
 ) -> SchemeRead:
     with database.begin_read() as session:
-        return SchemeRead.model_validate(service.get_scheme(session, membership, scheme_id))
+        return read_scheme(session, service.get_scheme(session, membership, scheme_id))
 
 
 @router.patch("/{scheme_id}")
@@ -44,7 +45,7 @@ def update_scheme(
 ) -> SchemeRead:
     with database.begin_write() as session:
         scheme = service.update_scheme(session, membership, scheme_id, body)
-        return SchemeRead.model_validate(scheme)
+        return read_scheme(session, scheme)
 
 
 @router.delete("/{scheme_id}", status_code=204)

@@ -2,6 +2,7 @@ from datetime import date
 from typing import Annotated, Literal
 from uuid import UUID
 
+from shelfway.areas.schemas import AreaReference
 from shelfway.core.pagination import PageQuery
 from shelfway.core.schemas import (
     ApiModel,
@@ -53,10 +54,18 @@ class SchemeTermsRead(ApiModel):
     free_qty: int | None
 
 
+class SchemeProductRead(ApiModel):
+    id: UUID
+    name: str
+    base_price: Money
+
+
 class SchemeRead(SchemeTermsRead):
     company_id: UUID
     name: str
     product_ids: list[UUID]
+    products: list[SchemeProductRead]
     area_ids: list[UUID]
+    areas: list[AreaReference]
     start_date: date
     end_date: date

@@ -26,6 +26,7 @@ from shelfway.memberships.models import ActiveMembership
 from shelfway.orders.pricing import FULL_PERCENT, SchemeTerms
 from shelfway.schemes import errors
 from shelfway.schemes.models import Scheme, SchemeArea, SchemeProduct, SchemeType
+from shelfway.schemes.reading import read_schemes
 from shelfway.schemes.schemas import SchemeCreate, SchemeQuery, SchemeRead, SchemeUpdate
 
 SELECT_ELIGIBLE_TERMS = (
@@ -83,7 +84,7 @@ def list_schemes(
         }
         statement = statement.where(status_filters[query.status])
     rows, next_cursor = fetch_page(session, statement, query, [Scheme.id], descending=True)
-    return Page(items=[SchemeRead.model_validate(row[0]) for row in rows], next_cursor=next_cursor)
+    return Page(items=read_schemes(session, [row[0] for row in rows]), next_cursor=next_cursor)
 
 
 def create_scheme(session: Session, membership: ActiveMembership, body: SchemeCreate) -> Scheme:

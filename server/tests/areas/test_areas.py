@@ -17,3 +17,12 @@ def test_area_in_use_cannot_be_deleted(network):
     network.add_scheme(areaIds=[area["id"]])
 
     assert expect_json(network.admin.delete(f"/areas/{area['id']}"), 422)["code"] == "record_in_use"
+
+
+def test_moved_area_names_its_new_parent(network):
+    north_id = network.admin.create("/areas", {"name": "North"})["id"]
+    market_id = network.admin.create("/areas", {"name": "Market"})["id"]
+
+    response = network.admin.patch(f"/areas/{market_id}", {"parentId": north_id})
+
+    assert response.json()["parentName"] == "North"

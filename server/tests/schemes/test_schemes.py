@@ -41,3 +41,14 @@ def test_scheme_applied_to_an_order_cannot_be_deleted(network):
     network.place_order()
 
     assert network.admin.delete(f"/schemes/{scheme['id']}").status_code == 422
+
+
+def test_update_returns_the_names_of_the_new_products_and_areas(network):
+    product_id = network.add_product(name="Assam Tea")["id"]
+    area_id = network.admin.create("/areas", {"name": "North"})["id"]
+    body = {"productIds": [product_id], "areaIds": [area_id]}
+
+    scheme = expect_json(network.admin.patch(f"/schemes/{network.add_scheme()['id']}", body))
+
+    assert scheme["products"] == [{"id": product_id, "name": "Assam Tea", "basePrice": "120.00"}]
+    assert scheme["areas"] == [{"id": area_id, "name": "North"}]
