@@ -7,4 +7,6 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_LABEL_LENGTH = 60;
 export const MAX_REASON_LENGTH = 500;
 export const MAX_NOTE_LENGTH = 1000;
+export const MAX_PHONE_LENGTH = 40;
+export const MAX_STOP_COUNT = 200;
 export const MAX_PAGE_SIZE = 500;

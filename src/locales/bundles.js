@@ -4,6 +4,7 @@ export const BUNDLES = [
   {en: require('./errors/en.json'), hi: require('./errors/hi.json')},
   {en: require('./field/en.json'), hi: require('./field/hi.json')},
   {en: require('./imports/en.json'), hi: require('./imports/hi.json')},
+  {en: require('./network/en.json'), hi: require('./network/hi.json')},
   {
     en: require('./notifications/en.json'),
     hi: require('./notifications/hi.json'),

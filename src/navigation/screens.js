@@ -6,8 +6,17 @@ import EditQueuedOrderScreen from '../screens/main/Cart/EditQueuedOrderScreen';
 import OrderPlacedScreen from '../screens/main/Cart/OrderPlacedScreen';
 import ProductFormScreen from '../screens/main/Catalog/ProductFormScreen';
 import InsightsScreen from '../screens/main/Insights/InsightsScreen';
+import DistributorDetailScreen from '../screens/main/Network/DistributorDetailScreen';
+import DistributorFormScreen from '../screens/main/Network/DistributorFormScreen';
+import JoinDistributorScreen from '../screens/main/Network/JoinDistributorScreen';
+import PartyOrdersScreen from '../screens/main/Network/PartyOrdersScreen';
+import RetailerDetailScreen from '../screens/main/Network/RetailerDetailScreen';
+import RetailerFormScreen from '../screens/main/Network/RetailerFormScreen';
+import RetailerPinScreen from '../screens/main/Network/RetailerPinScreen';
+import RetailersScreen from '../screens/main/Network/RetailersScreen';
 import NotificationsScreen from '../screens/main/Notifications/NotificationsScreen';
 import OrderDetailScreen from '../screens/main/OrderDetail/OrderDetailScreen';
+import PricesScreen from '../screens/main/Prices/PricesScreen';
 import OverdueRetailersScreen from '../screens/main/Reports/OverdueRetailersScreen';
 import ReportScreen from '../screens/main/Reports/ReportScreen';
 import UncoveredRetailersScreen from '../screens/main/Reports/UncoveredRetailersScreen';
@@ -26,15 +35,25 @@ export const ACCOUNT_SCREENS = {
 export const WORKSPACE_SCREENS = {
   Tabs: RoleTabs,
   Cart: CartScreen,
+  DistributorDetail: DistributorDetailScreen,
+  DistributorForm: DistributorFormScreen,
   EditQueuedOrder: EditQueuedOrderScreen,
   Insights: InsightsScreen,
+  JoinDistributor: JoinDistributorScreen,
   Notifications: NotificationsScreen,
   OrderDetail: OrderDetailScreen,
   OrderPlaced: OrderPlacedScreen,
   OverdueRetailers: OverdueRetailersScreen,
+  PartyOrders: PartyOrdersScreen,
+  Prices: PricesScreen,
   ProductForm: ProductFormScreen,
   Report: ReportScreen,
+  RetailerDetail: RetailerDetailScreen,
+  RetailerForm: RetailerFormScreen,
+  RetailerPin: RetailerPinScreen,
+  Retailers: RetailersScreen,
   Shop: ShopScreen,
+  ShopDetails: RetailerDetailScreen,
   SyncStatus: SyncStatusScreen,
   UncoveredRetailers: UncoveredRetailersScreen,
 };

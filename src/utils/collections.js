@@ -1,6 +1,8 @@
 export const sumBy = (items, getValue) =>
   items.reduce((sum, item) => sum + getValue(item), 0);
 
+export const listIds = records => records.map(({id}) => id);
+
 /** @returns {Map} The items by key, in the order of first appearance. */
 export const groupBy = (items, getKey) => {
   const groups = new Map();

@@ -34,3 +34,8 @@ export const phoneRules = {
     /^\+?\d{7,15}$/.test(text.replace(/[\s().-]/g, '')) ||
     i18next.t('errors.invalid_phone'),
 };
+
+/** Applies `rules` only to a field that is filled in. */
+export const allowBlank = rules => ({
+  validate: text => text.trim() === '' || rules.validate(text),
+});

@@ -2,22 +2,26 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {runWithToast} from '../../utils/toasts';
 import {Button} from '../Button/Button';
 import {ConfirmDialog} from '../ConfirmDialog/ConfirmDialog';
 import {FormError} from '../Field/FormError';
 import {Header} from '../Header/Header';
+import {IconButton} from '../IconButton/IconButton';
 import {Screen, ScreenContent} from '../Screen/Screen';
 import {Column} from '../Stack/Stack';
 
 /**
  * A screen for a `useServerForm` form, which asks before discarding changes. After
- * `onSubmit(values)` resolves it calls `onSaved(result)`, by default going back.
+ * `onSubmit(values)` resolves it calls `onSaved(result)`, by default going back. A `deletion`,
+ * `{title, message, successText, onDelete}`, adds a confirmed delete button to the header.
  */
 export const FormScreen = ({
   form,
   title,
   subtitle,
   headerAction,
+  deletion,
   submitTitle,
   onSubmit,
   onSaved,
@@ -27,6 +31,7 @@ export const FormScreen = ({
   const navigation = useNavigation();
   const {isDirty} = useFormState({control: form.control});
   const [blockedAction, setBlockedAction] = useState(null);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isSavedRef = useRef(false);
 
   usePreventRemove(isDirty, ({data}) =>
@@ -41,13 +46,28 @@ export const FormScreen = ({
     (onSaved ?? (() => navigation.goBack()))(result);
   });
 
+  const deleteRecord = async () => {
+    if (await runWithToast(deletion.onDelete, deletion.successText)) {
+      isSavedRef.current = true;
+      navigation.goBack();
+    }
+  };
+  const deleteButton = deletion && (
+    <IconButton
+      icon="trash-can-outline"
+      color="danger"
+      label={t('common.delete')}
+      onPress={() => setIsConfirmingDeletion(true)}
+    />
+  );
+
   return (
     <Screen
       header={
         <Header
           title={title}
           subtitle={subtitle}
-          action={headerAction}
+          action={headerAction ?? deleteButton}
           backIcon="close"
         />
       }
@@ -67,6 +87,16 @@ export const FormScreen = ({
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />
+      {deletion && (
+        <ConfirmDialog
+          isOpen={isConfirmingDeletion}
+          title={deletion.title}
+          message={deletion.message}
+          confirmTitle={t('common.delete')}
+          onConfirm={deleteRecord}
+          onClose={() => setIsConfirmingDeletion(false)}
+        />
+      )}
     </Screen>
   );
 };

@@ -61,6 +61,15 @@ export class Workspace {
     }
   }
 
+  /** `applyChange` for an edit of the organization `orgId`, which can rename this workspace. */
+  async applyOrgChange(orgId, topics, request) {
+    const result = await this.applyChange(topics, request);
+    if (orgId === this.membership.orgId) {
+      this.account.changes.publish('membership');
+    }
+    return result;
+  }
+
   setMembership(membership) {
     this.membership = membership;
   }

@@ -2,7 +2,7 @@
 export const MENU_ENTRIES_BY_ROLE = {
   admin: [{route: 'Insights', icon: 'creation', tone: 'violet'}],
 
-  distributor: [],
+  distributor: [{route: 'Prices', icon: 'tag-outline', tone: 'success'}],
 
   sales: [],
 
@@ -10,5 +10,7 @@ export const MENU_ENTRIES_BY_ROLE = {
 
   scout: [],
 
-  retailer: [],
+  retailer: [
+    {route: 'ShopDetails', icon: 'storefront-outline', tone: 'success'},
+  ],
 };

@@ -1,0 +1,28 @@
+import i18next from 'i18next';
+import {groupBy} from '../../utils/collections';
+
+// The server names the root area in English.
+const ROOT_AREA_NAME = 'All areas';
+
+export const formatAreaName = name =>
+  name === ROOT_AREA_NAME ? i18next.t('areas.root') : name;
+
+export const localizeArea = area => ({
+  ...area,
+  name: formatAreaName(area.name),
+});
+
+export const formatAreaNames = areas =>
+  areas.map(({name}) => formatAreaName(name)).join(', ');
+
+/** Lists the areas below the root, each followed by its descendants, with `depth` from 0. */
+export const flattenAreaTree = areas => {
+  const childrenByParentId = groupBy(areas, area => area.parentId);
+  const listDescendants = (parentId, depth) =>
+    (childrenByParentId.get(parentId) ?? []).flatMap(area => [
+      {...area, depth},
+      ...listDescendants(area.id, depth + 1),
+    ]);
+  const [root] = childrenByParentId.get(null);
+  return listDescendants(root.id, 0);
+};

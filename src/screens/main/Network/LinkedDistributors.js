@@ -1,0 +1,109 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  ConfirmDialog,
+  IconButton,
+  ListCard,
+  ListRow,
+  Notice,
+  Section,
+  SelectSheet,
+} from '../../../components';
+import {useServices, useWorkspaceStore} from '../../../hooks';
+import {DistributorStore} from '../../../models/distributor/distributor-store';
+import {RetailerStore} from '../../../models/retailer/retailer-store';
+import {runWithToast} from '../../../utils/toasts';
+import {describeDistributor} from './party-rows';
+
+/** The distributors of `retailer`. With `isEditable`, they can be linked and unlinked. */
+export const LinkedDistributors = ({retailer, isEditable}) => {
+  const {t} = useTranslation();
+  const {links} = useServices();
+  const retailers = useWorkspaceStore(RetailerStore);
+  const distributors = useWorkspaceStore(DistributorStore);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [unlinkTarget, setUnlinkTarget] = useState(null);
+
+  const saveLinks = (distributorIds, successText) =>
+    runWithToast(
+      () => retailers.updateRetailer(retailer.id, {distributorIds}),
+      successText,
+    );
+  const link = ({id, name}) =>
+    saveLinks([...retailer.distributorIds, id], t('retailers.linked', {name}));
+  const unlink = ({id, name}) =>
+    saveLinks(
+      retailer.distributorIds.filter(linkedId => linkedId !== id),
+      t('retailers.unlinked', {name}),
+    );
+
+  const renderAction = distributor => {
+    const {name, phone} = distributor;
+    return isEditable ? (
+      <IconButton
+        icon="link-variant-off"
+        color="muted"
+        label={t('retailers.unlinkName', {name})}
+        onPress={() => setUnlinkTarget(distributor)}
+      />
+    ) : (
+      phone && (
+        <IconButton
+          icon="phone-outline"
+          tone="success"
+          label={t('common.call', {name})}
+          onPress={() => links.callPhone(phone)}
+        />
+      )
+    );
+  };
+
+  return (
+    <Section title={t('distributors.title')}>
+      {retailer.distributors.length === 0 ? (
+        <Notice tone="warning" text={t('retailers.noDistributor')} />
+      ) : (
+        <ListCard>
+          {retailer.distributors.map(distributor => (
+            <ListRow
+              key={distributor.id}
+              {...describeDistributor(distributor)}
+              action={renderAction(distributor)}
+            />
+          ))}
+        </ListCard>
+      )}
+      {isEditable && (
+        <Button
+          compact
+          variant="dashed"
+          icon="link-variant"
+          title={t('retailers.link')}
+          onPress={() => setIsChoosing(true)}
+        />
+      )}
+      {isChoosing && (
+        <SelectSheet
+          title={t('retailers.link')}
+          emptyMessage={t('distributors.noneToChoose')}
+          createList={() => distributors.createList()}
+          describeItem={describeDistributor}
+          value={null}
+          onChange={link}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+      {unlinkTarget && (
+        <ConfirmDialog
+          isOpen
+          title={t('retailers.unlinkTitle', {name: unlinkTarget.name})}
+          message={t('retailers.unlinkMessage')}
+          confirmTitle={t('retailers.unlink')}
+          onConfirm={() => unlink(unlinkTarget)}
+          onClose={() => setUnlinkTarget(null)}
+        />
+      )}
+    </Section>
+  );
+};

@@ -1,0 +1,41 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {IconButton, IconTile, ListCard, ListRow} from '../../../components';
+import {useServices} from '../../../hooks';
+import {formatCoordinate} from '../../../models/retailer/pin';
+import {hasPin} from '../../../utils/distance';
+
+export const PinCard = ({retailer}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {links} = useServices();
+  const {name, lat, lng} = retailer;
+  const openEditor = () => navigation.navigate('RetailerPin', {retailer});
+  return (
+    <ListCard>
+      {hasPin(retailer) ? (
+        <ListRow
+          leading={<IconTile icon="map-marker-outline" />}
+          title={t('pin.title')}
+          subtitle={`${formatCoordinate(lat)}, ${formatCoordinate(lng)}`}
+          action={
+            <IconButton
+              icon="directions"
+              tone="primary"
+              label={t('pin.openMaps')}
+              onPress={() => links.openMaps({lat, lng, label: name})}
+            />
+          }
+          onPress={openEditor}
+        />
+      ) : (
+        <ListRow
+          leading={<IconTile icon="map-marker-plus-outline" tone="warning" />}
+          title={t('pin.set')}
+          subtitle={t('pin.missingHint')}
+          onPress={openEditor}
+        />
+      )}
+    </ListCard>
+  );
+};

@@ -1,0 +1,120 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  AreaField,
+  Card,
+  CategoryField,
+  FormScreen,
+  RetailerContactFields,
+  SelectField,
+} from '../../../components';
+import {
+  useServerForm,
+  useServices,
+  useWatch,
+  useWorkspace,
+  useWorkspaceStore,
+} from '../../../hooks';
+import {localizeArea} from '../../../models/area/area';
+import {CompanyStore} from '../../../models/company/company-store';
+import {DistributorStore} from '../../../models/distributor/distributor-store';
+import {RetailerStore} from '../../../models/retailer/retailer-store';
+import {listIds} from '../../../utils/collections';
+import {showToast} from '../../../utils/toasts';
+import {describeDistributor} from './party-rows';
+
+const NEW_RETAILER = {name: '', ownerName: '', phone: '', category: 'grocery'};
+
+/** Renders nothing for a distributor with one company, to which the server links the shop. */
+const CompaniesCard = observer(({control}) => {
+  const {t} = useTranslation();
+  const {companies} = useWorkspaceStore(CompanyStore);
+  useWatch(companies);
+  return companies.data?.length > 1 ? (
+    <Card>
+      <SelectField
+        isMultiple
+        control={control}
+        name="companyIds"
+        label={t('menu.Companies')}
+        hint={t('retailers.companiesHint')}
+        items={companies.data}
+      />
+    </Card>
+  ) : null;
+});
+
+const RetailerFormScreen = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const {role} = useWorkspace().membership;
+  const store = useWorkspaceStore(RetailerStore);
+  const distributors = useWorkspaceStore(DistributorStore);
+  // Saving again after a lost reply must not create a second shop.
+  const [clientId] = useState(useServices().generateId);
+  const {retailer = NEW_RETAILER, distributor} = route.params ?? {};
+  const {id, name, ownerName, phone, category, areaId, areaName} = retailer;
+  const form = useServerForm({
+    name,
+    ownerName,
+    phone,
+    category,
+    areaId: areaId ? localizeArea({id: areaId, name: areaName}) : null,
+    distributorIds: distributor ? [distributor] : [],
+    companyIds: [],
+  });
+  const {control} = form;
+
+  const save = async ({
+    areaId: area,
+    distributorIds,
+    companyIds,
+    ...details
+  }) => {
+    const body = {...details, areaId: area?.id};
+    const savedRetailer = await (id
+      ? store.updateRetailer(id, body)
+      : store.createRetailer({
+          ...body,
+          clientId,
+          distributorIds: listIds(distributorIds),
+          companyIds: companyIds.length > 0 ? listIds(companyIds) : null,
+        }));
+    showToast(t('retailers.saved'));
+    return savedRetailer;
+  };
+  const openDetail = savedRetailer =>
+    navigation.replace('RetailerDetail', {retailerId: savedRetailer.id});
+
+  return (
+    <FormScreen
+      form={form}
+      title={id ? t('retailers.edit') : t('retailers.new')}
+      onSubmit={save}
+      onSaved={id ? undefined : openDetail}>
+      <Card>
+        <RetailerContactFields form={form} />
+        <CategoryField control={control} />
+      </Card>
+      {role === 'admin' && (
+        <Card>
+          {!id && (
+            <SelectField
+              isMultiple
+              control={control}
+              name="distributorIds"
+              label={t('distributors.title')}
+              emptyMessage={t('distributors.noneToChoose')}
+              createList={() => distributors.createList()}
+              describeItem={describeDistributor}
+            />
+          )}
+          <AreaField control={control} name="areaId" />
+        </Card>
+      )}
+      {role === 'distributor' && !id && <CompaniesCard control={control} />}
+    </FormScreen>
+  );
+};
+
+export default RetailerFormScreen;

@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {Header, Screen} from '../../../components';
+import {RetailerList} from './RetailerList';
+
+/** A distributor's own shops or, for an admin, the shops of `route.params.distributor`. */
+const RetailersScreen = ({route}) => {
+  const {t} = useTranslation();
+  const distributor = route.params?.distributor;
+  return (
+    <Screen
+      header={
+        <Header title={t('retailers.title')} subtitle={distributor?.name} />
+      }>
+      <RetailerList distributor={distributor} />
+    </Screen>
+  );
+};
+
+export default RetailersScreen;

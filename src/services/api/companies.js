@@ -1,0 +1,5 @@
+/** @returns {Promise<import('./schema').PageCompanyRead>} */
+export const listCompanies = (api, params) => api.get('/companies', params);
+
+/** @returns {Promise<import('./schema').SetupProgress>} */
+export const getSetupProgress = api => api.get('/companies/setup-progress');
