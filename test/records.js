@@ -145,6 +145,8 @@ export const buildOrder = overrides => ({
   bookedAt: '2027-01-10T05:12:00Z',
   allowedActions: [],
   lines: [buildOrderLine()],
+  deliveryUserId: null,
+  deliveries: [],
   history: [{status: 'submitted', at: '2027-01-10T05:12:00Z'}],
   ...overrides,
 });

@@ -58,6 +58,7 @@ export * from './Sheet/Sheet';
 export * from './SignOutButton/SignOutButton';
 export * from './Skeleton/Skeleton';
 export * from './Stack/Stack';
+export * from './Stepper/QuantityStepper';
 export * from './Stepper/Stepper';
 export * from './SuggestedOrder/SuggestedOrderCard';
 export * from './SuggestedOrder/SuggestionSheet';

@@ -10,3 +10,4 @@ export const MAX_NOTE_LENGTH = 1000;
 export const MAX_PHONE_LENGTH = 40;
 export const MAX_STOP_COUNT = 200;
 export const MAX_PAGE_SIZE = 500;
+export const MAX_SELECTED_ORDER_COUNT = 100;

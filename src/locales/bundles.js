@@ -1,6 +1,7 @@
 /** Each feature's texts. They are merged, so several can add keys under `errors` or `tabs`. */
 export const BUNDLES = [
   {en: require('./common/en.json'), hi: require('./common/hi.json')},
+  {en: require('./fulfilment/en.json'), hi: require('./fulfilment/hi.json')},
   {en: require('./errors/en.json'), hi: require('./errors/hi.json')},
   {en: require('./field/en.json'), hi: require('./field/hi.json')},
   {en: require('./imports/en.json'), hi: require('./imports/hi.json')},

@@ -5,6 +5,8 @@ import CartScreen from '../screens/main/Cart/CartScreen';
 import EditQueuedOrderScreen from '../screens/main/Cart/EditQueuedOrderScreen';
 import OrderPlacedScreen from '../screens/main/Cart/OrderPlacedScreen';
 import ProductFormScreen from '../screens/main/Catalog/ProductFormScreen';
+import PickListScreen from '../screens/main/DeliveryAssignment/PickListScreen';
+import DeliveryDetailScreen from '../screens/main/DeliveryDetail/DeliveryDetailScreen';
 import InsightsScreen from '../screens/main/Insights/InsightsScreen';
 import DistributorDetailScreen from '../screens/main/Network/DistributorDetailScreen';
 import DistributorFormScreen from '../screens/main/Network/DistributorFormScreen';
@@ -15,7 +17,9 @@ import RetailerFormScreen from '../screens/main/Network/RetailerFormScreen';
 import RetailerPinScreen from '../screens/main/Network/RetailerPinScreen';
 import RetailersScreen from '../screens/main/Network/RetailersScreen';
 import NotificationsScreen from '../screens/main/Notifications/NotificationsScreen';
+import EditQuantitiesScreen from '../screens/main/OrderDetail/EditQuantitiesScreen';
 import OrderDetailScreen from '../screens/main/OrderDetail/OrderDetailScreen';
+import OrdersScreen from '../screens/main/Orders/OrdersScreen';
 import PricesScreen from '../screens/main/Prices/PricesScreen';
 import OverdueRetailersScreen from '../screens/main/Reports/OverdueRetailersScreen';
 import ReportScreen from '../screens/main/Reports/ReportScreen';
@@ -35,16 +39,20 @@ export const ACCOUNT_SCREENS = {
 export const WORKSPACE_SCREENS = {
   Tabs: RoleTabs,
   Cart: CartScreen,
+  DeliveryDetail: DeliveryDetailScreen,
   DistributorDetail: DistributorDetailScreen,
   DistributorForm: DistributorFormScreen,
+  EditQuantities: EditQuantitiesScreen,
   EditQueuedOrder: EditQueuedOrderScreen,
   Insights: InsightsScreen,
   JoinDistributor: JoinDistributorScreen,
   Notifications: NotificationsScreen,
   OrderDetail: OrderDetailScreen,
   OrderPlaced: OrderPlacedScreen,
+  Orders: OrdersScreen,
   OverdueRetailers: OverdueRetailersScreen,
   PartyOrders: PartyOrdersScreen,
+  PickList: PickListScreen,
   Prices: PricesScreen,
   ProductForm: ProductFormScreen,
   Report: ReportScreen,

@@ -1,7 +1,10 @@
 import CartScreen from '../screens/main/Cart/CartScreen';
 import CatalogScreen from '../screens/main/Catalog/CatalogScreen';
 import DashboardScreen from '../screens/main/Dashboard/DashboardScreen';
+import DeliveryAssignmentScreen from '../screens/main/DeliveryAssignment/DeliveryAssignmentScreen';
 import MenuScreen from '../screens/main/Menu/MenuScreen';
+import DeliveryHistoryScreen from '../screens/main/MyDeliveries/DeliveryHistoryScreen';
+import MyDeliveriesScreen from '../screens/main/MyDeliveries/MyDeliveriesScreen';
 import MyOrdersScreen from '../screens/main/MyOrders/MyOrdersScreen';
 import NetworkScreen from '../screens/main/Network/NetworkScreen';
 import RetailersScreen from '../screens/main/Network/RetailersScreen';
@@ -14,8 +17,14 @@ export const TABS = {
   CartTab: {component: CartScreen, icon: 'cart'},
   CatalogTab: {component: CatalogScreen, icon: 'archive'},
   DashboardTab: {component: DashboardScreen, icon: 'home'},
+  DeliveryAssignmentTab: {component: DeliveryAssignmentScreen, icon: 'truck'},
+  DeliveryHistoryTab: {
+    component: DeliveryHistoryScreen,
+    icon: 'clipboard-text-clock',
+  },
   InboxTab: {component: OrderInboxScreen, icon: 'inbox'},
   MenuTab: {component: MenuScreen, icon: 'view-grid'},
+  MyDeliveriesTab: {component: MyDeliveriesScreen, icon: 'truck'},
   MyOrdersTab: {component: MyOrdersScreen, icon: 'receipt-text'},
   NetworkTab: {component: NetworkScreen, icon: 'store'},
   ReportsTab: {component: ReportsScreen, icon: 'chart-box'},
@@ -26,11 +35,17 @@ export const TABS = {
 export const TAB_NAMES_BY_ROLE = {
   admin: ['DashboardTab', 'CatalogTab', 'NetworkTab', 'ReportsTab', 'MenuTab'],
 
-  distributor: ['InboxTab', 'RetailersTab', 'ReportsTab', 'MenuTab'],
+  distributor: [
+    'InboxTab',
+    'DeliveryAssignmentTab',
+    'RetailersTab',
+    'ReportsTab',
+    'MenuTab',
+  ],
 
   sales: ['MyOrdersTab', 'MenuTab'],
 
-  delivery: ['MenuTab'],
+  delivery: ['MyDeliveriesTab', 'DeliveryHistoryTab', 'MenuTab'],
 
   scout: ['MenuTab'],
 

@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {spacing} from '../../theme';
 import {runWithToast} from '../../utils/toasts';
 import {Button} from '../Button/Button';
 import {ConfirmDialog} from '../ConfirmDialog/ConfirmDialog';
@@ -9,12 +10,13 @@ import {FormError} from '../Field/FormError';
 import {Header} from '../Header/Header';
 import {IconButton} from '../IconButton/IconButton';
 import {Screen, ScreenContent} from '../Screen/Screen';
-import {Column} from '../Stack/Stack';
+import {Column, Row} from '../Stack/Stack';
 
 /**
  * A screen for a `useServerForm` form, which asks before discarding changes. After
  * `onSubmit(values)` resolves it calls `onSaved(result)`, by default going back. A `deletion`,
  * `{title, message, successText, onDelete}`, adds a confirmed delete button to the header.
+ * If `onSubmit` resolves with `false`, nothing was saved and the form stays open.
  */
 export const FormScreen = ({
   form,
@@ -22,6 +24,10 @@ export const FormScreen = ({
   subtitle,
   headerAction,
   deletion,
+  backIcon = 'close',
+  scrollRef,
+  footerNotice,
+  secondaryButton,
   submitTitle,
   onSubmit,
   onSaved,
@@ -42,6 +48,9 @@ export const FormScreen = ({
 
   const submit = form.submitWith(async values => {
     const result = await onSubmit(values);
+    if (result === false) {
+      return;
+    }
     isSavedRef.current = true;
     (onSaved ?? (() => navigation.goBack()))(result);
   });
@@ -68,16 +77,24 @@ export const FormScreen = ({
           title={title}
           subtitle={subtitle}
           action={headerAction ?? deleteButton}
-          backIcon="close"
+          backIcon={backIcon}
         />
       }
       footer={
         <Column grow>
           <FormError control={form.control} />
-          <Button title={submitTitle ?? t('common.save')} onPress={submit} />
+          {footerNotice}
+          <Row gap={spacing.gap}>
+            {secondaryButton}
+            <Button
+              grow
+              title={submitTitle ?? t('common.save')}
+              onPress={submit}
+            />
+          </Row>
         </Column>
       }>
-      <ScreenContent>{children}</ScreenContent>
+      <ScreenContent ref={scrollRef}>{children}</ScreenContent>
       <ConfirmDialog
         isOpen={blockedAction !== null}
         title={t('common.discardChangesTitle')}

@@ -35,11 +35,12 @@ export const Screen = ({header, footer, children}) => {
 };
 
 /** The scrolling, padded content of a screen. With `onRefresh`, a pull calls it. */
-export const ScreenContent = ({onRefresh, style, children}) => {
+export const ScreenContent = ({ref, onRefresh, style, children}) => {
   const styles = useStyles();
   const refreshProps = useRefresh(onRefresh);
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, style]}>

@@ -1,6 +1,7 @@
 import * as ordersApi from '../../services/api/orders';
 import {PagedList} from '../data/paged-list';
 import {Resource} from '../data/resource';
+import {buildOrderText} from './order-text';
 
 const TOPICS = ['order'];
 
@@ -44,6 +45,44 @@ export class OrderBookStore {
 
   cancelOrder(orderId) {
     return this.#applyChange(ordersApi.cancelOrder, orderId);
+  }
+
+  dispatchOrder(orderId) {
+    return this.#applyChange(ordersApi.dispatchOrder, orderId);
+  }
+
+  assignOrder(orderId, deliveryUserId) {
+    return this.#applyChange(ordersApi.assignOrder, orderId, deliveryUserId);
+  }
+
+  reduceOrderLines(orderId, lines) {
+    return this.#applyChange(ordersApi.reduceOrderLines, orderId, lines);
+  }
+
+  /** Each load prices the `{productId, qty}` entries that `listLines` returns at that time. */
+  createReductionPreview(orderId, listLines) {
+    return new Resource(this.#workspace, {
+      fetchData: () =>
+        ordersApi.previewOrderLines(this.#workspace.api, orderId, listLines()),
+    });
+  }
+
+  /** Resolves with `{order, error}` for each of `orders`. */
+  async performBulkAction(action, orders, deliveryUserId) {
+    const orderIds = orders.map(order => order.id);
+    const {results} = await this.#applyChange(ordersApi.performBulkAction, {
+      action,
+      orderIds,
+      deliveryUserId,
+    });
+    return results.map(({error}, index) => ({order: orders[index], error}));
+  }
+
+  shareOrder(order) {
+    return this.#workspace.services.sharing.shareText({
+      title: order.number,
+      text: buildOrderText(order),
+    });
   }
 
   #applyChange(sendRequest, ...requestArguments) {

@@ -1,3 +1,4 @@
+import {deliveryItemTypes} from '../delivery/delivery-queue-items';
 import {orderItemType} from '../order/order-queue-item';
 import {photoItemType} from '../photo/photo-queue-item';
 
@@ -12,6 +13,7 @@ import {photoItemType} from '../photo/photo-queue-item';
 
 /** @type {Record<string, ItemType>} The keys are stored with the items, so they never change. */
 export const ITEM_TYPES = {
+  ...deliveryItemTypes,
   order: orderItemType,
   photo: photoItemType,
 };

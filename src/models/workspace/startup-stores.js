@@ -1,3 +1,4 @@
+import {DeliveryRunStore} from '../delivery/delivery-run-store';
 import {ShopStore} from '../shop/shop-store';
 import {SuggestionStore} from '../suggestion/suggestion-store';
 
@@ -6,7 +7,7 @@ export const STARTUP_STORES = {
   admin: [],
   distributor: [],
   sales: [ShopStore],
-  delivery: [],
+  delivery: [DeliveryRunStore],
   scout: [],
   retailer: [ShopStore, SuggestionStore],
 };

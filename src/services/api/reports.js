@@ -1,9 +1,4 @@
-const BYTE_ORDER_MARK = '\uFEFF';
-const CSV_CONFIG = {responseType: 'text'};
-
-// Decoding a response as text can drop the mark, and Excel needs it to read UTF-8.
-const restoreByteOrderMark = text =>
-  text.startsWith(BYTE_ORDER_MARK) ? text : BYTE_ORDER_MARK + text;
+import {CSV_CONFIG, restoreByteOrderMark} from './csv';
 
 /** @returns {Promise<import('./schema').DashboardRead>} */
 export const getDashboard = (api, period) => api.get('/dashboard', {period});

@@ -1,6 +1,9 @@
 /** The Menu's rows for each role, as `{route, icon, tone}`. A row's title is `menu.<route>`. */
 export const MENU_ENTRIES_BY_ROLE = {
-  admin: [{route: 'Insights', icon: 'creation', tone: 'violet'}],
+  admin: [
+    {route: 'Orders', icon: 'receipt-text-outline', tone: 'primary'},
+    {route: 'Insights', icon: 'creation', tone: 'violet'},
+  ],
 
   distributor: [{route: 'Prices', icon: 'tag-outline', tone: 'success'}],
 

@@ -4,30 +4,44 @@ import {Button, ConfirmDialog, ReasonSheet} from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
 import {OrderBookStore} from '../../../models/order/order-book-store';
 import {runWithToast, showErrorToast, showToast} from '../../../utils/toasts';
+import {AssignSheet} from '../OrderSelection/AssignSheet';
 
-const FOOTER_ACTIONS = ['cancel', 'reject', 'accept'];
+const FOOTER_ACTIONS = ['cancel', 'reject', 'accept', 'assign', 'dispatch'];
 
 export const hasOrderActions = order =>
   FOOTER_ACTIONS.some(action => order.allowedActions.includes(action));
 
-export const OrderActions = ({order: {id, number, allowedActions}}) => {
+export const OrderActions = ({
+  order: {id, number, allowedActions, deliveryUserId},
+}) => {
   const {t} = useTranslation();
   const store = useWorkspaceStore(OrderBookStore);
   const [pendingAction, setPendingAction] = useState(null);
   const close = () => setPendingAction(null);
 
-  const reject = async reason => {
+  // A sheet shows its own errors, but a conflict reloads the order and can remove the sheet.
+  const submitFromSheet = async (request, successText) => {
     try {
-      await store.rejectOrder(id, reason);
-      showToast(t('orderDetail.rejectedToast', {number}));
+      await request;
+      showToast(successText);
     } catch (error) {
-      // A conflict reloads the order and removes the sheet, so the message needs a toast.
       if (error.status !== 409) {
         throw error;
       }
       showErrorToast(error);
     }
   };
+  const reject = reason =>
+    submitFromSheet(
+      store.rejectOrder(id, reason),
+      t('orderDetail.rejectedToast', {number}),
+    );
+  const assign = ({userId, name}) =>
+    submitFromSheet(
+      store.assignOrder(id, userId),
+      t('orderDetail.assignedToast', {number, name}),
+    );
+  const canDispatch = allowedActions.includes('dispatch');
 
   return (
     <>
@@ -56,6 +70,35 @@ export const OrderActions = ({order: {id, number, allowedActions}}) => {
               t('orderDetail.acceptedToast', {number}),
             )
           }
+        />
+      )}
+      {allowedActions.includes('assign') && (
+        <Button
+          grow
+          variant={canDispatch || deliveryUserId ? 'secondary' : 'primary'}
+          title={
+            deliveryUserId ? t('assignment.reassign') : t('assignment.assign')
+          }
+          onPress={() => setPendingAction('assign')}
+        />
+      )}
+      {canDispatch && (
+        <Button
+          grow
+          title={t('orderDetail.dispatch')}
+          onPress={() =>
+            runWithToast(
+              () => store.dispatchOrder(id),
+              t('orderDetail.dispatchedToast', {number}),
+            )
+          }
+        />
+      )}
+      {pendingAction === 'assign' && (
+        <AssignSheet
+          title={t('assignment.assignOrder', {number})}
+          onAssign={assign}
+          onClose={close}
         />
       )}
       <ConfirmDialog

@@ -2,29 +2,38 @@ import {observer} from 'mobx-react-lite';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Button,
   Header,
+  IconButton,
   List,
   Notice,
   ResourceView,
   Screen,
   Skeleton,
   TotalsCard,
+  ValueRow,
 } from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
 import {OrderBookStore} from '../../../models/order/order-book-store';
+import {findDeliveryProof} from '../../../models/order/order-history';
 import {formatDateTime} from '../../../utils/dates';
+import {formatAmount} from '../../../utils/format-number';
 import {parseMoney} from '../../../utils/money';
+import {runWithToast} from '../../../utils/toasts';
+import {DeliveryProofCard} from './DeliveryProofCard';
 import {OrderActions, hasOrderActions} from './OrderActions';
+import {OrderHistoryCard} from './OrderHistoryCard';
 import {OrderLineRow} from './OrderLineRow';
 import {OrderPartiesCard} from './OrderPartiesCard';
 import {OrderProgressCard} from './OrderProgressCard';
 
-const OrderDetailScreen = observer(({route}) => {
+const OrderDetailScreen = observer(({navigation, route}) => {
   const {t} = useTranslation();
   const {orderId} = route.params;
   const store = useWorkspaceStore(OrderBookStore);
   const resource = useMemo(() => store.createDetail(orderId), [store, orderId]);
   const order = resource.data;
+  const proof = order && findDeliveryProof(order);
 
   return (
     <Screen
@@ -32,6 +41,15 @@ const OrderDetailScreen = observer(({route}) => {
         <Header
           title={t('orderDetail.title', {number: order?.number ?? ''})}
           subtitle={order && formatDateTime(order.bookedAt)}
+          action={
+            order && (
+              <IconButton
+                icon="share-variant-outline"
+                label={t('orderDetail.share')}
+                onPress={() => runWithToast(() => store.shareOrder(order))}
+              />
+            )
+          }
         />
       }
       footer={
@@ -52,14 +70,40 @@ const OrderDetailScreen = observer(({route}) => {
             )}
             footer={
               <>
+                {order.allowedActions.includes('edit') && (
+                  <Button
+                    compact
+                    variant="secondary"
+                    icon="pencil-outline"
+                    title={t('editQuantities.title')}
+                    onPress={() =>
+                      navigation.navigate('EditQuantities', {order})
+                    }
+                  />
+                )}
                 {note && <Notice icon="text-box-outline" text={note} />}
                 <TotalsCard
                   gross={parseMoney(gross)}
                   discount={parseMoney(discount)}
                   net={parseMoney(net)}
-                  currency={currency}
-                />
+                  currency={currency}>
+                  {order.status === 'partially_delivered' && (
+                    <ValueRow
+                      isTotal
+                      color="warning"
+                      label={t('delivery.deliveredValue')}
+                      value={formatAmount(order.deliveredNet, currency)}
+                    />
+                  )}
+                </TotalsCard>
+                {proof && (
+                  <DeliveryProofCard
+                    proof={proof}
+                    retailerName={order.retailerName}
+                  />
+                )}
                 <OrderPartiesCard order={order} />
+                <OrderHistoryCard order={order} />
               </>
             }
           />

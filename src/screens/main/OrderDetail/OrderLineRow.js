@@ -1,5 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {ListRow, ProductThumbnail, Text} from '../../../components';
+import {
+  describeDeliveredLine,
+  isShortDelivered,
+} from '../../../models/order/order-text';
 import {parseScheme} from '../../../models/order/pricing';
 import {describeScheme} from '../../../models/scheme/scheme';
 import {formatAmount, formatNumber} from '../../../utils/format-number';
@@ -26,10 +30,17 @@ export const OrderLineRow = ({line, currency}) => {
       }>
       {qty < orderedQty && (
         <Text variant="caption" color="warning">
-          {t('orderDetail.reduced', {
+          {t(qty === 0 ? 'orderDetail.removed' : 'orderDetail.reduced', {
             from: formatNumber(orderedQty),
             to: formatNumber(qty),
           })}
+        </Text>
+      )}
+      {line.deliveredQty !== null && qty > 0 && (
+        <Text
+          variant="caption"
+          color={isShortDelivered(line) ? 'warning' : 'success'}>
+          {describeDeliveredLine(line)}
         </Text>
       )}
     </ListRow>

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Avatar, IconButton, ListCard, ListRow} from '../../../components';
 import {useServices, useWorkspace} from '../../../hooks';
+import {findOpenDelivery} from '../../../models/order/order-history';
 
 const PartyRow = ({name, subtitle, phone, tone}) => {
   const {t} = useTranslation();
@@ -28,8 +29,20 @@ const PartyRow = ({name, subtitle, phone, tone}) => {
 export const OrderPartiesCard = ({order}) => {
   const {t} = useTranslation();
   const {orgType} = useWorkspace().membership;
+  const delivery = findOpenDelivery(order);
   return (
     <ListCard>
+      {delivery && (
+        <PartyRow
+          name={delivery.deliveryUserName}
+          subtitle={
+            delivery.status === 'out'
+              ? t('orderDetail.outForDelivery')
+              : t('roles.delivery')
+          }
+          tone="violet"
+        />
+      )}
       {orgType !== 'retailer' && (
         <PartyRow
           name={order.retailerName}

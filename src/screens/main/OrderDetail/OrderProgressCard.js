@@ -14,6 +14,7 @@ import {
   getDisplayStatus,
   isVoid,
 } from '../../../models/order/order';
+import {findDeliveryProof} from '../../../models/order/order-history';
 import {createStyles, spacing} from '../../../theme';
 import {formatDateTime} from '../../../utils/dates';
 
@@ -72,6 +73,9 @@ const Timeline = ({reachedCount}) => {
 export const OrderProgressCard = ({order}) => {
   const {t} = useTranslation();
   const status = getDisplayStatus(order);
+  const changedAt =
+    findDeliveryProof(order)?.deliveredAt ?? order.history.at(-1).at;
+  const lastDelivery = order.deliveries.at(-1);
   return (
     <Card>
       <Row gap={spacing.gap}>
@@ -80,7 +84,7 @@ export const OrderProgressCard = ({order}) => {
           <Text variant="rowTitle" role="heading">
             {t(`orderDetail.headlines.${status}`)}
           </Text>
-          <Text variant="caption">{`${t(`orderStatus.${status}`)} · ${formatDateTime(order.history.at(-1).at)}`}</Text>
+          <Text variant="caption">{`${t(`orderStatus.${status}`)} · ${formatDateTime(changedAt)}`}</Text>
         </Column>
       </Row>
       {order.rejectReason && (
@@ -88,6 +92,14 @@ export const OrderProgressCard = ({order}) => {
           tone="danger"
           icon="message-text-outline"
           text={order.rejectReason}
+        />
+      )}
+      {lastDelivery?.status === 'failed' && (
+        <Notice
+          tone="warning"
+          text={t('orderDetail.attemptFailed', {
+            reason: lastDelivery.failureReason,
+          })}
         />
       )}
       {!isVoid(order) && <Timeline reachedCount={order.history.length} />}

@@ -1,66 +1,82 @@
-import {useMemo, useState} from 'react';
+import {observer} from 'mobx-react-lite';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Chips,
   EmptyState,
   HomeHeader,
   PagedListView,
-  Screen,
-  SearchField,
+  PlacedOrderCard,
   Toolbar,
 } from '../../../components';
-import {useWorkspaceStore} from '../../../hooks';
-import {OrderBookStore} from '../../../models/order/order-book-store';
+import {useWatch, useWorkspace} from '../../../hooks';
+import {OrderBrowser} from '../../../models/order/order-browser';
+import {formatAmount} from '../../../utils/format-number';
+import {OrderFilters} from '../Orders/OrderFilters';
+import {OrderSelectionLayout} from '../OrderSelection/OrderSelectionLayout';
+import {SelectionBar} from '../OrderSelection/SelectionBar';
+import {useOrderSelection} from '../OrderSelection/use-order-selection';
 import {InboxOrderCard} from './InboxOrderCard';
 
-const STATUSES_BY_FILTER = {
-  new: ['submitted'],
-  accepted: ['accepted'],
-  dispatched: ['dispatched'],
-  delivered: ['delivered', 'partially_delivered'],
-  closed: ['rejected', 'cancelled'],
-  all: [],
-};
+const SELECTABLE_FILTERS = ['new', 'accepted', 'dispatched'];
 
-const OrderInboxScreen = () => {
+const OrderInboxScreen = observer(() => {
   const {t} = useTranslation();
-  const store = useWorkspaceStore(OrderBookStore);
-  const [filter, setFilter] = useState('new');
-  const list = useMemo(
-    () => store.createList({status: STATUSES_BY_FILTER[filter]}),
-    [store, filter],
-  );
+  const workspace = useWorkspace();
+  const [browser] = useState(() => new OrderBrowser(workspace, 'new'));
+  const {list, statusFilter, party} = browser;
+  const selection = useOrderSelection(list);
+  useWatch(browser.counts);
+  useEffect(() => browser.reloadCountsOnFilterChange(), [browser]);
+
+  const summary = [
+    t('inbox.orderCount', {
+      count: browser.getCount(statusFilter) ?? list.items.length,
+    }),
+    ...browser.totals.map(({amount, currency}) =>
+      formatAmount(amount, currency, {trimZeros: true}),
+    ),
+  ].join(' · ');
 
   return (
-    <Screen header={<HomeHeader />}>
+    <OrderSelectionLayout selection={selection} header={<HomeHeader />}>
       <Toolbar>
-        <SearchField list={list} placeholder={t('orders.search')} />
-        <Chips
-          options={Object.keys(STATUSES_BY_FILTER).map(value => ({
-            value,
-            label: t(`inbox.filters.${value}`),
-          }))}
-          value={filter}
-          onChange={setFilter}
+        <OrderFilters
+          browser={browser}
+          partyTitle={t('inbox.filterByCompany')}
         />
+        {list.items.length > 0 && (
+          <SelectionBar
+            selection={selection}
+            summary={summary}
+            isSelectable={SELECTABLE_FILTERS.includes(statusFilter)}
+          />
+        )}
       </Toolbar>
       <PagedListView
-        key={filter}
+        key={`${statusFilter}:${party?.id}`}
         list={list}
-        renderItem={order => <InboxOrderCard order={order} />}
+        renderItem={order =>
+          selection.isActive ? (
+            <PlacedOrderCard order={order} {...selection.getCardProps(order)} />
+          ) : (
+            <InboxOrderCard order={order} />
+          )
+        }
         emptyState={
           <EmptyState
             icon="inbox-outline"
             title={
-              filter === 'new' ? t('inbox.noNewTitle') : t('inbox.emptyTitle')
+              statusFilter === 'new'
+                ? t('inbox.noNewTitle')
+                : t('inbox.emptyTitle')
             }
             message={t('inbox.emptyMessage')}
             onRefresh={list.load}
           />
         }
       />
-    </Screen>
+    </OrderSelectionLayout>
   );
-};
+});
 
 export default OrderInboxScreen;

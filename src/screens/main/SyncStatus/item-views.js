@@ -1,3 +1,4 @@
+import {deliveryItemViews} from './delivery-item-views';
 import {orderItemView} from './order-item-view';
 import {photoItemView} from './photo-item-view';
 
@@ -12,6 +13,7 @@ import {photoItemView} from './photo-item-view';
 
 /** @type {Record<string, ItemView>} One entry for each of the queue's item types. */
 export const ITEM_VIEWS = {
+  ...deliveryItemViews,
   order: orderItemView,
   photo: photoItemView,
 };

@@ -1,0 +1,43 @@
+import i18next from 'i18next';
+import {getErrorMessage} from '../../utils/errors';
+import {formatAmount} from '../../utils/format-number';
+import {STATUS_TONES, getDisplayStatus} from '../order/order';
+
+/** Such as "3 out · 2 waiting". */
+export const describeLoad = ({outCount, assignedCount}) =>
+  [
+    outCount > 0 && i18next.t('assignment.outCount', {count: outCount}),
+    assignedCount > 0 &&
+      i18next.t('assignment.waitingCount', {count: assignedCount}),
+  ]
+    .filter(Boolean)
+    .join(' · ') || i18next.t('assignment.noStops');
+
+/** The `{text, tone}` of a delivered or failed delivery. */
+export const describeOutcome = ({status, orderStatus, deliveredQty}) => {
+  if (status === 'failed') {
+    return {text: i18next.t('delivery.notDelivered'), tone: 'danger'};
+  }
+  const displayStatus = getDisplayStatus({status: orderStatus, deliveredQty});
+  return {
+    text: i18next.t(`orderStatus.${displayStatus}`),
+    tone: STATUS_TONES[displayStatus],
+  };
+};
+
+/** The details of a queued delivery or failed attempt. */
+export const describeQueueItem = ({type, payload, summary}) => {
+  const details =
+    type === 'delivery'
+      ? [
+          formatAmount(summary.outcome.deliveredNet, summary.currency),
+          i18next.t('delivery.receivedByName', {name: payload.receivedBy}),
+        ]
+      : [payload.reason];
+  return [summary.orderNumber, ...details].join(' · ');
+};
+
+export const describeQueueError = ({error}) =>
+  error.status === 409
+    ? i18next.t('delivery.conflict')
+    : getErrorMessage(error);

@@ -1,0 +1,223 @@
+import {isToday} from 'date-fns/isToday';
+import {parseISO} from 'date-fns/parseISO';
+import i18next from 'i18next';
+import {computed, makeObservable, reaction} from 'mobx';
+import * as deliveriesApi from '../../services/api/deliveries';
+import {groupBy, sumBy} from '../../utils/collections';
+import {serializeMoney} from '../../utils/money';
+import {PagedList, fetchAllPages} from '../data/paged-list';
+import {Resource} from '../data/resource';
+import {buildPhotoItem} from '../photo/photo-queue-item';
+import {calculateDeliveredLines, canStart, isOpen} from './delivery';
+import {applyQueueItem, deliveryItemTypes} from './delivery-queue-items';
+
+const TOPICS = ['order'];
+
+const getSortPosition = stop => stop.position ?? Number.MAX_SAFE_INTEGER;
+
+/** A delivery executive's stops for today, with the writes that are still on the phone. */
+export class DeliveryRunStore {
+  #workspace;
+  #disposers;
+
+  constructor(workspace) {
+    this.#workspace = workspace;
+    this.resource = new Resource(workspace, {
+      cacheName: 'deliveryStops',
+      topics: TOPICS,
+      fetchData: () =>
+        fetchAllPages(params => deliveriesApi.listStops(workspace.api, params)),
+    });
+    makeObservable(this, {
+      queuedItems: computed,
+      stops: computed,
+      isOut: computed,
+    });
+    this.#disposers = [
+      this.resource.watch(),
+      reaction(
+        () => this.queuedItems,
+        (_items, previousItems) => this.#keepSentItems(previousItems),
+      ),
+    ];
+  }
+
+  get queuedItems() {
+    return Object.keys(deliveryItemTypes).flatMap(type =>
+      this.#workspace.listQueuedItems(type),
+    );
+  }
+
+  /** In run order. A stop has its `number`, and the `queuedItem` of an outcome not yet sent. */
+  get stops() {
+    return (this.resource.data ?? [])
+      .map(stop => this.queuedItems.reduce(applyQueueItem, stop))
+      .filter(stop => isOpen(stop) || isToday(parseISO(stop.statusChangedAt)))
+      .sort(
+        (a, b) =>
+          getSortPosition(a) - getSortPosition(b) || (a.id < b.id ? -1 : 1),
+      )
+      .map((stop, index) => ({
+        ...stop,
+        number: index + 1,
+        queuedItem: this.queuedItems.find(
+          item => item.summary?.deliveryId === stop.id,
+        ),
+      }));
+  }
+
+  get openStops() {
+    return this.stops.filter(isOpen);
+  }
+
+  get nextStop() {
+    return this.openStops.find(stop => stop.orderStatus === 'dispatched');
+  }
+
+  get startableStops() {
+    return this.stops.filter(canStart);
+  }
+
+  /** Whether a started run has stops left. Location pings run for as long as it does. */
+  get isOut() {
+    return this.stops.some(stop => stop.status === 'out');
+  }
+
+  /** Each shop once, since one shop can have several orders. */
+  get openRetailerIds() {
+    return [...new Set(this.openStops.map(stop => stop.retailerId))];
+  }
+
+  createHistoryList() {
+    return new PagedList(this.#workspace, {
+      cacheName: 'deliveryHistory',
+      topics: TOPICS,
+      fetchPage: params =>
+        deliveriesApi.listDeliveries(this.#workspace.api, {
+          ...params,
+          status: ['delivered', 'failed'],
+        }),
+    });
+  }
+
+  startRun() {
+    return this.#workspace.enqueue({
+      type: 'runStart',
+      clientId: this.#workspace.services.generateId(),
+      payload: {deliveryIds: this.startableStops.map(stop => stop.id)},
+    });
+  }
+
+  /** Puts the open stops in the order of `retailerIds`, after the finished ones. */
+  reorderStops(retailerIds) {
+    const stopsByRetailerId = groupBy(this.openStops, stop => stop.retailerId);
+    const deliveryIds = [
+      ...this.stops.filter(stop => !isOpen(stop)),
+      ...retailerIds.flatMap(id => stopsByRetailerId.get(id) ?? []),
+    ].map(stop => stop.id);
+    this.resource.setData(
+      this.resource.data.map(stop =>
+        deliveryIds.includes(stop.id)
+          ? {...stop, position: deliveryIds.indexOf(stop.id)}
+          : stop,
+      ),
+    );
+    return this.#workspace.applyChange(
+      TOPICS,
+      deliveriesApi.setRunSequence(this.#workspace.api, deliveryIds),
+    );
+  }
+
+  /** Queues the delivery and its photo, and resolves with the delivery's item. */
+  async completeDelivery(
+    stop,
+    {entries, receivedBy, shortReason, position, photoPath},
+  ) {
+    const lines = calculateDeliveredLines(stop, entries);
+    const isShort = lines.some(line => line.isShort);
+    const deliveredAt = new Date().toISOString();
+    const item = this.#buildItem('delivery', stop, {
+      payload: {
+        lines: lines.map(({productId, deliveredQty, deliveredFreeQty}) => ({
+          productId,
+          deliveredQty,
+          deliveredFreeQty,
+        })),
+        receivedBy,
+        shortReason: isShort ? shortReason : null,
+        lat: position.lat,
+        lng: position.lng,
+        deliveredAt,
+      },
+      outcome: {
+        status: 'delivered',
+        statusChangedAt: deliveredAt,
+        orderStatus: isShort ? 'partially_delivered' : 'delivered',
+        deliveredQty: sumBy(lines, line => line.deliveredQty),
+        deliveredNet: serializeMoney(sumBy(lines, line => line.deliveredNet)),
+      },
+      photoPath,
+    });
+    const photoItems = photoPath
+      ? [
+          buildPhotoItem(this.#workspace.services, {
+            path: photoPath,
+            name: stop.retailerName,
+            subjectType: 'delivery',
+            subjectClientId: item.clientId,
+          }),
+        ]
+      : [];
+    await this.#workspace.enqueue(item, ...photoItems);
+    return item;
+  }
+
+  async recordFailedAttempt(stop, reason) {
+    const attemptedAt = new Date().toISOString();
+    const item = this.#buildItem('failedAttempt', stop, {
+      payload: {reason, attemptedAt},
+      outcome: {
+        status: 'failed',
+        statusChangedAt: attemptedAt,
+        failureReason: reason,
+      },
+    });
+    await this.#workspace.enqueue(item);
+    return item;
+  }
+
+  listSavedData() {
+    const {data, updatedAt} = this.resource;
+    const title = i18next.t('delivery.savedStops', {
+      count: this.openStops.length,
+    });
+    return data
+      ? [{key: 'deliveryStops', icon: 'truck-outline', title, updatedAt}]
+      : [];
+  }
+
+  dispose() {
+    this.#disposers.forEach(dispose => dispose());
+  }
+
+  #buildItem(type, stop, {payload, ...summary}) {
+    const {id: deliveryId, orderId, orderNumber, retailerName, currency} = stop;
+    return {
+      type,
+      clientId: this.#workspace.services.generateId(),
+      payload: {...payload, orderId},
+      summary: {deliveryId, orderNumber, retailerName, currency, ...summary},
+    };
+  }
+
+  /** Without this, a sent stop would reopen if the signal failed before the next load. */
+  #keepSentItems(items) {
+    const {sentRecords} = this.#workspace.account.syncQueue;
+    const sentItems = items.filter(item => sentRecords.has(item.clientId));
+    if (sentItems.length > 0 && this.resource.data) {
+      this.resource.setData(
+        this.resource.data.map(stop => sentItems.reduce(applyQueueItem, stop)),
+      );
+    }
+  }
+}

@@ -1,0 +1,106 @@
+import {
+  createTestStores,
+  restartStores,
+} from '../../../test/create-test-stores';
+import {buildStop} from '../../../test/delivery-records';
+import {buildPage, buildRefusal} from '../../../test/fake-server';
+import {DeliveryRunStore} from './delivery-run-store';
+
+const PROOF = {
+  entries: {},
+  receivedBy: 'Shop owner',
+  position: {lat: 12.9716, lng: 77.5946},
+};
+
+const openRun = async (stops = [buildStop()], routes = {}) => {
+  const context = await createTestStores({
+    role: 'delivery',
+    routes: {'GET /deliveries/stops': buildPage(stops), ...routes},
+  });
+  const store = context.workspace.getStore(DeliveryRunStore);
+  await store.resource.load();
+  return {...context, store};
+};
+
+const buildStops = (...retailerIds) =>
+  retailerIds.map((retailerId, index) =>
+    buildStop({id: `delivery-${index}`, retailerId}),
+  );
+
+test('a run started offline is out', async () => {
+  const {store, services} = await openRun();
+  services.network.setConnected(false);
+
+  await store.startRun();
+
+  expect(store.isOut).toBe(true);
+});
+
+test('starting leaves an order that is not dispatched waiting', async () => {
+  const {store, services} = await openRun([
+    buildStop(),
+    buildStop({id: 'delivery-2', orderStatus: 'accepted'}),
+  ]);
+  services.network.setConnected(false);
+
+  await store.startRun();
+
+  expect(store.stops.map(stop => stop.status)).toEqual(['out', 'assigned']);
+});
+
+test('the run ends with its last stop', async () => {
+  const {store, services} = await openRun([buildStop({status: 'out'})]);
+  services.network.setConnected(false);
+
+  await store.recordFailedAttempt(store.stops[0], 'Shop closed');
+
+  expect(store.isOut).toBe(false);
+});
+
+test('a stop completed offline is still delivered after a restart', async () => {
+  const {store, services} = await openRun();
+  services.network.setConnected(false);
+  await store.completeDelivery(store.stops[0], PROOF);
+
+  const {session} = await restartStores(services);
+  const restartedStore = session.account.workspace.getStore(DeliveryRunStore);
+  await restartedStore.resource.load();
+
+  expect(restartedStore.stops[0].status).toBe('delivered');
+});
+
+test('a sent stop stays delivered when the next load fails', async () => {
+  const {store, server, account} = await openRun([buildStop()], {
+    'POST /deliveries': {id: 'delivery-1'},
+  });
+  server.routes['GET /deliveries/stops'] = () =>
+    Promise.reject(buildRefusal(503, 'server_unavailable'));
+
+  await store.completeDelivery(store.stops[0], PROOF);
+  await account.syncQueue.flush();
+
+  expect(store.stops[0]).toMatchObject({
+    status: 'delivered',
+    queuedItem: undefined,
+  });
+});
+
+test('a stop finished on an earlier day is left out', async () => {
+  const {store} = await openRun([
+    buildStop({status: 'delivered', statusChangedAt: '2020-01-01T06:00:00Z'}),
+  ]);
+
+  expect(store.stops).toEqual([]);
+});
+
+test('reordering keeps the orders of one shop together', async () => {
+  const {store, server} = await openRun(buildStops('a', 'b', 'a'), {
+    'PUT /deliveries/sequence': {},
+  });
+
+  await store.reorderStops(['b', 'a']);
+
+  expect(server.listRequests('PUT /deliveries/sequence')[0].body).toEqual({
+    deliveryIds: ['delivery-1', 'delivery-0', 'delivery-2'],
+  });
+});

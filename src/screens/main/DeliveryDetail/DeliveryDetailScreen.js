@@ -1,0 +1,86 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Header,
+  ListCard,
+  Notice,
+  Row,
+  Screen,
+  ScreenContent,
+} from '../../../components';
+import {useWorkspaceStore} from '../../../hooks';
+import {
+  calculateDeliveredLine,
+  isOpen,
+} from '../../../models/delivery/delivery';
+import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
+import {CallShopButton, DirectionsButton} from '../MyDeliveries/ShopLinks';
+import {DeliveryConfirmation} from './DeliveryConfirmation';
+import {DeliveryForm} from './DeliveryForm';
+import {DeliveryLineRow} from './DeliveryLineRow';
+
+/** The open stop `route.params.deliveryId`, then the confirmation of its outcome. */
+const DeliveryDetailScreen = observer(({route}) => {
+  const {t} = useTranslation();
+  const store = useWorkspaceStore(DeliveryRunStore);
+  const currentStop = store.stops.find(
+    ({id}) => id === route.params.deliveryId,
+  );
+  // A reassignment removes the stop from the store, and must not erase what was entered.
+  const [initialStop] = useState(currentStop);
+  const [queuedItem, setQueuedItem] = useState(null);
+  if (queuedItem) {
+    return <DeliveryConfirmation item={queuedItem} />;
+  }
+
+  const stop = currentStop && isOpen(currentStop) ? currentStop : initialStop;
+  const headerProps = {
+    title: stop.retailerName,
+    subtitle: `${t('delivery.stopNumber', {number: stop.number, total: Math.max(store.stops.length, stop.number)})} · ${stop.orderNumber}`,
+    headerAction: (
+      <Row gap={0}>
+        <DirectionsButton stop={stop} />
+        <CallShopButton stop={stop} />
+      </Row>
+    ),
+  };
+  const notices = (
+    <>
+      {!currentStop && <Notice tone="danger" text={t('delivery.reassigned')} />}
+      {stop.orderNote && (
+        <Notice icon="text-box-outline" text={stop.orderNote} />
+      )}
+    </>
+  );
+  if (stop.orderStatus === 'dispatched') {
+    return (
+      <DeliveryForm
+        stop={stop}
+        headerProps={headerProps}
+        notices={notices}
+        onQueued={setQueuedItem}
+      />
+    );
+  }
+  return (
+    <Screen
+      header={<Header {...headerProps} action={headerProps.headerAction} />}>
+      <ScreenContent onRefresh={store.resource.load}>
+        <Notice tone="warning" text={t('delivery.awaitingDispatch')} />
+        {notices}
+        <ListCard>
+          {stop.lines.map(line => (
+            <DeliveryLineRow
+              key={line.productId}
+              line={line}
+              delivered={calculateDeliveredLine(line, {qty: line.qty})}
+            />
+          ))}
+        </ListCard>
+      </ScreenContent>
+    </Screen>
+  );
+});
+
+export default DeliveryDetailScreen;

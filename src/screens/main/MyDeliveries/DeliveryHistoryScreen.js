@@ -1,0 +1,73 @@
+import {observer} from 'mobx-react-lite';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Badge,
+  EmptyState,
+  Header,
+  OrderCard,
+  PagedListView,
+  Screen,
+  SearchField,
+  Toolbar,
+} from '../../../components';
+import {useWorkspaceStore} from '../../../hooks';
+import {describeOutcome} from '../../../models/delivery/delivery-labels';
+import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
+import {formatDateTime} from '../../../utils/dates';
+import {formatAmount} from '../../../utils/format-number';
+
+const DeliveryHistoryScreen = observer(({navigation}) => {
+  const {t} = useTranslation();
+  const store = useWorkspaceStore(DeliveryRunStore);
+  const list = useMemo(() => store.createHistoryList(), [store]);
+
+  const renderDelivery = delivery => {
+    const {orderId, failureReason} = delivery;
+    // After a failed attempt the order is no longer the executive's to open.
+    const isDelivered = delivery.status === 'delivered';
+    return (
+      <OrderCard
+        title={delivery.retailerName}
+        amount={
+          isDelivered && formatAmount(delivery.deliveredNet, delivery.currency)
+        }
+        details={[
+          delivery.orderNumber,
+          formatDateTime(delivery.statusChangedAt),
+          failureReason,
+        ].filter(Boolean)}
+        badge={<Badge {...describeOutcome(delivery)} />}
+        onPress={
+          isDelivered
+            ? () => navigation.navigate('OrderDetail', {orderId})
+            : undefined
+        }
+      />
+    );
+  };
+
+  return (
+    <Screen header={<Header title={t('tabs.DeliveryHistoryTab')} />}>
+      {!list.isEmpty && (
+        <Toolbar>
+          <SearchField list={list} placeholder={t('orders.search')} />
+        </Toolbar>
+      )}
+      <PagedListView
+        list={list}
+        renderItem={renderDelivery}
+        emptyState={
+          <EmptyState
+            icon="history"
+            title={t('delivery.noHistoryTitle')}
+            message={t('delivery.noHistoryMessage')}
+            onRefresh={list.load}
+          />
+        }
+      />
+    </Screen>
+  );
+});
+
+export default DeliveryHistoryScreen;

@@ -1,0 +1,197 @@
+import {screen} from '@testing-library/react-native';
+import {
+  buildOrderDelivery,
+  buildOverview,
+} from '../../../../test/delivery-records';
+import {buildPage} from '../../../../test/fake-server';
+import {buildCompany, buildOrder} from '../../../../test/records';
+import {renderScreen} from '../../../../test/render-screen';
+import DeliveryAssignmentScreen from '../DeliveryAssignment/DeliveryAssignmentScreen';
+import PickListScreen from '../DeliveryAssignment/PickListScreen';
+import OrderInboxScreen from '../OrderInbox/OrderInboxScreen';
+import OrdersScreen from '../Orders/OrdersScreen';
+
+const BULK_ROUTE = 'POST /orders/bulk-actions';
+
+const press = async (user, name, role = 'button') =>
+  user.press(await screen.findByRole(role, {name}));
+
+const buildOrders = (...overridesList) =>
+  overridesList.map((overrides, index) =>
+    buildOrder({
+      id: `order-${index + 1}`,
+      number: `SF-00000${index + 1}`,
+      ...overrides,
+    }),
+  );
+
+const renderInbox = routes =>
+  renderScreen(OrderInboxScreen, {
+    role: 'distributor',
+    routes: {
+      'GET /orders': buildPage(
+        buildOrders({allowedActions: ['accept']}, {allowedActions: ['accept']}),
+      ),
+      'GET /orders/counts': {
+        items: [
+          {
+            status: 'submitted',
+            count: 2,
+            totals: [{currency: 'INR', amount: '1200.00'}],
+          },
+          {status: 'delivered', count: 3, totals: []},
+          {status: 'partially_delivered', count: 1, totals: []},
+        ],
+      },
+      'GET /companies': buildPage([buildCompany()]),
+      ...routes,
+    },
+  });
+
+const renderAssignment = (orders, routes) =>
+  renderScreen(DeliveryAssignmentScreen, {
+    role: 'distributor',
+    routes: {
+      'GET /deliveries/overview': buildOverview(),
+      'GET /deliveries/open-orders': buildPage(orders),
+      ...routes,
+    },
+  });
+
+describe('the inbox', () => {
+  test('counts whole and partial deliveries under one chip', async () => {
+    await renderInbox();
+
+    expect(
+      await screen.findByRole('radio', {name: 'Delivered 4'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('totals the new orders', async () => {
+    await renderInbox();
+
+    expect(await screen.findByText('2 orders · ₹1,200')).toBeOnTheScreen();
+  });
+
+  test('applies the company filter to the list and the counts', async () => {
+    const {user, server} = await renderInbox();
+
+    await press(user, 'Filter by company');
+    await press(user, /Sunfield Foods/, 'radio');
+
+    const companyIds = ['GET /orders', 'GET /orders/counts'].map(
+      name => server.listRequests(name).at(-1).params.companyId,
+    );
+    expect(companyIds).toEqual(['company-1', 'company-1']);
+  });
+
+  test('keeps the search when the status changes', async () => {
+    const {user} = await renderInbox();
+    await user.paste(screen.getByRole('searchbox'), 'Lakshmi');
+
+    await press(user, 'Accepted', 'radio');
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('Lakshmi');
+  });
+
+  test('shows the result of each order after a bulk action', async () => {
+    const results = [{error: null}, {error: {code: 'order_status_changed'}}];
+    const {user} = await renderInbox({[BULK_ROUTE]: {results}});
+
+    await press(user, 'Select');
+    await press(user, 'Select all');
+    await press(user, 'Accept 2');
+
+    expect(await screen.findByText('SF-000001 · Accepted')).toBeOnTheScreen();
+    expect(
+      screen.getByText('SF-000002 · Order status changed; refresh'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('delivery assignment', () => {
+  test("shows each executive's load", async () => {
+    await renderAssignment([]);
+
+    expect(await screen.findByText('3 out · 2 waiting')).toBeOnTheScreen();
+  });
+
+  test('shows the reason of a failed attempt', async () => {
+    const delivery = buildOrderDelivery({
+      status: 'failed',
+      failureReason: 'Shop closed',
+    });
+
+    await renderAssignment(buildOrders({areaName: 'Lake View', delivery}));
+
+    expect(await screen.findByText(/^Shop closed/)).toBeOnTheScreen();
+  });
+
+  test('assigns the orders of one area', async () => {
+    const orders = buildOrders(
+      ...['Lake View', 'Market Road'].map(areaName => ({
+        areaName,
+        allowedActions: ['assign'],
+      })),
+    );
+    const {user, server} = await renderAssignment(orders, {
+      [BULK_ROUTE]: {results: [{error: null}]},
+    });
+
+    await press(user, 'Select all in Market Road');
+    await press(user, 'Assign 1');
+    await press(user, /Metro Van 1/, 'radio');
+    await press(user, 'Assign');
+
+    expect(server.listRequests(BULK_ROUTE)[0].body).toEqual({
+      action: 'assign',
+      orderIds: ['order-2'],
+      deliveryUserId: 'user-2',
+    });
+  });
+});
+
+test('the pick list is shared as CSV with a byte order mark', async () => {
+  const row = {
+    productId: 'product-1',
+    name: 'Sunflower Oil 1 L',
+    brand: 'Sunfield',
+    unit: 'bottle',
+    sku: 'P-01',
+    packSize: 12,
+    paidQty: 25,
+    freeQty: 2,
+    totalQty: 27,
+    caseCount: 2,
+    looseQty: 3,
+  };
+  const {user, services} = await renderScreen(PickListScreen, {
+    role: 'distributor',
+    params: {orderIds: ['order-1']},
+    routes: {
+      'POST /deliveries/pick-list': ({body}) =>
+        body.format === 'csv' ? 'Company,SKU' : {rows: [row]},
+    },
+  });
+
+  await press(user, 'Share as CSV');
+
+  expect(services.sharing.state.shared).toEqual([
+    {
+      fileName: 'pick-list.csv',
+      content: '\uFEFFCompany,SKU',
+      mimeType: 'text/csv',
+    },
+  ]);
+});
+
+test("an admin's order list names each distributor", async () => {
+  await renderScreen(OrdersScreen, {
+    role: 'admin',
+    routes: {'GET /orders': buildPage([buildOrder()])},
+  });
+
+  expect(
+    await screen.findByText(/^SF-000001 · Metro Traders/),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button, Screen} from '../../../components';
+import {useWorkspaceStore} from '../../../hooks';
+import {OrderBookStore} from '../../../models/order/order-book-store';
+import {runWithToast} from '../../../utils/toasts';
+import {AssignSheet} from './AssignSheet';
+import {BulkResultSheet} from './BulkResultSheet';
+
+/** A Screen whose footer acts on the selected orders. Each action takes those that allow it. */
+export const OrderSelectionLayout = ({selection, header, children}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const store = useWorkspaceStore(OrderBookStore);
+  const [ordersToAssign, setOrdersToAssign] = useState(null);
+  const [report, setReport] = useState(null);
+
+  const perform = async (action, orders, deliveryUserId) => {
+    const results = await store.performBulkAction(
+      action,
+      orders,
+      deliveryUserId,
+    );
+    selection.stop();
+    setReport({action, results});
+  };
+  const openPickList = orders =>
+    navigation.navigate('PickList', {orderIds: orders.map(order => order.id)});
+  const performWithToast = action => orders =>
+    runWithToast(() => perform(action, orders));
+
+  const buttons = [
+    {name: 'pickList', action: 'assign', handleOrders: openPickList},
+    {
+      name: 'accept',
+      action: 'accept',
+      handleOrders: performWithToast('accept'),
+    },
+    {
+      name: 'dispatch',
+      action: 'dispatch',
+      handleOrders: performWithToast('dispatch'),
+    },
+    {name: 'assign', action: 'assign', handleOrders: setOrdersToAssign},
+  ]
+    .map(button => ({
+      ...button,
+      orders: selection.selectedOrders.filter(order =>
+        order.allowedActions.includes(button.action),
+      ),
+    }))
+    .filter(({orders}) => orders.length > 0)
+    .map(({name, orders, handleOrders}, index, {length}) => (
+      <Button
+        key={name}
+        grow
+        compact
+        variant={index === length - 1 ? 'primary' : 'secondary'}
+        title={t(`selection.actions.${name}`, {total: orders.length})}
+        onPress={() => handleOrders(orders)}
+        style={styles.button}
+      />
+    ));
+
+  return (
+    <Screen header={header} footer={buttons.length > 0 && buttons}>
+      {children}
+      {ordersToAssign && (
+        <AssignSheet
+          title={t('assignment.assignOrders', {count: ordersToAssign.length})}
+          onAssign={({userId}) => perform('assign', ordersToAssign, userId)}
+          onClose={() => setOrdersToAssign(null)}
+        />
+      )}
+      {/* iOS presents one modal at a time. */}
+      {report && !ordersToAssign && (
+        <BulkResultSheet {...report} onClose={() => setReport(null)} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {minHeight: 48, paddingHorizontal: 4},
+});

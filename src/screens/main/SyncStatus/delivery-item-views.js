@@ -1,0 +1,44 @@
+import i18next from 'i18next';
+import {StyleSheet} from 'react-native';
+import {Photo} from '../../../components';
+import {
+  describeQueueError,
+  describeQueueItem,
+} from '../../../models/delivery/delivery-labels';
+
+const createOutcomeView = icon => ({
+  icon,
+  describeError: describeQueueError,
+  describe: item => ({
+    title: i18next.t(`delivery.queueTitles.${item.type}`, {
+      name: item.summary.retailerName,
+    }),
+    subtitle: describeQueueItem(item),
+    children: item.error && item.summary.photoPath && (
+      <Photo
+        path={item.summary.photoPath}
+        label={i18next.t('delivery.photo')}
+        style={styles.photo}
+      />
+    ),
+  }),
+});
+
+/** @type {Record<string, import('./item-views').ItemView>} */
+export const deliveryItemViews = {
+  delivery: createOutcomeView('truck-check-outline'),
+  failedAttempt: createOutcomeView('truck-remove-outline'),
+  runStart: {
+    icon: 'truck-fast-outline',
+    describe: ({payload}) => ({
+      title: i18next.t('delivery.queueTitles.runStart'),
+      subtitle: i18next.t('delivery.stopCount', {
+        count: payload.deliveryIds.length,
+      }),
+    }),
+  },
+};
+
+const styles = StyleSheet.create({
+  photo: {width: 72, height: 72, marginTop: 6},
+});
