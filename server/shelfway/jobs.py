@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from shelfway.auth.service import delete_expired_credentials
 from shelfway.core.clock import get_current_time
 from shelfway.core.database import Database
+from shelfway.core.table_statistics import update_statistics
 from shelfway.messaging.messenger import Messenger
 from shelfway.messaging.outbox import send_due_messages
 from shelfway.notifications.service import delete_old_notifications
@@ -32,5 +33,5 @@ def create_scheduler(database: Database, messenger: Messenger) -> BackgroundSche
         scheduler.add_job(
             run_in_transaction, "interval", minutes=5, args=[job], next_run_time=get_current_time()
         )
-    scheduler.add_job(database.update_statistics, "interval", minutes=15)
+    scheduler.add_job(update_statistics, "interval", minutes=15, args=[database])
     return scheduler

@@ -18,8 +18,6 @@ SQLITE_PRAGMAS = (
     "synchronous=FULL",
     "foreign_keys=ON",
     "cache_size=-16000",
-    # ANALYZE samples each index, so that it holds the write lock for milliseconds.
-    "analysis_limit=1000",
 )
 WRITE_LOCK_KEY = 0
 
@@ -122,14 +120,6 @@ class Database:
 
         # A SQLite reader waits for no writer, and the lookup is quicker than a thread switch.
         return fetch_row() if self.is_sqlite else await asyncio.to_thread(fetch_row)
-
-    def update_statistics(self) -> None:
-        """Refresh the statistics that SQLite chooses indexes by. PostgreSQL does so itself."""
-        if self.is_sqlite:
-            with self.begin_write() as session:
-                session.connection().exec_driver_sql("ANALYZE")
-            # A connection keeps the statistics that it loaded when it opened.
-            self.read_engine.dispose()
 
     def close(self) -> None:
         self._read_executor.shutdown()

@@ -1,13 +1,24 @@
 import pytest
+from sqlalchemy import text
+
+from shelfway.core.table_statistics import update_statistics
 
 
-def test_update_statistics_analyzes_sqlite_tables(database, network):
+@pytest.fixture(autouse=True)
+def discard_statistics(database):
+    """Leave no statistics behind, since they would change the query plans of other tests."""
     if not database.is_sqlite:
         pytest.skip("PostgreSQL updates its own statistics")
-    network.place_order()
+    yield
+    with database.begin_write() as session:
+        session.execute(text("DROP TABLE sqlite_stat1"))
+    database.read_engine.dispose()
+    database.write_engine.dispose()
 
-    database.update_statistics()
 
-    with database.begin_read() as session:
-        query = "SELECT stat FROM sqlite_stat1 WHERE idx = 'ix_orders_company_id_id'"
-        assert session.connection().exec_driver_sql(query).scalar() == "1 1 1"
+def test_table_is_analyzed_when_first_filled_and_when_doubled(database, network):
+    def place_order_and_update():
+        network.place_order()
+        return "orders" in update_statistics(database)
+
+    assert [place_order_and_update() for _ in range(4)] == [True, True, False, True]
