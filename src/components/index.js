@@ -23,6 +23,7 @@ export * from './HomeHeader/HomeHeader';
 export * from './Icon/Icon';
 export * from './IconButton/IconButton';
 export * from './IconTile/IconTile';
+export * from './ImportButton/ImportButton';
 export * from './Input/Input';
 export * from './List/List';
 export * from './ListRow/ListRow';

@@ -7,6 +7,7 @@ import OrderPlacedScreen from '../screens/main/Cart/OrderPlacedScreen';
 import ProductFormScreen from '../screens/main/Catalog/ProductFormScreen';
 import PickListScreen from '../screens/main/DeliveryAssignment/PickListScreen';
 import DeliveryDetailScreen from '../screens/main/DeliveryDetail/DeliveryDetailScreen';
+import ImportScreen from '../screens/main/Import/ImportScreen';
 import InsightsScreen from '../screens/main/Insights/InsightsScreen';
 import DistributorDetailScreen from '../screens/main/Network/DistributorDetailScreen';
 import DistributorFormScreen from '../screens/main/Network/DistributorFormScreen';
@@ -44,6 +45,7 @@ export const WORKSPACE_SCREENS = {
   DistributorForm: DistributorFormScreen,
   EditQuantities: EditQuantitiesScreen,
   EditQueuedOrder: EditQueuedOrderScreen,
+  Import: ImportScreen,
   Insights: InsightsScreen,
   JoinDistributor: JoinDistributorScreen,
   Notifications: NotificationsScreen,

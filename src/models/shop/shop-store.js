@@ -80,7 +80,11 @@ export class ShopStore {
   getChosenDistributor(retailer) {
     const distributors = this.listDistributorsOf(retailer);
     const chosenId = this.distributorIdsByRetailerId.get(retailer.id);
-    return distributors.find(({id}) => id === chosenId) ?? distributors[0];
+    // Ids are time-ordered, so a new distributor does not displace the usual one as the default.
+    const [oldestId] = distributors.map(({id}) => id).sort();
+    const findDistributor = distributorId =>
+      distributors.find(({id}) => id === distributorId);
+    return findDistributor(chosenId) ?? findDistributor(oldestId);
   }
 
   chooseDistributor(retailerId, distributorId) {

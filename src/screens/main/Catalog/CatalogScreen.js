@@ -9,6 +9,7 @@ import {
   Column,
   EmptyState,
   Header,
+  ImportButton,
   ListRow,
   PagedListView,
   ProductThumbnail,
@@ -46,7 +47,13 @@ const CatalogScreen = observer(({navigation}) => {
   );
 
   return (
-    <Screen header={<Header title={t('tabs.CatalogTab')} />}>
+    <Screen
+      header={
+        <Header
+          title={t('tabs.CatalogTab')}
+          action={<ImportButton kind="products" />}
+        />
+      }>
       {!list.isEmpty && (
         <Toolbar>
           <SearchField list={list} placeholder={t('catalog.search')} />
@@ -66,6 +73,7 @@ const CatalogScreen = observer(({navigation}) => {
               title={t('catalog.add')}
               onPress={() => openForm()}
             />
+            <ImportButton hasTitle kind="products" />
           </EmptyState>
         }
       />

@@ -1,12 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {Header, Screen, TopTabs} from '../../../components';
+import {Header, ImportButton, Screen, TopTabs} from '../../../components';
 import {DistributorList} from './DistributorList';
 import {RetailerList} from './RetailerList';
 
 const NetworkScreen = () => {
   const {t} = useTranslation();
   return (
-    <Screen header={<Header title={t('tabs.NetworkTab')} />}>
+    <Screen
+      header={
+        <Header
+          title={t('tabs.NetworkTab')}
+          action={<ImportButton kind="retailers" />}
+        />
+      }>
       <TopTabs
         tabs={[
           {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Header, Screen} from '../../../components';
+import {Header, ImportButton, Screen} from '../../../components';
 import {RetailerList} from './RetailerList';
 
 /** A distributor's own shops or, for an admin, the shops of `route.params.distributor`. */
@@ -9,7 +9,11 @@ const RetailersScreen = ({route}) => {
   return (
     <Screen
       header={
-        <Header title={t('retailers.title')} subtitle={distributor?.name} />
+        <Header
+          title={t('retailers.title')}
+          subtitle={distributor?.name}
+          action={!distributor && <ImportButton kind="retailers" />}
+        />
       }>
       <RetailerList distributor={distributor} />
     </Screen>

@@ -13,13 +13,14 @@ import {
   TotalsCard,
   ValueRow,
 } from '../../../components';
-import {useWorkspaceStore} from '../../../hooks';
+import {useWorkspace, useWorkspaceStore} from '../../../hooks';
 import {OrderBookStore} from '../../../models/order/order-book-store';
 import {findDeliveryProof} from '../../../models/order/order-history';
 import {formatDateTime} from '../../../utils/dates';
 import {formatAmount} from '../../../utils/format-number';
 import {parseMoney} from '../../../utils/money';
 import {runWithToast} from '../../../utils/toasts';
+import {OrderAgainButton, canOrderAgain} from '../Cart/OrderAgainButton';
 import {DeliveryProofCard} from './DeliveryProofCard';
 import {OrderActions, hasOrderActions} from './OrderActions';
 import {OrderHistoryCard} from './OrderHistoryCard';
@@ -34,6 +35,7 @@ const OrderDetailScreen = observer(({navigation, route}) => {
   const resource = useMemo(() => store.createDetail(orderId), [store, orderId]);
   const order = resource.data;
   const proof = order && findDeliveryProof(order);
+  const isBuyer = canOrderAgain(useWorkspace().membership);
 
   return (
     <Screen
@@ -53,7 +55,13 @@ const OrderDetailScreen = observer(({navigation, route}) => {
         />
       }
       footer={
-        order && hasOrderActions(order) && <OrderActions order={order} />
+        order &&
+        (isBuyer || hasOrderActions(order)) && (
+          <>
+            <OrderActions order={order} />
+            {isBuyer && <OrderAgainButton order={order} />}
+          </>
+        )
       }>
       <ResourceView
         resource={resource}

@@ -5,6 +5,7 @@ import {
   Badge,
   Column,
   Header,
+  ImportButton,
   ListRow,
   ProductThumbnail,
   RecordList,
@@ -50,7 +51,13 @@ const PricesScreen = () => {
   const [editedItem, setEditedItem] = useState(null);
 
   return (
-    <Screen header={<Header title={t('menu.Prices')} />}>
+    <Screen
+      header={
+        <Header
+          title={t('menu.Prices')}
+          action={<ImportButton kind="prices" />}
+        />
+      }>
       <RecordList
         isGrouped
         list={list}

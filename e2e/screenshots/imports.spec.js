@@ -1,0 +1,51 @@
+import {chooseCsvFile} from '../support/files';
+import {test} from '../support/fixtures';
+import {createNetwork} from '../support/network';
+import {photographScreen, photographState} from '../support/photograph';
+
+const LINES = [
+  'Price list for January',
+  'Product name,Brand,Packing,Our price,MRP',
+  'Sunflower Oil 1 L,Sunfield,12,125,140',
+  'Assam Tea 250 g,Tealeaf,24,98,110',
+  'Whole Wheat Atta,,1 kg,72,80',
+  'Whole Wheat Atta,,5 kg,286,320',
+  'Basmati Rice 25 kg,Sunfield,1,"2,450","2,600"',
+  'Iodised Salt 1 kg,Sunfield,25,0,0',
+  'Assam Tea 250 g,Tealeaf,24,99,110',
+];
+
+test('import', async ({openPhone}) => {
+  const network = await createNetwork();
+  await network.addProduct();
+  const phone = await openPhone(network.admin);
+  await phone.openTab('Catalog');
+  await phone.press('Import products');
+  await photographScreen(phone, 'import-file');
+  await chooseCsvFile(phone, ['']);
+  await phone.expectText('This file is empty');
+  await photographState(phone, 'import-file-refused');
+
+  await chooseCsvFile(phone, LINES);
+  await phone.expectText('Headers in row 2');
+  await photographScreen(phone, 'import-columns');
+  await phone.press('Price: MRP');
+  await photographState(phone, 'import-column-sheet');
+  await phone.press(/^Our price/, 'radio');
+  await phone.press('Preview');
+  await phone.expectText('Filled in for you');
+  await photographScreen(phone, 'import-preview');
+  await phone.press(/^Updated/, 'tab');
+  await photographState(phone, 'import-preview-updated');
+  await phone.press(/^Refused/, 'tab');
+  await photographScreen(phone, 'import-preview-refused');
+
+  const heldRoute = new Promise(resolve =>
+    phone.page.route('**/imports/products', resolve),
+  );
+  await phone.press(/^Import \d+ rows/);
+  await photographState(phone, 'import-progress');
+  await (await heldRoute).continue();
+  await phone.expectText('Import complete');
+  await photographScreen(phone, 'import-done');
+});

@@ -1,0 +1,116 @@
+import {screen} from '@testing-library/react-native';
+import {buildRefusal} from '../../../../test/fake-server';
+import {renderScreen} from '../../../../test/render-screen';
+import ImportScreen from './ImportScreen';
+
+const ROUTE = 'POST /imports/products';
+
+const buildResult = overrides => ({
+  sheetNames: [],
+  sheetName: null,
+  headerRow: 1,
+  columns: [
+    {header: 'Item', example: 'Assam Tea'},
+    {header: 'Cost', example: '98'},
+  ],
+  columnMapping: {name: 'Item', basePrice: 'Cost'},
+  missingFields: [],
+  createdCount: 1,
+  updatedCount: 0,
+  unchangedCount: 0,
+  errorCount: 1,
+  errors: [
+    {
+      row: 3,
+      code: 'price_not_positive',
+      params: {},
+      column: 'Cost',
+      value: '0',
+    },
+  ],
+  rows: [
+    {
+      row: 2,
+      action: 'create',
+      name: 'Assam Tea',
+      key: 'T-1',
+      price: '98.00',
+      currency: 'INR',
+      changedFields: [],
+    },
+  ],
+  defaults: [{field: 'brand', value: 'Sunfield Foods', rowCount: 1}],
+  ...overrides,
+});
+
+const press = async (user, name, role = 'button') =>
+  user.press(await screen.findByRole(role, {name}));
+
+const chooseFile = async (reply, content = 'Item,Cost') => {
+  const context = await renderScreen(ImportScreen, {
+    role: 'admin',
+    params: {kind: 'products'},
+    routes: {[ROUTE]: reply},
+  });
+  context.services.documentPicker.setNextFile({name: 'list.csv', content});
+  await press(context.user, 'Choose a file');
+  return context;
+};
+
+test('the preview shows the default of a missing value', async () => {
+  const {user} = await chooseFile(buildResult());
+
+  await press(user, 'Preview');
+
+  expect(
+    await screen.findByLabelText('Brand · 1 row Sunfield Foods'),
+  ).toBeOnTheScreen();
+});
+
+test('a refused row names its row, column and value', async () => {
+  const {user} = await chooseFile(buildResult());
+  await press(user, 'Preview');
+
+  await press(user, 'Refused 1', 'tab');
+
+  expect(await screen.findByText('Row 3 · Cost “0”')).toBeOnTheScreen();
+});
+
+test('a required field without a column blocks the preview', async () => {
+  const {user} = await chooseFile(
+    buildResult({
+      columnMapping: {name: 'Item', basePrice: null},
+      missingFields: ['basePrice'],
+    }),
+  );
+
+  await press(user, 'Preview');
+
+  expect(
+    await screen.findByText('Choose a column for each required field'),
+  ).toBeOnTheScreen();
+});
+
+test('a file over 10 MB is not sent', async () => {
+  const {server} = await chooseFile(
+    buildResult(),
+    'x'.repeat(10 * 1024 * 1024 + 1),
+  );
+
+  await screen.findByText(/larger than 10 MB/);
+
+  expect(server.listRequests(ROUTE)).toEqual([]);
+});
+
+test('a failed import keeps the preview', async () => {
+  const {user, server} = await chooseFile(buildResult());
+  await press(user, 'Preview');
+  server.routes[ROUTE] = () => {
+    throw buildRefusal(500, 'internal_error');
+  };
+
+  await press(user, 'Import 1 row');
+
+  expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+  expect(screen.getByText('Assam Tea')).toBeOnTheScreen();
+});
