@@ -4,7 +4,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import BindParameter, ColumnElement, Executable, Result, Select
+from sqlalchemy import BindParameter, ColumnElement, Executable, Result, Select, select, union_all
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -43,6 +43,14 @@ def get_column_values(record: Base) -> dict[str, Any]:
     """Return the values that have been set on the columns of `record`."""
     values = vars(record)
     return {name: values[name] for name in record.__table__.columns.keys() & values.keys()}
+
+
+def match_any_by_index(
+    model: type[Record], *conditions: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    """Like `or_`, but each condition uses its own index, where SQLite would scan the table."""
+    ids = select(model.id).correlate(None)
+    return model.id.in_(union_all(*map(ids.where, conditions)))
 
 
 def get_one(

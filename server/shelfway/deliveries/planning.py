@@ -1,6 +1,6 @@
 """A distributor's orders that wait for delivery, and each executive's load."""
 
-from sqlalchemy import Select, and_, exists, func, or_
+from sqlalchemy import Select, and_, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from shelfway.areas.models import Area
@@ -8,7 +8,7 @@ from shelfway.auth.models import User
 from shelfway.companies.models import Company
 from shelfway.core.pagination import Page, fetch_page
 from shelfway.deliveries.attempts import read_order_deliveries
-from shelfway.deliveries.models import OPEN_STATUSES, Delivery, DeliveryStatus
+from shelfway.deliveries.models import Delivery, DeliveryStatus
 from shelfway.deliveries.schemas import (
     AssignmentState,
     DeliveryOverview,
@@ -91,23 +91,24 @@ def read_overview(session: Session, membership: ActiveMembership) -> DeliveryOve
 
 def list_loads(session: Session, membership: ActiveMembership) -> list[ExecutiveLoad]:
     is_active = Membership.status == MembershipStatus.ACTIVE
+    assigned_count, out_count = (
+        select(func.count())
+        .where(Delivery.membership_id == Membership.id, Delivery.status == status)
+        .scalar_subquery()
+        for status in (DeliveryStatus.ASSIGNED, DeliveryStatus.OUT)
+    )
     rows = session.execute(
         select_visible_members(membership)
         .with_only_columns(
             Membership.user_id,
             func.coalesce(func.nullif(User.name, ""), User.email, User.phone, "").label("name"),
             is_active.label("active"),
-            func.count().filter(Delivery.status == DeliveryStatus.ASSIGNED).label("assigned_count"),
-            func.count().filter(Delivery.status == DeliveryStatus.OUT).label("out_count"),
+            assigned_count.label("assigned_count"),
+            out_count.label("out_count"),
         )
         .join(User, User.id == Membership.user_id)
-        .outerjoin(
-            Delivery,
-            and_(Delivery.membership_id == Membership.id, Delivery.status.in_(OPEN_STATUSES)),
-        )
         .where(Membership.org_id == membership.org_id, Membership.role == Role.DELIVERY)
-        .group_by(Membership.id, User.id)
-        .having(or_(is_active, func.count(Delivery.id) > 0))
+        .where(or_(is_active, assigned_count + out_count > 0))
         .order_by(func.lower(User.name), User.id)
     )
     return [ExecutiveLoad.model_validate(row) for row in rows]

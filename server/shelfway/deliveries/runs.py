@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from shelfway.areas.models import Area
@@ -15,6 +15,7 @@ from shelfway.catalog.models import Product
 from shelfway.companies.models import Company
 from shelfway.core.clock import get_current_time
 from shelfway.core.pagination import Page, PageQuery, fetch_page
+from shelfway.core.queries import match_any_by_index
 from shelfway.deliveries.models import OPEN_STATUSES, Delivery, DeliveryStatus
 from shelfway.deliveries.schemas import DeliveryLineRead, DeliveryQuery, DeliveryRead, DeliveryStop
 from shelfway.deliveries.scope import select_visible_deliveries
@@ -84,8 +85,10 @@ def list_stops(
 ) -> Page[DeliveryStop]:
     """List the open and the recently finished stops, with what completing one offline needs."""
     is_recent = Delivery.status_changed_at >= get_current_time() - FINISHED_STOP_LIFETIME
+    is_own = Delivery.membership_id == membership.id
+    open_filters = [is_own & (Delivery.status == status) for status in OPEN_STATUSES]
     statement = select_delivery_rows(membership, query.search).where(
-        or_(Delivery.status.in_(OPEN_STATUSES), is_recent)
+        match_any_by_index(Delivery, is_own & is_recent, *open_filters)
     )
     rows, next_cursor = fetch_page(session, statement, query, [Delivery.id])
     lines = read_stop_lines(session, [row.id for row in rows if row.status in OPEN_STATUSES])

@@ -1,13 +1,13 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Row, Select, and_, func, select
 from sqlalchemy.orm import Session
 
 from shelfway.auth.models import User
 from shelfway.companies.models import Company
 from shelfway.core.pagination import Page, PageQuery, fetch_page
-from shelfway.core.queries import get_one
+from shelfway.core.queries import get_one, match_any_by_index
 from shelfway.distributors.models import Distributor
 from shelfway.memberships.errors import InactiveMembershipError
 from shelfway.memberships.models import Membership, MembershipStatus
@@ -49,7 +49,8 @@ def read_membership(session: Session, membership_id: UUID) -> MembershipRead:
 
 def build_ownership_filter(user: User) -> ColumnElement[bool]:
     """Match the user's active memberships and the invites to a contact that the user proved."""
-    return or_(
+    return match_any_by_index(
+        Membership,
         and_(Membership.user_id == user.id, Membership.status == MembershipStatus.ACTIVE),
         and_(
             Membership.invited_identifier.in_(user.identifiers),

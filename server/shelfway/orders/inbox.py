@@ -27,7 +27,6 @@ from shelfway.orders.schemas import (
 from shelfway.orders.scope import select_visible_orders
 from shelfway.orders.service import accept_order, dispatch_order
 from shelfway.orders.states import OrderAction, OrderStatus
-from shelfway.retailers.models import Retailer
 
 OPEN_STATUSES = (OrderStatus.SUBMITTED, OrderStatus.ACCEPTED, OrderStatus.DISPATCHED)
 
@@ -39,9 +38,7 @@ def count_orders(
     if query.company_id:
         orders = orders.where(Order.company_id == query.company_id)
     if query.search:
-        orders = orders.join(Retailer).where(
-            build_indexed_search_filter(session, membership, query.search)
-        )
+        orders = orders.where(build_indexed_search_filter(session, membership, query.search))
     counts = {status: StatusCount(status=status) for status in OrderStatus}
     by_status = orders.with_only_columns(Order.status, func.count()).group_by(Order.status)
     for status, count in session.execute(by_status):

@@ -89,9 +89,11 @@ class Order(Record):
         Index(None, "company_id", "status", "id"),
         Index(None, "company_id", "order_date", "distributor_id"),
         Index(None, "distributor_id", "id"),
-        Index(None, "distributor_id", "status", "id"),
+        # The last two columns let the inbox count by company or shop without reading the rows.
+        Index(None, "distributor_id", "status", "id", "company_id", "retailer_id"),
         Index(None, "retailer_id", "id"),
         Index(None, "membership_id", "id"),
+        Index(None, "membership_id", "status", "id"),
     )
 
     number: Mapped[str]

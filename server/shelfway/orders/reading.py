@@ -1,8 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ScalarSelect, bindparam, select
+from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.auth.models import User
 from shelfway.catalog.models import Product
@@ -40,20 +40,21 @@ SELECT_HISTORY = (
 )
 
 
+def look_up_column(
+    column: QueryableAttribute[Any], record_id: QueryableAttribute[Any]
+) -> ScalarSelect[Any]:
+    """Use a subquery: with a join, SQLite may start from a small table and sort every order."""
+    return select(column).where(column.class_.id == record_id).scalar_subquery()
+
+
 def select_orders(membership: ActiveMembership, schema: type[OrderSummary]) -> AnySelect:
-    return (
-        select_visible_orders(membership)
-        .with_only_columns(
-            *list_schema_columns(Order, schema),
-            (Order.membership_id == membership.id).label("is_placer"),
-            Company.name.label("company_name"),
-            Company.currency,
-            Distributor.name.label("distributor_name"),
-            Retailer.name.label("retailer_name"),
-        )
-        .join(Company, Company.id == Order.company_id)
-        .join(Distributor, Distributor.id == Order.distributor_id)
-        .join(Retailer, Retailer.id == Order.retailer_id)
+    return select_visible_orders(membership).with_only_columns(
+        *list_schema_columns(Order, schema),
+        (Order.membership_id == membership.id).label("is_placer"),
+        look_up_column(Company.name, Order.company_id).label("company_name"),
+        look_up_column(Company.currency, Order.company_id).label("currency"),
+        look_up_column(Distributor.name, Order.distributor_id).label("distributor_name"),
+        look_up_column(Retailer.name, Order.retailer_id).label("retailer_name"),
     )
 
 
@@ -66,11 +67,10 @@ def select_order_summaries(membership: ActiveMembership) -> AnySelect:
 def select_order_detail(membership: ActiveMembership) -> AnySelect:
     return (
         select_orders(membership, OrderRead)
-        .join(User, User.id == Order.placed_by)
         .add_columns(
-            User.name.label("placed_by_name"),
-            Retailer.phone.label("retailer_phone"),
-            Distributor.phone.label("distributor_phone"),
+            look_up_column(User.name, Order.placed_by).label("placed_by_name"),
+            look_up_column(Retailer.phone, Order.retailer_id).label("retailer_phone"),
+            look_up_column(Distributor.phone, Order.distributor_id).label("distributor_phone"),
         )
         .where(Order.id == bindparam("order_id"))
     )

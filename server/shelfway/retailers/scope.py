@@ -25,9 +25,8 @@ def select_visible_retailers(membership: ActiveMembership) -> Select[Retailer]:
                 or_(Retailer.id.in_(stop_ids), CompanyRetailer.area_id.in_(area_ids))
             )
         case Role.SCOUT:
-            return select_company_retailers(membership.org_id).where(
-                Retailer.membership_id == membership.id
-            )
+            created_ids = select(Retailer.id).filter_by(membership_id=membership.id).correlate(None)
+            return select_company_retailers(membership.org_id).where(Retailer.id.in_(created_ids))
         case Role.DISTRIBUTOR:
             return (
                 select(Retailer)

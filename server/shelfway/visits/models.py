@@ -50,6 +50,10 @@ class Visit(StopRecord):
         Index(None, "company_id", "work_date"),
         Index(None, "membership_id", "work_date"),
         Index(None, "check_out_at", "membership_id"),
+        Index(None, "company_id", "id"),
+        Index(None, "membership_id", "id"),
+        Index(None, "retailer_id", "id"),
+        Index(None, "sales_user_id", "id"),
     )
 
     route_id: Mapped[UUID | None] = mapped_column(ForeignKey("sales_routes.id"), index=True)
