@@ -30,3 +30,28 @@ class WrongCurrentPasswordError(DomainError):
 class InvalidPasswordError(DomainError):
     code = "invalid_password"
     message = "Use 8 to 128 characters"
+
+
+class WrongContactCodeError(DomainError):
+    """Unlike WrongCodeError it is no 401, since the caller's session is still valid."""
+
+    code = "wrong_contact_code"
+    message = WrongCodeError.message
+    field = "code"
+
+
+class ContactAlreadySetError(DomainError):
+    code = "contact_already_set"
+    message = "Your account already has this kind of contact"
+    field = "identifier"
+
+
+class ContactInUseError(DomainError):
+    code = "contact_in_use"
+    message = "This belongs to another Shelfway account"
+    field = "identifier"
+
+
+class SoleAdminDeletionError(DomainError):
+    code = "sole_admin_deletion"
+    message = "You are the only admin of {name}. Add another admin first"

@@ -1,13 +1,26 @@
 from fastapi import APIRouter, Response
 from fastapi.concurrency import run_in_threadpool
 
-from shelfway.auth import codes, passwords, service
+from shelfway.auth import accounts, codes, passwords, service
 from shelfway.auth.authentication import Caller
 from shelfway.auth.dependencies import CallerDependency
-from shelfway.auth.errors import WrongCodeError, WrongCredentialsError, WrongCurrentPasswordError
+from shelfway.auth.errors import (
+    WrongCodeError,
+    WrongContactCodeError,
+    WrongCredentialsError,
+    WrongCurrentPasswordError,
+)
 from shelfway.auth.identifiers import normalize_identifier
 from shelfway.auth.models import User
-from shelfway.auth.schemas import CodeRequest, Credentials, SessionRead, UserRead, UserUpdate
+from shelfway.auth.schemas import (
+    AccountDeletion,
+    CodeRequest,
+    ContactCreate,
+    Credentials,
+    SessionRead,
+    UserRead,
+    UserUpdate,
+)
 from shelfway.auth.tokens import encode_token
 from shelfway.core.database import Database
 from shelfway.core.dependencies import ClientAddress, DatabaseDependency, SettingsDependency
@@ -88,7 +101,7 @@ def update_current_user(
 ) -> UserRead:
     password_hash = None
     if body.password is not None:
-        authorize_password_change(database, caller, body.current_password, address)
+        confirm_identity(database, caller, body.current_password, address)
         password_hash = passwords.hash_password(body.password)
     with database.begin_write() as session:
         user = session.get_one(User, caller.user_id)
@@ -99,13 +112,43 @@ def update_current_user(
         return UserRead.model_validate(user)
 
 
-def authorize_password_change(
+@router.post("/me/contacts")
+def add_contact(
+    body: ContactCreate,
+    caller: CallerDependency,
+    database: DatabaseDependency,
+    settings: SettingsDependency,
+) -> UserRead:
+    identifier = normalize_identifier(body.identifier, settings.default_phone_region)
+    with database.begin_write() as session:
+        if codes.consume_code(session, settings, identifier=identifier, code=body.code):
+            user = session.get_one(User, caller.user_id)
+            accounts.add_contact(session, user, identifier)
+            return UserRead.model_validate(user)
+    # Raised after the commit, which counts the failed attempt.
+    raise WrongContactCodeError()
+
+
+@router.post("/me/deletion", status_code=204)
+def delete_account(
+    body: AccountDeletion,
+    caller: CallerDependency,
+    address: ClientAddress,
+    database: DatabaseDependency,
+) -> None:
+    confirm_identity(database, caller, body.current_password, address)
+    with database.begin_write() as session:
+        accounts.delete_account(session, caller.user_id)
+
+
+def confirm_identity(
     database: Database, caller: Caller, current_password: str | None, address: str
 ) -> None:
+    """Require the current password, unless there is none or a code has just proved the contact."""
     with database.begin_write() as session:
-        if service.can_reset_password(session, caller.auth_session_id):
+        password_hash = session.get_one(User, caller.user_id).password_hash
+        if password_hash is None or service.can_reset_password(session, caller.auth_session_id):
             return
         service.record_sign_in_attempt(session, identifier=str(caller.user_id), address=address)
-        password_hash = session.get_one(User, caller.user_id).password_hash
     if not passwords.verify_password(current_password or "", password_hash):
         raise WrongCurrentPasswordError()

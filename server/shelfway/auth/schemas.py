@@ -39,6 +39,15 @@ class UserUpdate(ApiModel):
     current_password: EnteredPassword | None = None
 
 
+class ContactCreate(ApiModel):
+    identifier: Identifier
+    code: Code
+
+
+class AccountDeletion(ApiModel):
+    current_password: EnteredPassword | None = None
+
+
 class UserRead(ApiModel):
     id: UUID
     name: str

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from shelfway.auth.models import User
@@ -44,7 +44,12 @@ def select_visible_members(caller: ActiveMembership) -> Select[Membership]:
             Membership.org_id.in_(select_exclusive_distributor_ids(caller.org_id)),
             and_(Membership.invited_by_org_id == caller.org_id, Membership.org_id.in_(shop_ids)),
         ]
-    return select(Membership).where(or_(*conditions))
+    is_user_deleted = (
+        exists()
+        .where(User.id == Membership.user_id, User.email.is_(None), User.phone.is_(None))
+        .correlate(Membership)
+    )
+    return select(Membership).where(or_(*conditions), ~is_user_deleted)
 
 
 def select_exclusive_distributor_ids(company_id: UUID) -> Select[UUID]:
