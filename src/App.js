@@ -2,7 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {ToastHost} from './components';
+import {ErrorBoundary, ToastHost} from './components';
 import {
   AccountContext,
   StoresContext,
@@ -16,7 +16,9 @@ import {RootNavigator} from './navigation/RootNavigator';
 import {ThemeProvider, createStyles, useIsDark} from './theme';
 
 const SessionGate = observer(() => {
-  const {isRestored, account} = useStores().session;
+  const {session, services} = useStores();
+  const {isRestored, account, stage} = session;
+  const workspace = stage === 'workspace' ? account.workspace : null;
   // Started here, because Android's headless task has an account and needs no socket.
   useEffect(
     () => (account ? new LiveUpdates(account).start() : undefined),
@@ -24,10 +26,13 @@ const SessionGate = observer(() => {
   );
   return isRestored ? (
     <AccountContext value={account}>
-      <WorkspaceContext value={account?.workspace}>
-        <RootNavigator
-          key={account?.workspace?.membership.id ?? account?.user.id}
-        />
+      <WorkspaceContext value={workspace}>
+        <ErrorBoundary crashReporter={services.crashReporter}>
+          <RootNavigator
+            key={workspace?.membership.id ?? stage}
+            stage={stage}
+          />
+        </ErrorBoundary>
       </WorkspaceContext>
     </AccountContext>
   ) : null;

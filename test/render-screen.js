@@ -7,19 +7,11 @@ import {act, render, userEvent} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {ToastHost} from '../src/components';
 import {AccountContext, StoresContext, WorkspaceContext} from '../src/hooks';
-import {
-  ACCOUNT_SCREENS,
-  SIGNED_OUT_SCREENS,
-  WORKSPACE_SCREENS,
-} from '../src/navigation/screens';
+import {SCREENS_BY_STAGE} from '../src/navigation/screens';
 import {createTestStores} from './create-test-stores';
 
 const Stack = createNativeStackNavigator();
-const ALL_SCREENS = {
-  ...SIGNED_OUT_SCREENS,
-  ...ACCOUNT_SCREENS,
-  ...WORKSPACE_SCREENS,
-};
+const ALL_SCREENS = Object.assign({}, ...Object.values(SCREENS_BY_STAGE));
 
 /**
  * Renders one screen, from which the user can navigate to all others. `options` is

@@ -1,5 +1,6 @@
 /** Each feature's texts. They are merged, so several can add keys under `errors` or `tabs`. */
 export const BUNDLES = [
+  {en: require('./account/en.json'), hi: require('./account/hi.json')},
   {en: require('./common/en.json'), hi: require('./common/hi.json')},
   {en: require('./fulfilment/en.json'), hi: require('./fulfilment/hi.json')},
   {en: require('./errors/en.json'), hi: require('./errors/hi.json')},

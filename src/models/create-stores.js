@@ -1,6 +1,8 @@
+import {autorun} from 'mobx';
 import {createApiClient} from '../services/api/client';
 import {checkHealth} from '../services/api/health';
 import {ConnectivityStore} from './connectivity/connectivity-store';
+import {LanguageStore} from './language/language-store';
 import {SessionStore} from './session/session-store';
 
 export const createStores = services => {
@@ -13,13 +15,19 @@ export const createStores = services => {
   const connectivity = new ConnectivityStore(services.network, () =>
     checkHealth(api).catch(() => {}),
   );
-  const session = new SessionStore({services, api, connectivity});
+  const language = new LanguageStore(services.storage);
+  const session = new SessionStore({services, api, connectivity, language});
+  const stopReportingUserId = autorun(() =>
+    services.crashReporter.setUserId(session.account?.user.id ?? null),
+  );
 
   return {
     services,
     connectivity,
+    language,
     session,
     dispose() {
+      stopReportingUserId();
       session.dispose();
       connectivity.dispose();
     },

@@ -1,4 +1,10 @@
 // The stack's screens by route name. The first of each table is its initial screen.
+import BiometricOfferScreen from '../screens/auth/Biometrics/BiometricOfferScreen';
+import UnlockScreen from '../screens/auth/Biometrics/UnlockScreen';
+import CompanySetupScreen from '../screens/auth/CompanySetup/CompanySetupScreen';
+import CompleteAccountScreen from '../screens/auth/CompleteAccount/CompleteAccountScreen';
+import EnterCodeScreen from '../screens/auth/OneTimeCode/EnterCodeScreen';
+import RequestCodeScreen from '../screens/auth/OneTimeCode/RequestCodeScreen';
 import SignInScreen from '../screens/auth/SignIn/SignInScreen';
 import WorkspacePickerScreen from '../screens/auth/WorkspacePicker/WorkspacePickerScreen';
 import CartScreen from '../screens/main/Cart/CartScreen';
@@ -9,6 +15,8 @@ import PickListScreen from '../screens/main/DeliveryAssignment/PickListScreen';
 import DeliveryDetailScreen from '../screens/main/DeliveryDetail/DeliveryDetailScreen';
 import ImportScreen from '../screens/main/Import/ImportScreen';
 import InsightsScreen from '../screens/main/Insights/InsightsScreen';
+import InviteScreen from '../screens/main/Members/InviteScreen';
+import MembersScreen from '../screens/main/Members/MembersScreen';
 import DistributorDetailScreen from '../screens/main/Network/DistributorDetailScreen';
 import DistributorFormScreen from '../screens/main/Network/DistributorFormScreen';
 import JoinDistributorScreen from '../screens/main/Network/JoinDistributorScreen';
@@ -22,6 +30,10 @@ import EditQuantitiesScreen from '../screens/main/OrderDetail/EditQuantitiesScre
 import OrderDetailScreen from '../screens/main/OrderDetail/OrderDetailScreen';
 import OrdersScreen from '../screens/main/Orders/OrdersScreen';
 import PricesScreen from '../screens/main/Prices/PricesScreen';
+import AddContactScreen from '../screens/main/Profile/AddContactScreen';
+import ChangePasswordScreen from '../screens/main/Profile/ChangePasswordScreen';
+import DeleteAccountScreen from '../screens/main/Profile/DeleteAccountScreen';
+import ProfileScreen from '../screens/main/Profile/ProfileScreen';
 import OverdueRetailersScreen from '../screens/main/Reports/OverdueRetailersScreen';
 import ReportScreen from '../screens/main/Reports/ReportScreen';
 import UncoveredRetailersScreen from '../screens/main/Reports/UncoveredRetailersScreen';
@@ -29,17 +41,13 @@ import ShopScreen from '../screens/main/Shop/ShopScreen';
 import SyncStatusScreen from '../screens/main/SyncStatus/SyncStatusScreen';
 import {RoleTabs} from './RoleTabs';
 
-export const SIGNED_OUT_SCREENS = {
-  SignIn: SignInScreen,
-};
-
-export const ACCOUNT_SCREENS = {
-  WorkspacePicker: WorkspacePickerScreen,
-};
-
-export const WORKSPACE_SCREENS = {
+const WORKSPACE_SCREENS = {
   Tabs: RoleTabs,
+  AddContact: AddContactScreen,
   Cart: CartScreen,
+  ChangePassword: ChangePasswordScreen,
+  CompanySetup: CompanySetupScreen,
+  DeleteAccount: DeleteAccountScreen,
   DeliveryDetail: DeliveryDetailScreen,
   DistributorDetail: DistributorDetailScreen,
   DistributorForm: DistributorFormScreen,
@@ -47,6 +55,7 @@ export const WORKSPACE_SCREENS = {
   EditQueuedOrder: EditQueuedOrderScreen,
   Import: ImportScreen,
   Insights: InsightsScreen,
+  Invite: InviteScreen,
   JoinDistributor: JoinDistributorScreen,
   Notifications: NotificationsScreen,
   OrderDetail: OrderDetailScreen,
@@ -57,6 +66,7 @@ export const WORKSPACE_SCREENS = {
   PickList: PickListScreen,
   Prices: PricesScreen,
   ProductForm: ProductFormScreen,
+  Profile: ProfileScreen,
   Report: ReportScreen,
   RetailerDetail: RetailerDetailScreen,
   RetailerForm: RetailerFormScreen,
@@ -64,6 +74,24 @@ export const WORKSPACE_SCREENS = {
   Retailers: RetailersScreen,
   Shop: ShopScreen,
   ShopDetails: RetailerDetailScreen,
+  Staff: MembersScreen,
   SyncStatus: SyncStatusScreen,
   UncoveredRetailers: UncoveredRetailersScreen,
+  Users: MembersScreen,
+};
+
+export const SCREENS_BY_STAGE = {
+  signedOut: {
+    SignIn: SignInScreen,
+    EnterCode: EnterCodeScreen,
+    RequestCode: RequestCodeScreen,
+  },
+  locked: {Unlock: UnlockScreen},
+  incompleteAccount: {CompleteAccount: CompleteAccountScreen},
+  biometricOffer: {BiometricOffer: BiometricOfferScreen},
+  noWorkspace: {
+    WorkspacePicker: WorkspacePickerScreen,
+    CompanySetup: CompanySetupScreen,
+  },
+  workspace: WORKSPACE_SCREENS,
 };

@@ -5,7 +5,9 @@ import {Avatar} from '../Avatar/Avatar';
 import {Badge} from '../Badge/Badge';
 import {Button} from '../Button/Button';
 import {Icon} from '../Icon/Icon';
+import {IconButton} from '../IconButton/IconButton';
 import {ListRow} from '../ListRow/ListRow';
+import {Row} from '../Stack/Stack';
 
 const ORG_TONES = {
   company: 'warning',
@@ -13,50 +15,61 @@ const ORG_TONES = {
   retailer: 'success',
 };
 
-export const WorkspaceRow = observer(({membership, onOpen, onAccept}) => {
-  const {t} = useTranslation();
-  const {workspace, syncQueue} = useAccount();
-  const {id, orgName, orgType, role, status} = membership;
+export const WorkspaceRow = observer(
+  ({membership, onOpen, onAccept, onDecline}) => {
+    const {t} = useTranslation();
+    const {workspace, syncQueue} = useAccount();
+    const {id, orgName, orgType, role, status} = membership;
 
-  if (status === 'invited') {
+    if (status === 'invited') {
+      return (
+        <ListRow
+          leading={<Avatar name={orgName} tone="violet" />}
+          title={orgName}
+          subtitle={t('workspaces.invitedAs', {role: t(`roles.${role}`)})}
+          action={
+            <Row gap={0}>
+              <IconButton
+                icon="close"
+                size={20}
+                color="muted"
+                label={t('workspaces.declineInvite', {name: orgName})}
+                onPress={onDecline}
+              />
+              <Button
+                compact
+                variant="secondary"
+                title={t('common.accept')}
+                onPress={onAccept}
+              />
+            </Row>
+          }
+        />
+      );
+    }
+
+    const waitingCount = syncQueue.countItems(
+      syncQueue.items.filter(item => item.membershipId === id),
+    );
+    let trailing;
+    if (id === workspace?.membership.id) {
+      trailing = <Icon name="check-circle" color="primary" />;
+    } else if (waitingCount > 0) {
+      trailing = (
+        <Badge
+          tone="warning"
+          text={t('workspaces.waiting', {count: waitingCount})}
+        />
+      );
+    }
     return (
       <ListRow
-        leading={<Avatar name={orgName} tone="violet" />}
+        leading={<Avatar name={orgName} tone={ORG_TONES[orgType]} />}
         title={orgName}
-        subtitle={t('workspaces.invitedAs', {role: t(`roles.${role}`)})}
-        action={
-          <Button
-            compact
-            variant="secondary"
-            title={t('common.accept')}
-            onPress={onAccept}
-          />
-        }
+        subtitle={t(`roles.${role}`)}
+        trailing={trailing}
+        onPress={onOpen}
       />
     );
-  }
-
-  const waitingCount = syncQueue.countItems(
-    syncQueue.items.filter(item => item.membershipId === id),
-  );
-  let trailing;
-  if (id === workspace?.membership.id) {
-    trailing = <Icon name="check-circle" color="primary" />;
-  } else if (waitingCount > 0) {
-    trailing = (
-      <Badge
-        tone="warning"
-        text={t('workspaces.waiting', {count: waitingCount})}
-      />
-    );
-  }
-  return (
-    <ListRow
-      leading={<Avatar name={orgName} tone={ORG_TONES[orgType]} />}
-      title={orgName}
-      subtitle={t(`roles.${role}`)}
-      trailing={trailing}
-      onPress={onOpen}
-    />
-  );
-});
+  },
+);

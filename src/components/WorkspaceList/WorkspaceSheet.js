@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../hooks';
 import {Sheet} from '../Sheet/Sheet';
+import {SetUpCompanyButton} from './SetUpCompanyButton';
 import {WorkspaceList} from './WorkspaceList';
 
 export const WorkspaceSheet = ({isOpen, onClose}) => {
@@ -16,6 +17,7 @@ export const WorkspaceSheet = ({isOpen, onClose}) => {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('workspaces.switch')}>
       <WorkspaceList onChosen={onClose} />
+      <SetUpCompanyButton onLeave={onClose} />
     </Sheet>
   );
 };

@@ -1,6 +1,8 @@
+import i18next from 'i18next';
 import {action, makeObservable, observableRef, reaction} from 'mobx';
 import {AppState} from 'react-native';
-import {getCurrentUser} from '../../services/api/auth';
+import * as authApi from '../../services/api/auth';
+import * as companiesApi from '../../services/api/companies';
 import * as membershipsApi from '../../services/api/memberships';
 import {Cache} from '../data/cache';
 import {ChangeFeed} from '../data/change-feed';
@@ -11,6 +13,7 @@ import {NotificationStore} from '../notification/notification-store';
 import {ITEM_TYPES} from '../sync/item-types';
 import {SyncQueue} from '../sync/sync-queue';
 import {Workspace} from '../workspace/workspace';
+import {BiometricLock} from './biometric-lock';
 
 const ACTIVE_MEMBERSHIP_CACHE_NAME = 'activeMembershipId';
 
@@ -26,6 +29,7 @@ export class Account {
   constructor({services, connectivity, api, user, saveUser}) {
     Object.assign(this, {services, connectivity, api, user});
     this.#saveUser = saveUser;
+    this.lock = new BiometricLock(services, user.id);
     this.cache = new Cache(services.storage, user.id);
     this.changes = new ChangeFeed();
     this.memberships = new Resource(this, {
@@ -52,8 +56,12 @@ export class Account {
   }
 
   /** Reopens the last workspace from storage alone, so that the app starts with no signal. */
-  async restore() {
-    await Promise.all([this.memberships.restore(), this.syncQueue.restore()]);
+  async restore({isLaunch}) {
+    await Promise.all([
+      this.lock.restore({isLaunch}),
+      this.memberships.restore(),
+      this.syncQueue.restore(),
+    ]);
     this.openWorkspace(
       (await this.cache.read(ACTIVE_MEMBERSHIP_CACHE_NAME))?.value,
     );
@@ -67,6 +75,10 @@ export class Account {
     this.#disposers = [
       () => appState.remove(),
       this.memberships.watch(),
+      reaction(
+        () => this.lock.isEnabled,
+        () => this.reportPreferences(),
+      ),
       new NotificationAnnouncer(this).start(),
       this.services.backgroundFetch.subscribe(this.syncQueue.flush),
       reaction(
@@ -80,7 +92,8 @@ export class Account {
     ];
     this.syncQueue.flush();
     // Offline, the stored profile stays in use.
-    getCurrentUser(this.api)
+    authApi
+      .getCurrentUser(this.api)
       .then(user => this.setUser(user))
       .catch(() => {});
   }
@@ -99,6 +112,24 @@ export class Account {
     }
   }
 
+  async updateUser(changes) {
+    await this.setUser(await authApi.updateCurrentUser(this.api, changes));
+  }
+
+  async addContact(contact) {
+    await this.setUser(await authApi.addContact(this.api, contact));
+    // Invites to the new contact are now the user's.
+    this.memberships.load();
+  }
+
+  /** Copies this phone's settings to the profile. They apply here even if that fails. */
+  reportPreferences() {
+    this.updateUser({
+      locale: i18next.language,
+      biometricEnabled: this.lock.isEnabled,
+    }).catch(() => {});
+  }
+
   /** Closes the open workspace instead if `membershipId` is not an active membership. */
   openWorkspace(membershipId) {
     const membership = this.memberships.data?.find(
@@ -115,11 +146,31 @@ export class Account {
 
   async acceptInvite(inviteId) {
     const membership = await membershipsApi.acceptInvite(this.api, inviteId);
-    const others = this.memberships.data.filter(
-      ({id}) => ![inviteId, membership.id].includes(id),
-    );
-    this.memberships.setData([...others, membership]);
+    this.#replaceMemberships([inviteId, membership.id], [membership]);
     this.openWorkspace(membership.id);
+  }
+
+  async declineInvite(inviteId) {
+    await membershipsApi.declineInvite(this.api, inviteId);
+    this.#replaceMemberships([inviteId], []);
+  }
+
+  /** Resolves with the new admin membership. */
+  async createCompany(values) {
+    const company = await companiesApi.createCompany(this.api, values);
+    const membership = {
+      id: company.membershipId,
+      userId: this.user.id,
+      orgId: company.id,
+      orgType: 'company',
+      orgName: company.name,
+      role: 'admin',
+      status: 'active',
+      currency: company.currency,
+      timeZone: company.timeZone,
+    };
+    this.#replaceMemberships([membership.id], [membership]);
+    return membership;
   }
 
   dispose() {
@@ -128,5 +179,12 @@ export class Account {
     this.workspace?.dispose();
     this.syncQueue.dispose();
     this.cache.close();
+  }
+
+  #replaceMemberships(removedIds, added) {
+    const kept = this.memberships.data.filter(
+      ({id}) => !removedIds.includes(id),
+    );
+    this.memberships.setData([...kept, ...added]);
   }
 }

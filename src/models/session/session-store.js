@@ -6,33 +6,57 @@ import {clearAllCaches} from '../data/cache';
 
 const ACCOUNT_KEY = 'account';
 
+// Offline, the session cannot be revoked; the phone still forgets its token.
+const revokeSession = account => authApi.signOut(account.api).catch(() => {});
+
 /** Who is signed in. The token is in the keychain, and the user's profile in storage. */
 export class SessionStore {
   isRestored = false;
   /** @type {Account | null} */
   account = null;
   hasExpired = false;
+  isResettingPassword = false;
 
   #root;
 
-  /** `root` is `{services, api, connectivity}`. */
+  /** `root` is `{services, api, connectivity, language}`. */
   constructor(root) {
     this.#root = root;
     makeObservable(this, {
       isRestored: observable,
       account: observableRef,
       hasExpired: observable,
+      isResettingPassword: observable,
     });
+  }
+
+  /** Which screens the user may see. */
+  get stage() {
+    if (!this.account) {
+      return 'signedOut';
+    }
+    const {lock, user, workspace} = this.account;
+    if (lock.isLocked) {
+      return 'locked';
+    }
+    if (!user.name || !user.hasPassword || this.isResettingPassword) {
+      return 'incompleteAccount';
+    }
+    if (lock.shouldOffer) {
+      return 'biometricOffer';
+    }
+    return workspace ? 'workspace' : 'noWorkspace';
   }
 
   async restore() {
     const {storage, tokenStorage} = this.#root.services;
     try {
+      await this.#root.language.restore();
       const token = await tokenStorage.getToken();
       // The iOS keychain outlives an uninstall, so a token alone is not a session.
       const stored = JSON.parse(await storage.getItem(ACCOUNT_KEY));
       if (token && stored) {
-        await this.#openAccount(token, stored.user);
+        await this.#openAccount(token, stored.user, {isLaunch: true});
       }
     } finally {
       runInAction(() => (this.isRestored = true));
@@ -44,26 +68,53 @@ export class SessionStore {
   }
 
   /** @param {import('../../services/api/schema').Credentials} credentials */
-  async signIn(credentials) {
+  async signIn(credentials, {isPasswordReset = false} = {}) {
     const {token, user} = await authApi.signIn(this.#root.api, credentials);
     // Cleared first, so that an interruption cannot pair this user with another's token.
     await this.#root.services.tokenStorage.clearToken();
     await this.#saveUser(user);
     await this.#root.services.tokenStorage.setToken(token);
-    await this.#openAccount(token, user);
+    await this.#root.language.adoptUserLocale(user.locale);
+    // Unlocking by password replaces a session that is still valid.
+    const replacedAccount = this.account;
+    runInAction(() => (this.isResettingPassword = isPasswordReset));
+    await this.#openAccount(token, user, {isLaunch: false});
+    if (replacedAccount) {
+      revokeSession(replacedAccount);
+    }
+  }
+
+  /** Saves the name and password that the stage 'incompleteAccount' asks for. */
+  async completeAccount(values) {
+    await this.account.updateUser(values);
+    runInAction(() => (this.isResettingPassword = false));
+  }
+
+  async deleteAccount(currentPassword) {
+    const {account} = this;
+    await authApi.deleteAccount(account.api, currentPassword);
+    await this.#forgetAccount(account);
   }
 
   /** Keeps the queued items, which are sent when the same user signs in again. */
-  async signOut() {
-    // Offline, the session cannot be revoked; the phone still forgets its token.
-    authApi.signOut(this.account.api).catch(() => {});
-    await this.#closeAccount({hasExpired: false});
-    await clearAllCaches(this.#root.services.storage);
-    await Image.clearDiskCache();
+  signOut() {
+    revokeSession(this.account);
+    return this.#forgetAccount(this.account);
   }
 
   dispose() {
     this.account?.dispose();
+  }
+
+  async #forgetAccount(account) {
+    const {storage, notifications} = this.#root.services;
+    await this.#closeAccount(account, {hasExpired: false});
+    await clearAllCaches(storage);
+    await Image.clearDiskCache();
+    await notifications.cancelAll();
+    if (account.lock.isEnabled) {
+      await account.lock.disable();
+    }
   }
 
   #saveUser(user) {
@@ -73,7 +124,7 @@ export class SessionStore {
     );
   }
 
-  async #openAccount(token, user) {
+  async #openAccount(token, user, {isLaunch}) {
     const {api, connectivity} = this.#root;
     const onResult = error => {
       connectivity.recordResult(error);
@@ -81,7 +132,7 @@ export class SessionStore {
         return;
       }
       if (error?.code === 'unauthenticated') {
-        this.#closeAccount({hasExpired: true});
+        this.#closeAccount(account, {hasExpired: true});
       } else if (error?.code === 'membership_inactive') {
         account.memberships.load();
       }
@@ -92,15 +143,15 @@ export class SessionStore {
       user,
       saveUser: updatedUser => this.#saveUser(updatedUser),
     });
-    await account.restore();
+    await account.restore({isLaunch});
     this.account?.dispose();
     runInAction(() => Object.assign(this, {account, hasExpired: false}));
     account.start();
   }
 
-  async #closeAccount({hasExpired}) {
+  async #closeAccount(account, {hasExpired}) {
     const {storage, tokenStorage} = this.#root.services;
-    this.account.dispose();
+    account.dispose();
     runInAction(() => Object.assign(this, {account: null, hasExpired}));
     await tokenStorage.clearToken();
     await storage.removeItem(ACCOUNT_KEY);

@@ -4,3 +4,6 @@ export const listMemberships = (api, params) => api.get('/memberships', params);
 /** @returns {Promise<import('./schema').MembershipRead>} */
 export const acceptInvite = (api, membershipId) =>
   api.post(`/memberships/${membershipId}/accept`);
+
+export const declineInvite = (api, membershipId) =>
+  api.post(`/memberships/${membershipId}/decline`);

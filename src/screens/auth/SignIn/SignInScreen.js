@@ -6,46 +6,52 @@ import {
   Button,
   Column,
   FormError,
+  IdentifierField,
   Logo,
   Notice,
+  PasswordField,
+  Row,
   Screen,
   ScreenContent,
   Segments,
   Text,
-  TextField,
   linkToNextField,
 } from '../../../components';
 import {useServerForm, useStores} from '../../../hooks';
-import {requiredRules} from '../../../utils/validation';
+import {LANGUAGE_NAMES} from '../../../models/language/language-store';
 
-const SignInScreen = observer(() => {
-  const {t} = useTranslation();
-  const {session} = useStores();
+const SignInScreen = observer(({navigation}) => {
+  const {t, i18n} = useTranslation();
+  const {session, language} = useStores();
   const [method, setMethod] = useState('password');
-  const [codeRecipient, setCodeRecipient] = useState(null);
-  const form = useServerForm({identifier: '', password: '', code: ''});
-  const needsCode =
-    method === 'code' && codeRecipient !== form.watch('identifier');
+  const form = useServerForm({identifier: '', password: ''});
+  const usesPassword = method === 'password';
+  const otherLanguage = i18n.language === 'en' ? 'hi' : 'en';
 
-  const submit = form.submitWith(async values => {
-    const {identifier} = values;
-    if (needsCode) {
-      await session.requestCode(identifier);
-      setCodeRecipient(identifier);
+  const submit = form.submitWith(async ({identifier, password}) => {
+    if (usesPassword) {
+      await session.signIn({identifier, password});
     } else {
-      await session.signIn({identifier, [method]: values[method]});
+      await session.requestCode(identifier);
+      navigation.navigate('EnterCode', {identifier});
     }
   });
-  const secretProps = {
-    control: form.control,
-    rules: requiredRules,
-    returnKeyType: 'go',
-    onSubmitEditing: submit,
-  };
+  const requestCodeFor = purpose =>
+    navigation.navigate('RequestCode', {
+      purpose,
+      identifier: form.getValues('identifier'),
+    });
 
   return (
     <Screen>
       <ScreenContent style={styles.content}>
+        <Button
+          variant="link"
+          icon="translate"
+          title={LANGUAGE_NAMES[otherLanguage]}
+          onPress={() => language.choose(otherLanguage)}
+          style={styles.trailingLink}
+        />
         <Column gap={10} style={styles.brand}>
           <Logo />
           <Text variant="display" role="heading">
@@ -64,48 +70,40 @@ const SignInScreen = observer(() => {
           value={method}
           onChange={setMethod}
         />
-        <TextField
+        <IdentifierField
           control={form.control}
-          name="identifier"
-          rules={requiredRules}
-          label={t('signIn.identifier')}
-          icon="account-outline"
-          isClearable
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="username"
-          autoCorrect={false}
-          {...(needsCode
-            ? {onSubmitEditing: submit}
-            : linkToNextField(form, method))}
+          {...(usesPassword
+            ? linkToNextField(form, 'password')
+            : {onSubmitEditing: submit})}
         />
-        {method === 'password' && (
-          <TextField
-            {...secretProps}
-            name="password"
-            label={t('signIn.password')}
-            icon="lock-outline"
-            isSecret
-            autoComplete="current-password"
-          />
-        )}
-        {method === 'code' && !needsCode && (
-          <TextField
-            {...secretProps}
-            name="code"
-            label={t('signIn.code')}
-            hint={t('signIn.codeSent', {identifier: codeRecipient})}
-            icon="message-text-outline"
-            inputMode="numeric"
-            autoComplete="one-time-code"
-            autoFocus
-          />
+        {usesPassword && (
+          <>
+            <PasswordField
+              control={form.control}
+              returnKeyType="go"
+              onSubmitEditing={submit}
+            />
+            <Button
+              variant="link"
+              title={t('signIn.forgotPassword')}
+              onPress={() => requestCodeFor('reset')}
+              style={styles.trailingLink}
+            />
+          </>
         )}
         <FormError control={form.control} />
         <Button
-          title={needsCode ? t('signIn.sendCode') : t('signIn.action')}
+          title={usesPassword ? t('signIn.action') : t('signIn.sendCode')}
           onPress={submit}
         />
+        <Row wrap gap={6} style={styles.signUp}>
+          <Text color="muted">{t('signIn.newHere')}</Text>
+          <Button
+            variant="link"
+            title={t('signIn.createAccount')}
+            onPress={() => requestCodeFor('signUp')}
+          />
+        </Row>
       </ScreenContent>
     </Screen>
   );
@@ -113,7 +111,9 @@ const SignInScreen = observer(() => {
 
 const styles = StyleSheet.create({
   content: {gap: 16, paddingHorizontal: 24},
-  brand: {alignItems: 'center', marginTop: 48, marginBottom: 16},
+  brand: {alignItems: 'center', marginTop: 8, marginBottom: 16},
+  trailingLink: {alignSelf: 'flex-end', marginVertical: -12},
+  signUp: {marginTop: 'auto', justifyContent: 'center'},
 });
 
 export default SignInScreen;

@@ -8,6 +8,7 @@ import {
   ResourceView,
   Screen,
   ScreenContent,
+  SetUpCompanyButton,
   SignOutButton,
   Skeleton,
   WorkspaceList,
@@ -34,6 +35,7 @@ const WorkspacePickerScreen = observer(() => {
               icon="email-outline"
               title={t('workspaces.emptyTitle')}
               message={t('workspaces.emptyMessage')}>
+              <SetUpCompanyButton variant="primary" />
               <Button
                 variant="secondary"
                 title={t('workspaces.checkInvites')}
@@ -45,6 +47,7 @@ const WorkspacePickerScreen = observer(() => {
               <ListCard>
                 <WorkspaceList />
               </ListCard>
+              <SetUpCompanyButton />
             </ScreenContent>
           )
         }

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Avatar,
@@ -11,18 +10,16 @@ import {
   ScreenContent,
   Section,
   SignOutButton,
-  WorkspaceSheet,
 } from '../../../components';
 import {useAccount, useWorkspace} from '../../../hooks';
 import {MENU_ENTRIES_BY_ROLE} from './menu-entries';
+import {WorkspaceRows} from './WorkspaceRows';
 
 const MenuScreen = observer(({navigation}) => {
   const {t} = useTranslation();
   const {user} = useAccount();
   const {membership} = useWorkspace();
-  const [isSwitching, setIsSwitching] = useState(false);
   const entries = MENU_ENTRIES_BY_ROLE[membership.role];
-  const contact = user.email ?? user.phone;
 
   return (
     <Screen header={<Header title={t('tabs.MenuTab')} />}>
@@ -30,8 +27,9 @@ const MenuScreen = observer(({navigation}) => {
         <ListCard>
           <ListRow
             leading={<Avatar name={user.name} size={52} />}
-            title={user.name || contact}
-            subtitle={user.name && contact}
+            title={user.name}
+            subtitle={t('profile.menuHint')}
+            onPress={() => navigation.navigate('Profile')}
           />
         </ListCard>
         {entries.length > 0 && (
@@ -48,27 +46,9 @@ const MenuScreen = observer(({navigation}) => {
             </ListCard>
           </Section>
         )}
-        <Section title={t('menu.thisPhone')}>
-          <ListCard>
-            <ListRow
-              leading={<IconTile icon="swap-horizontal" size={36} />}
-              title={t('workspaces.switch')}
-              subtitle={`${membership.orgName} · ${t(`roles.${membership.role}`)}`}
-              onPress={() => setIsSwitching(true)}
-            />
-            <ListRow
-              leading={<IconTile icon="sync" tone="success" size={36} />}
-              title={t('sync.title')}
-              onPress={() => navigation.navigate('SyncStatus')}
-            />
-          </ListCard>
-        </Section>
+        <WorkspaceRows />
         <SignOutButton />
       </ScreenContent>
-      <WorkspaceSheet
-        isOpen={isSwitching}
-        onClose={() => setIsSwitching(false)}
-      />
     </Screen>
   );
 });

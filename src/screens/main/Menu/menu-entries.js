@@ -3,9 +3,13 @@ export const MENU_ENTRIES_BY_ROLE = {
   admin: [
     {route: 'Orders', icon: 'receipt-text-outline', tone: 'primary'},
     {route: 'Insights', icon: 'creation', tone: 'violet'},
+    {route: 'Users', icon: 'account-multiple-outline', tone: 'primary'},
   ],
 
-  distributor: [{route: 'Prices', icon: 'tag-outline', tone: 'success'}],
+  distributor: [
+    {route: 'Prices', icon: 'tag-outline', tone: 'success'},
+    {route: 'Staff', icon: 'account-multiple-outline', tone: 'primary'},
+  ],
 
   sales: [],
 

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {Button, FormError, IdentifierField} from '../../../components';
+import {useServerForm, useStores} from '../../../hooks';
+import {AuthLayout} from '../AuthLayout';
+
+const ICONS = {signUp: 'account-plus-outline', reset: 'lock-reset'};
+
+/** The first step of creating an account (`purpose` 'signUp') or of a forgotten password ('reset'). */
+const RequestCodeScreen = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const {session} = useStores();
+  const {purpose} = route.params;
+  const form = useServerForm({identifier: route.params.identifier});
+
+  const submit = form.submitWith(async ({identifier}) => {
+    await session.requestCode(identifier);
+    navigation.navigate('EnterCode', {
+      identifier,
+      isPasswordReset: purpose === 'reset',
+    });
+  });
+
+  return (
+    <AuthLayout
+      icon={ICONS[purpose]}
+      title={t(`account.${purpose}Title`)}
+      message={t(`account.${purpose}Message`)}>
+      <IdentifierField
+        control={form.control}
+        returnKeyType="send"
+        onSubmitEditing={submit}
+      />
+      <FormError control={form.control} />
+      <Button title={t('signIn.sendCode')} onPress={submit} />
+    </AuthLayout>
+  );
+};
+
+export default RequestCodeScreen;

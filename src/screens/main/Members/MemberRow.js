@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {Avatar, Badge, ListRow} from '../../../components';
+
+const STATUS_TONES = {invited: 'warning', disabled: 'muted'};
+
+export const MemberRow = ({member, onManage}) => {
+  const {t} = useTranslation();
+  const {name, identifier, role, status, allowedActions} = member;
+  const tone = STATUS_TONES[status];
+  return (
+    <ListRow
+      leading={<Avatar name={name} tone={tone} />}
+      title={name || identifier}
+      subtitle={[t(`roles.${role}`), name && identifier]
+        .filter(Boolean)
+        .join(' · ')}
+      trailing={
+        tone && <Badge tone={tone} text={t(`members.statuses.${status}`)} />
+      }
+      onPress={allowedActions.length > 0 ? () => onManage(member) : undefined}
+    />
+  );
+};

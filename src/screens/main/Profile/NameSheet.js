@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+import {Button, FormError, Sheet, TextField} from '../../../components';
+import {MAX_NAME_LENGTH} from '../../../constants/limits';
+import {useAccount, useServerForm} from '../../../hooks';
+import {requiredRules} from '../../../utils/validation';
+
+export const NameSheet = ({onClose}) => {
+  const {t} = useTranslation();
+  const account = useAccount();
+  const form = useServerForm({name: account.user.name});
+  const submit = form.submitWith(async values => {
+    await account.updateUser(values);
+    onClose();
+  });
+
+  return (
+    <Sheet isOpen title={t('profile.changeName')} onClose={onClose}>
+      <TextField
+        control={form.control}
+        name="name"
+        rules={requiredRules}
+        label={t('account.name')}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <FormError control={form.control} />
+      <Button title={t('common.save')} onPress={submit} />
+    </Sheet>
+  );
+};
