@@ -65,3 +65,17 @@ export const buildOverview = overrides => ({
   ],
   ...overrides,
 });
+
+export const buildOpenOrder = overrides => ({
+  id: 'order-1',
+  number: 'SF-000001',
+  status: 'dispatched',
+  retailerName: 'Lakshmi Stores',
+  areaName: 'Market Road',
+  currency: 'INR',
+  lineCount: 1,
+  net: '1080.00',
+  allowedActions: ['assign'],
+  delivery: null,
+  ...overrides,
+});

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {addMember} from '../support/api';
 import {expect, test} from '../support/fixtures';
 import {createNetwork} from '../support/network';
@@ -143,4 +144,40 @@ test('an offline delivery of a reassigned order fails and keeps its proof', asyn
   expect((await scenario.getOrder()).deliveries).toMatchObject([
     {receivedBy: 'Shop owner', photoUrl: expect.stringMatching(/^\/photos\//)},
   ]);
+});
+
+test('an optimized run keeps its order after a restart', async ({
+  openPhone,
+}) => {
+  const network = await createNetwork();
+  const product = await network.addProduct();
+  const executive = await addMember(network.distributor, 'delivery');
+  // The corners of a square, in an order whose path crosses itself.
+  const pins = {
+    'North West': [13, 77],
+    'South East': [12.9, 77.1],
+    'North East': [13, 77.1],
+    'South West': [12.9, 77],
+  };
+  for (const [name, [lat, lng]] of Object.entries(pins)) {
+    const shop = await network.addShop({name, lat, lng});
+    const owner = await addMember(network.admin, 'retailer', {orgId: shop.id});
+    const order = await owner.post('/orders', {
+      clientId: randomUUID(),
+      distributorId: network.distributor.orgId,
+      retailerId: shop.id,
+      lines: [{productId: product.id, qty: 1}],
+    });
+    await network.distributor.post(`/orders/${order.id}/accept`);
+    await network.distributor.post(`/orders/${order.id}/assign`, {
+      deliveryUserId: executive.userId,
+    });
+  }
+  const van = await openPhone(executive);
+
+  await van.press('Optimize order');
+  await van.expectText('Undo');
+  await van.restart();
+
+  await expect(van.getControl('button', 'Stop 3: South East')).toBeVisible();
 });

@@ -61,6 +61,8 @@ test('delivery run', async ({openPhone}) => {
   await photographScreen(phone, 'my-deliveries');
   await phone.press('Optimize order');
   await phone.press(/^Start run/);
+  await phone.expectText('Undo');
+  await photographState(phone, 'my-deliveries-optimized');
   await phone.press('Deliver');
   await pressFirst(phone, /^One less/);
   await phone.fill({'Received by': 'Shop owner'});

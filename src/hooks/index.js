@@ -1,5 +1,6 @@
 export * from './use-bottom-inset';
 export * from './use-cart';
+export * from './use-is-narrow';
 export * from './use-photo-capture';
 export * from './use-refresh';
 export * from './use-server-form';

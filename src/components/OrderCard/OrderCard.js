@@ -6,6 +6,8 @@ import {Column, Row} from '../Stack/Stack';
 import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
 
+const preventWrapping = text => text.replaceAll(' ', '\u00A0');
+
 /**
  * An order in a list. `details` are joined into one caption; `children` are its buttons.
  * A boolean `isSelected` makes it a checkbox.
@@ -48,7 +50,7 @@ export const OrderCard = ({
           </Row>
           <Row>
             <Text variant="caption" numberOfLines={2} style={styles.grow}>
-              {details.join(' · ')}
+              {details.map(preventWrapping).join(' · ')}
             </Text>
             {badge}
           </Row>

@@ -10,6 +10,7 @@ import {OrderCard} from './OrderCard';
 export const PlacedOrderCard = ({
   order,
   title = order.retailerName,
+  details,
   ...props
 }) => {
   const {t} = useTranslation();
@@ -19,11 +20,13 @@ export const PlacedOrderCard = ({
       title={title}
       amount={formatAmount(order.deliveredNet ?? order.net, order.currency)}
       isVoid={isVoid(order)}
-      details={[
-        order.number,
-        t('common.itemCount', {count: order.lineCount}),
-        formatAge(order.bookedAt),
-      ]}
+      details={
+        details ?? [
+          order.number,
+          t('common.itemCount', {count: order.lineCount}),
+          formatAge(order.bookedAt),
+        ]
+      }
       badge={<OrderStatusBadge order={order} />}
       onPress={() => navigation.navigate('OrderDetail', {orderId: order.id})}
       {...props}

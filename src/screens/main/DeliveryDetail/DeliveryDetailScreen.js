@@ -28,13 +28,15 @@ const DeliveryDetailScreen = observer(({route}) => {
     ({id}) => id === route.params.deliveryId,
   );
   // A reassignment removes the stop from the store, and must not erase what was entered.
-  const [initialStop] = useState(currentStop);
+  const [stop, setStop] = useState(currentStop);
+  if (currentStop && isOpen(currentStop) && currentStop !== stop) {
+    setStop(currentStop);
+  }
   const [queuedItem, setQueuedItem] = useState(null);
   if (queuedItem) {
     return <DeliveryConfirmation item={queuedItem} />;
   }
 
-  const stop = currentStop && isOpen(currentStop) ? currentStop : initialStop;
   const headerProps = {
     title: stop.retailerName,
     subtitle: `${t('delivery.stopNumber', {number: stop.number, total: Math.max(store.stops.length, stop.number)})} · ${stop.orderNumber}`,

@@ -8,11 +8,13 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import {useIsNarrow} from '../../../hooks';
 import {formatNumber} from '../../../utils/format-number';
 
 /** `delivered` comes from `calculateDeliveredLine`. Without `onChange`, the row is read-only. */
 export const DeliveryLineRow = ({line, delivered, onChange}) => {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
   const [isEditingFreeQty, setIsEditingFreeQty] = useState(false);
   const {name} = line;
   const {deliveredQty, deliveredFreeQty, earnedFreeQty} = delivered;
@@ -29,7 +31,7 @@ export const DeliveryLineRow = ({line, delivered, onChange}) => {
 
   return (
     <ListRow
-      leading={<ProductThumbnail product={line} size={44} />}
+      leading={!isNarrow && <ProductThumbnail product={line} size={44} />}
       title={name}
       subtitle={
         shortQty > 0

@@ -34,7 +34,6 @@ export const ShortReasonCard = ({control, onReveal}) => {
     <Card title={t('delivery.whyShort')}>
       <Field error={fieldState.error?.message}>
         <Chips
-          wrap
           options={reasons.map(reason => ({value: reason, label: reason}))}
           value={isTyping ? other : field.value}
           onChange={choose}

@@ -1,7 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildStop, buildStopLine} from '../../../../test/delivery-records';
 import {buildPage, buildRefusal} from '../../../../test/fake-server';
+import {buildOrder} from '../../../../test/records';
 import {renderScreen} from '../../../../test/render-screen';
+import OrderDetailScreen from '../OrderDetail/OrderDetailScreen';
 import DeliveryHistoryScreen from './DeliveryHistoryScreen';
 import MyDeliveriesScreen from './MyDeliveriesScreen';
 
@@ -137,4 +139,31 @@ test('the history shows a refusal as "Nothing delivered"', async () => {
   });
 
   expect(await screen.findByText('Nothing delivered')).toBeOnTheScreen();
+});
+
+test('a reassignment keeps what was entered and says so', async () => {
+  const {server, workspace} = await openFilledForm();
+  server.routes['GET /deliveries/stops'] = buildPage([]);
+
+  await act(async () => workspace.changes.publish('order'));
+
+  expect(
+    await screen.findByText(/no longer assigned to you/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Received by')).toHaveDisplayValue('Shop owner');
+});
+
+test('the order detail leads to the stop', async () => {
+  const {user} = await renderScreen(OrderDetailScreen, {
+    role: 'delivery',
+    params: {orderId: 'order-1'},
+    routes: {
+      'GET /orders/order-1': buildOrder({allowedActions: ['deliver']}),
+      'GET /deliveries/stops': buildPage([buildStop()]),
+    },
+  });
+
+  await press(user, 'Deliver');
+
+  expect(await screen.findByText('10 to deliver')).toBeOnTheScreen();
 });

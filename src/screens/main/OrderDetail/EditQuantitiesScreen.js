@@ -14,7 +14,7 @@ import {
   Text,
   ValueRow,
 } from '../../../components';
-import {useServerForm, useWorkspaceStore} from '../../../hooks';
+import {useIsNarrow, useServerForm, useWorkspaceStore} from '../../../hooks';
 import {OrderBookStore} from '../../../models/order/order-book-store';
 import {getErrorMessage} from '../../../utils/errors';
 import {formatAmount, formatNumber} from '../../../utils/format-number';
@@ -25,10 +25,11 @@ const describeChange = (before, after) =>
 
 const EditableLine = ({line, preview = line, qty, currency, onChange}) => {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
   const units = {from: formatNumber(line.qty), to: formatNumber(qty)};
   return (
     <ListRow
-      leading={<ProductThumbnail product={line} size={44} />}
+      leading={!isNarrow && <ProductThumbnail product={line} size={44} />}
       title={line.name}
       subtitle={describeChange(
         formatAmount(line.net, currency),

@@ -5,8 +5,16 @@ import {useWorkspaceStore} from '../../../hooks';
 import {OrderBookStore} from '../../../models/order/order-book-store';
 import {runWithToast, showErrorToast, showToast} from '../../../utils/toasts';
 import {AssignSheet} from '../OrderSelection/AssignSheet';
+import {DeliverButton} from './DeliverButton';
 
-const FOOTER_ACTIONS = ['cancel', 'reject', 'accept', 'assign', 'dispatch'];
+const FOOTER_ACTIONS = [
+  'cancel',
+  'reject',
+  'accept',
+  'assign',
+  'dispatch',
+  'deliver',
+];
 
 export const hasOrderActions = order =>
   FOOTER_ACTIONS.some(action => order.allowedActions.includes(action));
@@ -94,6 +102,7 @@ export const OrderActions = ({
           }
         />
       )}
+      {allowedActions.includes('deliver') && <DeliverButton orderId={id} />}
       {pendingAction === 'assign' && (
         <AssignSheet
           title={t('assignment.assignOrder', {number})}

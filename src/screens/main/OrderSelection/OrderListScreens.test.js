@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
+  buildOpenOrder,
   buildOrderDelivery,
   buildOverview,
 } from '../../../../test/delivery-records';
@@ -53,7 +54,11 @@ const renderAssignment = (orders, routes) =>
     role: 'distributor',
     routes: {
       'GET /deliveries/overview': buildOverview(),
-      'GET /deliveries/open-orders': buildPage(orders),
+      'GET /deliveries/open-orders': buildPage(
+        orders.map((order, index) =>
+          buildOpenOrder({id: `order-${index + 1}`, ...order}),
+        ),
+      ),
       ...routes,
     },
   });
@@ -122,18 +127,13 @@ describe('delivery assignment', () => {
       failureReason: 'Shop closed',
     });
 
-    await renderAssignment(buildOrders({areaName: 'Lake View', delivery}));
+    await renderAssignment([{delivery}]);
 
     expect(await screen.findByText(/^Shop closed/)).toBeOnTheScreen();
   });
 
   test('assigns the orders of one area', async () => {
-    const orders = buildOrders(
-      ...['Lake View', 'Market Road'].map(areaName => ({
-        areaName,
-        allowedActions: ['assign'],
-      })),
-    );
+    const orders = [{areaName: 'Lake View'}, {areaName: 'Market Road'}];
     const {user, server} = await renderAssignment(orders, {
       [BULK_ROUTE]: {results: [{error: null}]},
     });

@@ -23,7 +23,7 @@ export const OrderSelectionLayout = ({selection, header, children}) => {
       orders,
       deliveryUserId,
     );
-    selection.stop();
+    await selection.finish();
     setReport({action, results});
   };
   const openPickList = orders =>

@@ -26,6 +26,8 @@ export const useOrderSelection = list => {
     addAll: () => add(list.items),
     start: () => replaceWith([]),
     stop: () => setSelection(null),
+    /** Stops once the list shows an action's result, so that no outdated button appears. */
+    finish: () => list.load().then(() => setSelection(null)),
     /** The OrderCard props that turn the card of `order` into a checkbox. */
     getCardProps: order =>
       isActive && {isSelected: isSelected(order), onPress: () => toggle(order)},

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   Badge,
   Button,
@@ -9,9 +9,8 @@ import {
   Stepper,
   Text,
 } from '../../../components';
+import {useIsNarrow} from '../../../hooks';
 import {SchemePrompt} from './SchemePrompt';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 /** The layout that Shop and Cart share: a product, an amount with its badge, and a stepper. */
 export const CartProductRow = ({
@@ -25,7 +24,7 @@ export const CartProductRow = ({
   onEditQuantity,
 }) => {
   const {t} = useTranslation();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   const {name} = product;
 
   let control = (

@@ -1,0 +1,6 @@
+import {useWindowDimensions} from 'react-native';
+
+const NARROW_SCREEN_WIDTH = 360;
+
+export const useIsNarrow = () =>
+  useWindowDimensions().width < NARROW_SCREEN_WIDTH;
