@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from shelfway.auth.identifiers import is_email
@@ -17,9 +17,8 @@ FAILURES_PER_ADDRESS = RateLimit("sign_in_address", 300)
 
 
 def find_user(session: Session, identifier: str) -> User | None:
-    return session.scalar(
-        select(User).where(or_(User.email == identifier, User.phone == identifier))
-    )
+    column = User.email if is_email(identifier) else User.phone
+    return session.scalar(select(User).where(column == identifier))
 
 
 def get_or_create_user(session: Session, identifier: str) -> User:

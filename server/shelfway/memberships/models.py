@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shelfway.core.models import Record
@@ -43,13 +43,21 @@ class Membership(Record):
     """A user's role in an organization. An invite has an identifier and no user yet."""
 
     __tablename__ = "memberships"
-    __table_args__ = (UniqueConstraint("org_id", "role", "user_id"),)
+    __table_args__ = (
+        UniqueConstraint("org_id", "role", "user_id"),
+        # Partial, because SQLite takes an index of mostly nulls to be useless.
+        Index(
+            "ix_memberships_invites",
+            "invited_identifier",
+            sqlite_where=text("invited_identifier IS NOT NULL"),
+        ),
+    )
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     org_id: Mapped[UUID]
     role: Mapped[Role]
     status: Mapped[MembershipStatus]
-    invited_identifier: Mapped[str | None] = mapped_column(index=True)
+    invited_identifier: Mapped[str | None]
     invited_by_org_id: Mapped[UUID | None]
 
     @property

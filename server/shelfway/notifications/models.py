@@ -27,7 +27,9 @@ class Notification(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
     # The workspace in which the recipient opens it; for an invite, the invite itself.
-    membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id", ondelete="CASCADE"))
+    membership_id: Mapped[UUID] = mapped_column(
+        ForeignKey("memberships.id", ondelete="CASCADE"), index=True
+    )
     type: Mapped[NotificationType]
     # Without an explicit type, the column has none until the orders table is imported.
     order_id: Mapped[UUID | None] = mapped_column(Uuid, ForeignKey("orders.id"))
