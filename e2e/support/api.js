@@ -73,12 +73,15 @@ export const getDemoActor = async identifier => {
   return joinMembership(actor, membership);
 };
 
-export const createAdmin = async (name = 'Sunfield Foods') => {
+export const createAdmin = async (
+  name = 'Sunfield Foods',
+  timeZone = 'Asia/Kolkata',
+) => {
   const user = await createUser('Head Office');
   const company = await user.post('/companies', {
     name,
     currency: 'INR',
-    timeZone: 'Asia/Kolkata',
+    timeZone,
   });
   return joinMembership(user, {
     id: company.membershipId,

@@ -5,8 +5,9 @@ import {addMember, createAdmin} from './api';
 export const createNetwork = async ({
   distributorName = 'Metro Traders',
   retailerName = 'Lakshmi Stores',
+  timeZone,
 } = {}) => {
-  const admin = await createAdmin();
+  const admin = await createAdmin('Sunfield Foods', timeZone);
   const {id: distributorId} = await admin.post('/distributors', {
     name: distributorName,
   });

@@ -74,6 +74,7 @@ export * from './Toggle/Toggle';
 export * from './TopTabs/TopTabs';
 export * from './TotalsCard/TotalsCard';
 export * from './Touchable/Touchable';
+export * from './TrackingNotice/TrackingNotice';
 export * from './ValueRow/ValueRow';
 export * from './WorkspaceList/SetUpCompanyButton';
 export * from './WorkspaceList/WorkspaceList';

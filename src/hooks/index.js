@@ -1,6 +1,7 @@
 export * from './use-bottom-inset';
 export * from './use-cart';
 export * from './use-is-narrow';
+export * from './use-location-action';
 export * from './use-photo-capture';
 export * from './use-refresh';
 export * from './use-server-form';

@@ -39,6 +39,7 @@ import ReportScreen from '../screens/main/Reports/ReportScreen';
 import UncoveredRetailersScreen from '../screens/main/Reports/UncoveredRetailersScreen';
 import ShopScreen from '../screens/main/Shop/ShopScreen';
 import SyncStatusScreen from '../screens/main/SyncStatus/SyncStatusScreen';
+import VisitScreen from '../screens/main/Visit/VisitScreen';
 import {RoleTabs} from './RoleTabs';
 
 const WORKSPACE_SCREENS = {
@@ -78,6 +79,7 @@ const WORKSPACE_SCREENS = {
   SyncStatus: SyncStatusScreen,
   UncoveredRetailers: UncoveredRetailersScreen,
   Users: MembersScreen,
+  Visit: VisitScreen,
 };
 
 export const SCREENS_BY_STAGE = {

@@ -10,6 +10,8 @@ import NetworkScreen from '../screens/main/Network/NetworkScreen';
 import RetailersScreen from '../screens/main/Network/RetailersScreen';
 import OrderInboxScreen from '../screens/main/OrderInbox/OrderInboxScreen';
 import ReportsScreen from '../screens/main/Reports/ReportsScreen';
+import RouteScreen from '../screens/main/Route/RouteScreen';
+import SalesRetailersScreen from '../screens/main/SalesRetailers/SalesRetailersScreen';
 import ShopScreen from '../screens/main/Shop/ShopScreen';
 
 /** Each tab's label is `tabs.<name>`. An inactive tab shows the icon's outline variant. */
@@ -29,6 +31,8 @@ export const TABS = {
   NetworkTab: {component: NetworkScreen, icon: 'store'},
   ReportsTab: {component: ReportsScreen, icon: 'chart-box'},
   RetailersTab: {component: RetailersScreen, icon: 'store'},
+  RouteTab: {component: RouteScreen, icon: 'map-marker'},
+  SalesRetailersTab: {component: SalesRetailersScreen, icon: 'store'},
   ShopTab: {component: ShopScreen, icon: 'storefront'},
 };
 
@@ -43,7 +47,7 @@ export const TAB_NAMES_BY_ROLE = {
     'MenuTab',
   ],
 
-  sales: ['MyOrdersTab', 'MenuTab'],
+  sales: ['RouteTab', 'SalesRetailersTab', 'MyOrdersTab', 'MenuTab'],
 
   delivery: ['MyDeliveriesTab', 'DeliveryHistoryTab', 'MenuTab'],
 

@@ -5,11 +5,10 @@ from fastapi import APIRouter, Depends, Query, Response
 
 from shelfway.core.dependencies import DatabaseDependency
 from shelfway.core.idempotency import REPLAY_STATUS_CODE, describe_replay, find_replayed_record
-from shelfway.core.pagination import Page
+from shelfway.core.pagination import Page, PageQueryDependency
 from shelfway.core.queries import get_one
 from shelfway.memberships.dependencies import require_roles
 from shelfway.memberships.models import ActiveMembership, Role
-from shelfway.retailers.scope import get_retailer
 from shelfway.visits import reading, sales_day, schemas, service
 from shelfway.visits.models import StopSkip, Visit, Workday
 from shelfway.visits.schemas import SkipRead, VisitRead, WorkdayRead
@@ -27,13 +26,12 @@ def get_sales_day(membership: SalesMembership, database: DatabaseDependency) -> 
         return sales_day.read_sales_day(session, membership)
 
 
-@router.get("/sales-day/retailers/{retailer_id}")
-def get_sales_retailer(
-    retailer_id: UUID, membership: SalesMembership, database: DatabaseDependency
-) -> schemas.SalesRetailer:
+@router.get("/sales-day/retailers")
+def list_sales_retailers(
+    query: PageQueryDependency, membership: SalesMembership, database: DatabaseDependency
+) -> Page[schemas.SalesRetailer]:
     with database.begin_read() as session:
-        retailer = get_retailer(session, membership, retailer_id)
-        return sales_day.read_sales_retailers(session, membership, [retailer])[0]
+        return sales_day.search_retailers(session, membership, query)
 
 
 @router.get("/visits")

@@ -5,14 +5,16 @@ from sqlalchemy.orm import Session
 
 from shelfway.companies.models import Company
 from shelfway.core.clock import get_current_time, get_local_date
+from shelfway.core.pagination import Page, PageQuery
 from shelfway.memberships.models import ActiveMembership
 from shelfway.orders.scope import select_visible_orders
 from shelfway.retailers.models import CompanyRetailer, Retailer
-from shelfway.retailers.reading import read_retailers
+from shelfway.retailers.reading import list_retailers, read_retailers
+from shelfway.retailers.schemas import RetailerQuery, RetailerRead
 from shelfway.retailers.scope import select_visible_retailers
 from shelfway.sales_routes.models import SalesRoute
 from shelfway.sales_routes.service import select_visible_routes
-from shelfway.visits.order_history import read_order_histories
+from shelfway.visits.order_history import group_recent_orders
 from shelfway.visits.reading import read_day_records
 from shelfway.visits.schemas import SalesDay, SalesDayOrder, SalesDayRoute, SalesRetailer
 
@@ -29,12 +31,13 @@ def read_sales_day(session: Session, membership: ActiveMembership) -> SalesDay:
     orders = session.scalars(select_visible_orders(membership).filter_by(order_date=today))
     stop_ids = {retailer_id for route in routes for retailer_id in route.retailer_ids}
     retailers = list_active_retailers(session, membership, stop_ids)
+    cached_retailers = read_retailers(session, membership, retailers[:MAX_RETAILER_COUNT])
     return SalesDay(
         **dict(read_day_records(session, membership, membership.id, today)),
         work_date=today,
         orders=list(map(SalesDayOrder.model_validate, orders)),
         routes=list(map(SalesDayRoute.model_validate, routes)),
-        retailers=read_sales_retailers(session, membership, retailers[:MAX_RETAILER_COUNT]),
+        retailers=add_recent_orders(session, membership, cached_retailers),
         has_more_retailers=len(retailers) > MAX_RETAILER_COUNT,
     )
 
@@ -51,13 +54,19 @@ def list_active_retailers(
     ).all()
 
 
-def read_sales_retailers(
-    session: Session, membership: ActiveMembership, retailers: Sequence[Retailer]
+def search_retailers(
+    session: Session, membership: ActiveMembership, query: PageQuery
+) -> Page[SalesRetailer]:
+    """Reach the shops past MAX_RETAILER_COUNT."""
+    page = list_retailers(session, membership, RetailerQuery(**dict(query), active=True))
+    items = add_recent_orders(session, membership, page.items)
+    return Page(items=items, next_cursor=page.next_cursor)
+
+
+def add_recent_orders(
+    session: Session, membership: ActiveMembership, retailers: list[RetailerRead]
 ) -> list[SalesRetailer]:
-    histories = read_order_histories(
-        session, membership.org_id, [retailer.id for retailer in retailers]
-    )
+    orders = group_recent_orders(session, membership, [retailer.id for retailer in retailers])
     return [
-        SalesRetailer(**dict(retailer), **dict(histories[retailer.id]))
-        for retailer in read_retailers(session, membership, retailers)
+        SalesRetailer(**dict(retailer), recent_orders=orders[retailer.id]) for retailer in retailers
     ]

@@ -115,22 +115,17 @@ class DayRecords(ApiModel):
 
 
 class RecentOrder(ApiModel):
+    id: UUID
     number: str
     status: OrderStatus
-    order_date: date
+    booked_at: datetime
     line_count: int
     net: Money
+    delivered_qty: int | None
 
 
-class OrderHistory(ApiModel):
-    # Newest first.
+class SalesRetailer(RetailerRead):
     recent_orders: list[RecentOrder]
-    usual_order_value: Money | None
-    order_interval_days: int | None
-
-
-class SalesRetailer(RetailerRead, OrderHistory):
-    pass
 
 
 class SalesDayRoute(ApiModel):

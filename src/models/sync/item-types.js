@@ -1,6 +1,8 @@
 import {deliveryItemTypes} from '../delivery/delivery-queue-items';
 import {orderItemType} from '../order/order-queue-item';
 import {photoItemType} from '../photo/photo-queue-item';
+import {pingsItemType} from '../tracking/ping-queue-item';
+import {VISIT_ITEM_TYPES} from '../visit/visit-queue-items';
 
 /**
  * @typedef {object} ItemType
@@ -16,4 +18,6 @@ export const ITEM_TYPES = {
   ...deliveryItemTypes,
   order: orderItemType,
   photo: photoItemType,
+  pings: pingsItemType,
+  ...VISIT_ITEM_TYPES,
 };

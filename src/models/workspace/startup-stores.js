@@ -1,13 +1,15 @@
 import {DeliveryRunStore} from '../delivery/delivery-run-store';
 import {ShopStore} from '../shop/shop-store';
 import {SuggestionStore} from '../suggestion/suggestion-store';
+import {TrackingStore} from '../tracking/tracking-store';
+import {SalesDayStore} from '../visit/sales-day-store';
 
 /** The stores that start with a workspace. All others are created on first use. */
 export const STARTUP_STORES = {
   admin: [],
   distributor: [],
-  sales: [ShopStore],
-  delivery: [DeliveryRunStore],
+  sales: [ShopStore, SalesDayStore, TrackingStore],
+  delivery: [DeliveryRunStore, TrackingStore],
   scout: [],
   retailer: [ShopStore, SuggestionStore],
 };

@@ -1,4 +1,5 @@
 import {deliveryItemViews} from './delivery-item-views';
+import {FIELD_ITEM_VIEWS} from './field-item-views';
 import {orderItemView} from './order-item-view';
 import {photoItemView} from './photo-item-view';
 
@@ -16,4 +17,5 @@ export const ITEM_VIEWS = {
   ...deliveryItemViews,
   order: orderItemView,
   photo: photoItemView,
+  ...FIELD_ITEM_VIEWS,
 };

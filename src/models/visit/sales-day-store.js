@@ -1,0 +1,197 @@
+import i18next from 'i18next';
+import {action, computed, makeObservable, observable, reaction} from 'mobx';
+import {getSalesDay, listSalesRetailers} from '../../services/api/visits';
+import {sumBy} from '../../utils/collections';
+import {getLocalDate} from '../../utils/dates';
+import {parseMoney} from '../../utils/money';
+import {PagedList} from '../data/paged-list';
+import {Resource} from '../data/resource';
+import {ShopStore} from '../shop/shop-store';
+import {SuggestionStore} from '../suggestion/suggestion-store';
+import {
+  JOURNAL_TYPES,
+  buildDayRecords,
+  getProgress,
+  listRoutesOfDate,
+} from './day-records';
+import {WriteJournal} from './write-journal';
+
+const DATE_CHECK_INTERVAL_MS = 30_000;
+
+const findOpenRecord = (records, endField) =>
+  records.at(-1)?.[endField] ? undefined : records.at(-1);
+
+/** A sales executive's shops and today's progress, correct with or without a connection. */
+export class SalesDayStore {
+  #workspace;
+  #journal;
+  #disposers;
+
+  constructor(workspace) {
+    this.#workspace = workspace;
+    this.#journal = new WriteJournal(workspace, JOURNAL_TYPES);
+    this.today = getLocalDate(workspace.membership.timeZone);
+    this.resource = new Resource(workspace, {
+      cacheName: 'salesDay',
+      topics: ['route', 'retailer'],
+      fetchData: () => this.#fetchDay(),
+    });
+    makeObservable(this, {
+      today: observable,
+      records: computed,
+      retailersById: computed,
+      routes: computed,
+      stops: computed,
+      updateDate: action,
+    });
+    /** Resolves when the state saved on the phone has been read. */
+    this.restored = this.#journal.restore().then(() => this.resource.restore());
+    const timer = setInterval(() => this.updateDate(), DATE_CHECK_INTERVAL_MS);
+    this.#disposers = [
+      () => clearInterval(timer),
+      () => this.#journal.dispose(),
+      this.resource.watch(),
+      workspace.changes.subscribe([], () => this.updateDate()),
+      reaction(() => this.today, this.resource.load),
+      reaction(
+        () => this.resource.data,
+        salesDay => this.#handleDay(salesDay),
+      ),
+    ];
+  }
+
+  get records() {
+    return buildDayRecords(this.resource.data, this.#journal.items, {
+      date: this.today,
+      timeZone: this.#workspace.membership.timeZone,
+    });
+  }
+
+  get retailersById() {
+    return new Map(
+      this.resource.data?.retailers.map(retailer => [retailer.id, retailer]),
+    );
+  }
+
+  get routes() {
+    return listRoutesOfDate(this.resource.data?.routes ?? [], this.today);
+  }
+
+  /** The active shops of today's routes, each once, with its `number` and progress. */
+  get stops() {
+    const retailerIds = new Set(
+      this.routes.flatMap(route => route.retailerIds),
+    );
+    return [...retailerIds]
+      .filter(id => this.retailersById.has(id))
+      .map((id, index) => ({
+        ...this.getStop(this.retailersById.get(id)),
+        number: index + 1,
+      }));
+  }
+
+  /** The shop of the open visit, or else the first pending stop. */
+  get currentStop() {
+    const {openVisit} = this;
+    if (!openVisit) {
+      return this.stops.find(stop => stop.status === 'pending');
+    }
+    const retailer = this.retailersById.get(openVisit.retailerId) ?? {
+      id: openVisit.retailerId,
+      name: openVisit.retailerName,
+    };
+    return (
+      this.stops.find(stop => stop.id === retailer.id) ?? this.getStop(retailer)
+    );
+  }
+
+  get openVisit() {
+    return findOpenRecord(this.records.visits, 'checkOutAt');
+  }
+
+  get openWorkday() {
+    return findOpenRecord(this.records.workdays, 'endedAt');
+  }
+
+  /** What the executive is doing, for a ping; null outside work. */
+  get activity() {
+    if (this.openVisit) {
+      return 'visit';
+    }
+    return this.openWorkday ? 'travel' : null;
+  }
+
+  get bookedValue() {
+    return sumBy(this.records.orders, order => parseMoney(order.net));
+  }
+
+  getStop(retailer) {
+    return {
+      id: retailer.id,
+      retailer: {
+        ...retailer,
+        ...this.retailersById.get(retailer.id),
+        ...this.records.pins.get(retailer.id),
+      },
+      ...getProgress(this.records, retailer.id),
+    };
+  }
+
+  /** Lists the saved shops whose name, owner or phone contains `query`, by name. */
+  searchRetailers(query) {
+    const text = query.trim().toLowerCase();
+    return [...this.retailersById.values()]
+      .filter(({name, ownerName, phone}) =>
+        [name, ownerName, phone].some(value =>
+          value.toLowerCase().includes(text),
+        ),
+      )
+      .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
+  }
+
+  /** For a territory with more shops than the phone saves. */
+  createRetailerList() {
+    return new PagedList(this.#workspace, {
+      topics: ['retailer'],
+      fetchPage: params => listSalesRetailers(this.#workspace.api, params),
+    });
+  }
+
+  updateDate() {
+    this.today = getLocalDate(this.#workspace.membership.timeZone);
+  }
+
+  listSavedData() {
+    const {data, updatedAt} = this.resource;
+    if (!data) {
+      return [];
+    }
+    const title = i18next.t('route.savedData', {
+      retailerCount: data.retailers.length,
+      routeCount: data.routes.length,
+    });
+    return [{key: 'salesDay', icon: 'store-outline', title, updatedAt}];
+  }
+
+  dispose() {
+    this.#disposers.forEach(dispose => dispose());
+  }
+
+  async #fetchDay() {
+    await this.restored;
+    const includedClientIds = this.#journal.listSentClientIds();
+    return {...(await getSalesDay(this.#workspace.api)), includedClientIds};
+  }
+
+  #handleDay({routes, retailers, includedClientIds}) {
+    this.#journal.remove(includedClientIds);
+    const distributorIds = new Set(
+      retailers.flatMap(retailer => retailer.distributorIds),
+    );
+    this.#workspace.getStore(ShopStore).prefetchCatalogs([...distributorIds]);
+    const stopIds = new Set(routes.flatMap(route => route.retailerIds));
+    this.#workspace
+      .getStore(SuggestionStore)
+      .prefetch(retailers.filter(({id}) => stopIds.has(id)));
+  }
+}

@@ -1,0 +1,22 @@
+import * as visitsApi from '../../services/api/visits';
+import {getParentClientId, sendPayloadWith} from '../sync/send-payload';
+
+const buildType = (sendRequest, options) => ({
+  send: sendPayloadWith(sendRequest),
+  topics: ['visit'],
+  ...options,
+});
+
+/** @type {Record<string, import('../sync/item-types').ItemType>} */
+export const VISIT_ITEM_TYPES = {
+  visit: buildType(visitsApi.createVisit),
+  checkOut: buildType(visitsApi.checkOutVisit, {
+    getCountKey: getParentClientId,
+  }),
+  retailerPin: buildType(visitsApi.setRetailerPin, {
+    getCountKey: getParentClientId,
+  }),
+  skip: buildType(visitsApi.createSkip),
+  workday: buildType(visitsApi.startWorkday, {isBackground: true}),
+  workdayEnd: buildType(visitsApi.endWorkday, {isBackground: true}),
+};

@@ -1,0 +1,49 @@
+import i18next from 'i18next';
+import {formatDateTime} from '../../../utils/dates';
+
+const buildView = (icon, getTitle, options) => ({
+  icon,
+  describe: item => ({
+    title: getTitle(item),
+    subtitle: formatDateTime(item.createdAt),
+  }),
+  ...options,
+});
+
+const buildStopView = (icon, titleKey, options) =>
+  buildView(
+    icon,
+    ({summary}) => i18next.t(titleKey, {name: summary.retailerName}),
+    options,
+  );
+
+/** A route that was deleted or reassigned while the phone was offline must not cost the visit. */
+const getOffRouteConfirmation = ({error, payload}) =>
+  error.status === 404 && payload.routeId
+    ? {
+        title: i18next.t('fieldSync.sendOffRoute'),
+        changes: {payload: {...payload, routeId: null}},
+      }
+    : null;
+
+/** @type {Record<string, import('./item-views').ItemView>} */
+export const FIELD_ITEM_VIEWS = {
+  visit: buildStopView('map-marker-outline', 'fieldSync.visit', {
+    getConfirmation: getOffRouteConfirmation,
+  }),
+  checkOut: buildStopView('map-marker-check-outline', 'fieldSync.checkOut'),
+  retailerPin: buildStopView(
+    'map-marker-plus-outline',
+    'fieldSync.retailerPin',
+  ),
+  skip: buildStopView('debug-step-over', 'fieldSync.skip'),
+  workday: buildView('play-circle-outline', () =>
+    i18next.t('fieldSync.workday'),
+  ),
+  workdayEnd: buildView('stop-circle-outline', () =>
+    i18next.t('fieldSync.workdayEnd'),
+  ),
+  pings: buildView('crosshairs-gps', ({payload}) =>
+    i18next.t('fieldSync.pings', {count: payload.pings.length}),
+  ),
+};
