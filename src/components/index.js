@@ -22,6 +22,7 @@ export * from './Field/FormError';
 export * from './FormScreen/FormScreen';
 export * from './Header/Header';
 export * from './HeroCard/HeroCard';
+export * from './HeroFigure/HeroFigure';
 export * from './HomeHeader/HomeHeader';
 export * from './Icon/Icon';
 export * from './IconButton/IconButton';

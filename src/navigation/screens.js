@@ -25,6 +25,7 @@ import RetailerDetailScreen from '../screens/main/Network/RetailerDetailScreen';
 import RetailerFormScreen from '../screens/main/Network/RetailerFormScreen';
 import RetailerPinScreen from '../screens/main/Network/RetailerPinScreen';
 import RetailersScreen from '../screens/main/Network/RetailersScreen';
+import NewRetailerScreen from '../screens/main/NewRetailer/NewRetailerScreen';
 import NotificationsScreen from '../screens/main/Notifications/NotificationsScreen';
 import EditQuantitiesScreen from '../screens/main/OrderDetail/EditQuantitiesScreen';
 import OrderDetailScreen from '../screens/main/OrderDetail/OrderDetailScreen';
@@ -38,7 +39,12 @@ import OverdueRetailersScreen from '../screens/main/Reports/OverdueRetailersScre
 import ReportScreen from '../screens/main/Reports/ReportScreen';
 import UncoveredRetailersScreen from '../screens/main/Reports/UncoveredRetailersScreen';
 import ShopScreen from '../screens/main/Shop/ShopScreen';
+import SurveyDetailScreen from '../screens/main/Surveys/SurveyDetailScreen';
+import SurveyFormScreen from '../screens/main/Surveys/SurveyFormScreen';
+import SurveysScreen from '../screens/main/Surveys/SurveysScreen';
 import SyncStatusScreen from '../screens/main/SyncStatus/SyncStatusScreen';
+import TeamActivityScreen from '../screens/main/TeamActivity/TeamActivityScreen';
+import TeamDayScreen from '../screens/main/TeamActivity/TeamDayScreen';
 import VisitScreen from '../screens/main/Visit/VisitScreen';
 import {RoleTabs} from './RoleTabs';
 
@@ -58,6 +64,7 @@ const WORKSPACE_SCREENS = {
   Insights: InsightsScreen,
   Invite: InviteScreen,
   JoinDistributor: JoinDistributorScreen,
+  NewRetailer: NewRetailerScreen,
   Notifications: NotificationsScreen,
   OrderDetail: OrderDetailScreen,
   OrderPlaced: OrderPlacedScreen,
@@ -76,7 +83,12 @@ const WORKSPACE_SCREENS = {
   Shop: ShopScreen,
   ShopDetails: RetailerDetailScreen,
   Staff: MembersScreen,
+  SurveyDetail: SurveyDetailScreen,
+  SurveyForm: SurveyFormScreen,
+  Surveys: SurveysScreen,
   SyncStatus: SyncStatusScreen,
+  TeamActivity: TeamActivityScreen,
+  TeamDay: TeamDayScreen,
   UncoveredRetailers: UncoveredRetailersScreen,
   Users: MembersScreen,
   Visit: VisitScreen,

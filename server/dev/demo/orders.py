@@ -53,10 +53,8 @@ def seed_orders(network: DemoNetwork, routes: list[DemoRoute], now: datetime) ->
             continue
         end = now - timedelta(days=35 if has_stopped_ordering(index) else 0)
         shop_plans = plan_orders(generator, shop, list(network.products.values()), now, end)
-        # One shop in three orders for itself; a sales executive books for the others.
-        plans += [
-            book_on_visit(plan, routes, now) if index % 9 > 2 else plan for plan in shop_plans
-        ]
+        # One shop in five orders for itself; a sales executive books for the others.
+        plans += [book_on_visit(plan, routes, now) if index % 5 else plan for plan in shop_plans]
         if shop.distributor_name == SHARED_DISTRIBUTOR_NAME and index % 4 == 0:
             plans += plan_orders(generator, shop, list(network.second_products.values()), now, end)
     fulfilment = DemoFulfilment(network)

@@ -2,12 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
-from math import atan2, tau
 
 from dev.demo.network import AREAS, TIME_ZONE, DemoNetwork, DemoShop
 from shelfway.core.clock import get_day_start, get_local_date
 from shelfway.memberships.models import ActiveMembership, Role
 from shelfway.sales_routes.models import SalesRoute
+from shelfway.sales_routes.optimization import optimize_stops
 from shelfway.sales_routes.schemas import RouteCreate
 from shelfway.sales_routes.service import create_route
 
@@ -48,24 +48,20 @@ def seed_routes(network: DemoNetwork) -> list[DemoRoute]:
     }
     routes = []
     for area, weekdays in MAIN_WEEKDAYS.items():
-        shops = sort_around_center(shops_by_area[area][:MAIN_STOP_COUNT])
+        shops = sort_into_tour(shops_by_area[area][:MAIN_STOP_COUNT])
         routes.append(add_route(network, f"{area} route", network.sales, weekdays, shops))
     for areas, weekdays in SECOND_WEEKDAYS.items():
         shops = [
-            shop
-            for area in areas
-            for shop in sort_around_center(shops_by_area[area][MAIN_STOP_COUNT:])
+            shop for area in areas for shop in sort_into_tour(shops_by_area[area][MAIN_STOP_COUNT:])
         ]
         routes.append(add_route(network, " and ".join(areas), second_sales, weekdays, shops))
     return routes
 
 
-def sort_around_center(shops: list[DemoShop]) -> list[DemoShop]:
-    """Order the shops of one area by bearing from its centre, which gives a loop."""
-    lat, lng, _ = AREAS[shops[0].area_name]
-    return sorted(
-        shops, key=lambda shop: atan2(shop.retailer.lat - lat, shop.retailer.lng - lng) % tau
-    )
+def sort_into_tour(shops: list[DemoShop]) -> list[DemoShop]:
+    shops_by_id = {shop.retailer.id: shop for shop in shops}
+    pins = {shop.retailer.id: (shop.retailer.lat, shop.retailer.lng) for shop in shops}
+    return [shops_by_id[retailer_id] for retailer_id in optimize_stops(pins).retailer_ids]
 
 
 def add_route(

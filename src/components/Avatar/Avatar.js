@@ -1,6 +1,6 @@
 import {IconTile} from '../IconTile/IconTile';
 
-const getInitials = name =>
+export const getInitials = name =>
   name
     .split(/\s+/)
     .filter(Boolean)

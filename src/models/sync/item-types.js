@@ -1,6 +1,7 @@
 import {deliveryItemTypes} from '../delivery/delivery-queue-items';
 import {orderItemType} from '../order/order-queue-item';
 import {photoItemType} from '../photo/photo-queue-item';
+import {SURVEY_ITEM_TYPES} from '../survey/survey-queue-items';
 import {pingsItemType} from '../tracking/ping-queue-item';
 import {VISIT_ITEM_TYPES} from '../visit/visit-queue-items';
 
@@ -20,4 +21,5 @@ export const ITEM_TYPES = {
   photo: photoItemType,
   pings: pingsItemType,
   ...VISIT_ITEM_TYPES,
+  ...SURVEY_ITEM_TYPES,
 };

@@ -8,8 +8,8 @@ import {
   runInAction,
 } from 'mobx';
 import {AppState} from 'react-native';
-import {SalesDayStore} from '../visit/sales-day-store';
 import {enqueuePing} from './ping-queue-item';
+import {createWorkSource} from './work-sources';
 
 const PING_INTERVAL_MS = 5 * 60_000;
 // Positions arrive about once a minute; without this, one that is early would delay the ping.
@@ -35,7 +35,7 @@ export class TrackingStore {
 
   constructor(workspace) {
     this.#workspace = workspace;
-    this.#source = workspace.getStore(SalesDayStore);
+    this.#source = createWorkSource(workspace);
     makeObservable(this, {
       status: observable,
       lastPosition: observableRef,
@@ -60,7 +60,7 @@ export class TrackingStore {
 
   /** The activity of a ping taken now, or null outside work. */
   get activity() {
-    return this.#source.activity;
+    return this.#source.getActivity();
   }
 
   /** For a background fetch: takes a ping if one is due, and sends the queue. */
@@ -119,7 +119,7 @@ export class TrackingStore {
   }
 
   #isPingDue(time) {
-    this.#source.updateDate?.();
+    this.#source.update?.();
     if (this.activity === null || this.#isDisposed) {
       return false;
     }

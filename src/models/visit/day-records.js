@@ -1,5 +1,6 @@
 // Combines the server's copy of a day with the phone's own writes.
-import {getISODay, parseISO} from 'date-fns';
+import {getISODay} from 'date-fns/getISODay';
+import {parseISO} from 'date-fns/parseISO';
 import {getLocalDate} from '../../utils/dates';
 import {isVoid} from '../order/order';
 

@@ -1,5 +1,9 @@
+import {updateRetailer} from '../../services/api/retailers';
 import * as visitsApi from '../../services/api/visits';
 import {getParentClientId, sendPayloadWith} from '../sync/send-payload';
+
+const setRetailerPin = (api, {retailerId, lat, lng}) =>
+  updateRetailer(api, retailerId, {lat, lng});
 
 const buildType = (sendRequest, options) => ({
   send: sendPayloadWith(sendRequest),
@@ -13,7 +17,7 @@ export const VISIT_ITEM_TYPES = {
   checkOut: buildType(visitsApi.checkOutVisit, {
     getCountKey: getParentClientId,
   }),
-  retailerPin: buildType(visitsApi.setRetailerPin, {
+  retailerPin: buildType(setRetailerPin, {
     getCountKey: getParentClientId,
   }),
   skip: buildType(visitsApi.createSkip),

@@ -1,6 +1,7 @@
 import {DeliveryRunStore} from '../delivery/delivery-run-store';
 import {ShopStore} from '../shop/shop-store';
 import {SuggestionStore} from '../suggestion/suggestion-store';
+import {ScoutStore} from '../survey/scout-store';
 import {TrackingStore} from '../tracking/tracking-store';
 import {SalesDayStore} from '../visit/sales-day-store';
 
@@ -10,6 +11,6 @@ export const STARTUP_STORES = {
   distributor: [],
   sales: [ShopStore, SalesDayStore, TrackingStore],
   delivery: [DeliveryRunStore, TrackingStore],
-  scout: [],
+  scout: [ScoutStore],
   retailer: [ShopStore, SuggestionStore],
 };

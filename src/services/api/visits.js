@@ -20,6 +20,3 @@ export const startWorkday = (api, workday) => api.post('/workdays', workday);
 
 /** @param {import('./schema').WorkdayEndCreate} end */
 export const endWorkday = (api, end) => api.post('/workdays/ends', end);
-
-export const setRetailerPin = (api, {retailerId, lat, lng}) =>
-  api.patch(`/retailers/${retailerId}`, {lat, lng});

@@ -2,6 +2,12 @@
 export const MENU_ENTRIES_BY_ROLE = {
   admin: [
     {route: 'Orders', icon: 'receipt-text-outline', tone: 'primary'},
+    {
+      route: 'TeamActivity',
+      icon: 'map-marker-account-outline',
+      tone: 'success',
+    },
+    {route: 'Surveys', icon: 'clipboard-text-outline', tone: 'warning'},
     {route: 'Insights', icon: 'creation', tone: 'violet'},
     {route: 'Users', icon: 'account-multiple-outline', tone: 'primary'},
   ],
@@ -9,6 +15,11 @@ export const MENU_ENTRIES_BY_ROLE = {
   distributor: [
     {route: 'Prices', icon: 'tag-outline', tone: 'success'},
     {route: 'Staff', icon: 'account-multiple-outline', tone: 'primary'},
+    {
+      route: 'TeamActivity',
+      icon: 'map-marker-account-outline',
+      tone: 'success',
+    },
   ],
 
   sales: [],

@@ -10,6 +10,7 @@ import {
   ResourceView,
   Screen,
   Skeleton,
+  TrackingNotice,
 } from '../../../components';
 import {useServices, useWorkspaceStore} from '../../../hooks';
 import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
@@ -25,6 +26,7 @@ const RunHeader = observer(() => {
   return (
     <>
       <RunProgressCard stops={stops} />
+      <TrackingNotice />
       <RunMap stops={stops} nextStop={nextStop} />
       {nextStop && <NextStopCard stop={nextStop} isOut={store.isOut} />}
       {store.openStops.length === 0 && (

@@ -1,23 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Column, HeroCard, ProgressBar, Row, Text} from '../../../components';
+import {HeroCard, HeroFigure, ProgressBar, Row} from '../../../components';
 import {useServices} from '../../../hooks';
 import {isOpen} from '../../../models/delivery/delivery';
 import {describeOutcome} from '../../../models/delivery/delivery-labels';
 import {radii, useColors} from '../../../theme';
 import {formatNumber} from '../../../utils/format-number';
-
-const Figure = ({label, value}) => (
-  <Column gap={0} accessible>
-    <Text variant="caption" color="onHero">
-      {label}
-    </Text>
-    <Text variant="figure" color="onHero">
-      {value}
-    </Text>
-  </Column>
-);
 
 export const RunProgressCard = ({stops}) => {
   const {t} = useTranslation();
@@ -27,18 +16,18 @@ export const RunProgressCard = ({stops}) => {
   return (
     <HeroCard>
       <Row spread wrap>
-        <Figure
+        <HeroFigure
           label={t('orderStatus.delivered')}
           value={t('delivery.progress', {
             done: countStops('delivered'),
             total: stops.length,
           })}
         />
-        <Figure
+        <HeroFigure
           label={t('delivery.remaining')}
           value={formatNumber(openCount)}
         />
-        <Figure
+        <HeroFigure
           label={t('delivery.notDelivered')}
           value={formatNumber(countStops('failed'))}
         />

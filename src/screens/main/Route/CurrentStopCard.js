@@ -22,7 +22,7 @@ import {
   hasPin,
 } from '../../../utils/distance';
 import {SkipSheet} from './SkipSheet';
-import {StopTile, describeLastOrder} from './StopRow';
+import {StopTile, describeRetailer} from './StopRow';
 
 /** The shop of `openVisit`, or without one the next stop. */
 export const CurrentStopCard = observer(({stop, openVisit}) => {
@@ -56,9 +56,7 @@ export const CurrentStopCard = observer(({stop, openVisit}) => {
         subtitle={
           openVisit
             ? t('visit.checkedInAt', {time: formatTime(openVisit.checkInAt)})
-            : [distance, describeLastOrder(retailer)]
-                .filter(Boolean)
-                .join(' · ')
+            : [distance, describeRetailer(retailer)].filter(Boolean).join(' · ')
         }
         trailing={
           <Badge

@@ -1,25 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Column, HeroCard, Row, Text} from '../../../components';
+import {HeroCard, HeroFigure, ProgressBar, Row} from '../../../components';
 import {useWorkspace} from '../../../hooks';
-import {createStyles} from '../../../theme';
 import {formatCurrency, formatNumber} from '../../../utils/format-number';
-
-const Figure = ({label, value}) => (
-  <Column gap={2} accessible aria-label={`${label} ${value}`}>
-    <Text variant="caption" color="onHero">
-      {label}
-    </Text>
-    <Text variant="figure" color="onHero">
-      {value}
-    </Text>
-  </Column>
-);
 
 export const DaySummaryCard = observer(({day}) => {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {currency} = useWorkspace().membership;
   const {stops, records} = day;
   const visitedCount = stops.filter(stop => stop.visit).length;
@@ -27,7 +13,7 @@ export const DaySummaryCard = observer(({day}) => {
   return (
     <HeroCard>
       <Row spread wrap>
-        <Figure
+        <HeroFigure
           label={t('route.visited')}
           value={
             hasStops
@@ -35,30 +21,22 @@ export const DaySummaryCard = observer(({day}) => {
               : formatNumber(records.visits.length)
           }
         />
-        <Figure
+        <HeroFigure
           label={t('route.orders')}
           value={formatNumber(records.orders.length)}
         />
-        <Figure
+        <HeroFigure
           label={t('route.bookedToday')}
           value={formatCurrency(day.bookedValue, currency, {trimZeros: true})}
         />
       </Row>
       {hasStops && (
-        <View aria-hidden style={styles.track}>
-          <View
-            style={[
-              styles.bar,
-              {width: `${(100 * visitedCount) / stops.length}%`},
-            ]}
-          />
-        </View>
+        <ProgressBar
+          progress={visitedCount / stops.length}
+          tone="onHero"
+          trackColor="heroTrack"
+        />
       )}
     </HeroCard>
   );
 });
-
-const useStyles = createStyles(colors => ({
-  track: {marginTop: 2, borderRadius: 3, backgroundColor: colors.heroTrack},
-  bar: {height: 6, borderRadius: 3, backgroundColor: colors.onHero},
-}));

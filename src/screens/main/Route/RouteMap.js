@@ -16,7 +16,7 @@ export const RouteMap = ({stops, currentStopId}) => {
     if (id === currentStopId) {
       return colors.primary;
     }
-    return status === 'pending' ? colors.inverse : colors[STOP_TONES[status]];
+    return status === 'pending' ? colors.text : colors[STOP_TONES[status]];
   };
   const pins = stops
     .filter(stop => hasPin(stop.retailer))

@@ -17,10 +17,11 @@ export const STOP_TONES = {
   skipped: 'warning',
 };
 
-export const describeLastOrder = ({recentOrders}) =>
-  recentOrders?.length > 0
+/** The executive's last order at the shop, or else its area. */
+export const describeRetailer = ({recentOrders, areaName}) =>
+  recentOrders.length > 0
     ? i18next.t('route.lastOrder', {age: formatAge(recentOrders[0].bookedAt)})
-    : i18next.t('route.noOrdersYet');
+    : areaName;
 
 export const describeStop = (
   {status, retailer, visit, skip, orders},
@@ -36,7 +37,7 @@ export const describeStop = (
     case 'skipped':
       return skip.reason;
     default:
-      return `${formatCategory(retailer.category)} · ${describeLastOrder(retailer)}`;
+      return `${formatCategory(retailer.category)} · ${describeRetailer(retailer)}`;
   }
 };
 

@@ -26,6 +26,12 @@ const getOffRouteConfirmation = ({error, payload}) =>
       }
     : null;
 
+const retailerView = buildView(
+  'store-plus-outline',
+  ({summary}) => i18next.t('fieldSync.retailer', {name: summary.shop.name}),
+  {editRoute: 'NewRetailer'},
+);
+
 /** @type {Record<string, import('./item-views').ItemView>} */
 export const FIELD_ITEM_VIEWS = {
   visit: buildStopView('map-marker-outline', 'fieldSync.visit', {
@@ -43,6 +49,13 @@ export const FIELD_ITEM_VIEWS = {
   workdayEnd: buildView('stop-circle-outline', () =>
     i18next.t('fieldSync.workdayEnd'),
   ),
+  survey: buildView(
+    'clipboard-text-outline',
+    ({payload}) => i18next.t('fieldSync.survey', {name: payload.shopName}),
+    {editRoute: 'SurveyForm'},
+  ),
+  conversion: retailerView,
+  retailer: retailerView,
   pings: buildView('crosshairs-gps', ({payload}) =>
     i18next.t('fieldSync.pings', {count: payload.pings.length}),
   ),

@@ -1,0 +1,118 @@
+import {buildRefusal} from '../../../test/fake-server';
+import {
+  buildSalesDay,
+  buildSalesRetailer,
+  buildVisit,
+} from '../../../test/field-records';
+import {
+  advanceMinutes,
+  openSalesDay,
+  restartSalesDay,
+} from '../../../test/open-sales-day';
+import {getVisitFlag} from './visit';
+
+const retailer = buildSalesRetailer();
+
+const visitShop = async ({visits, day}) => {
+  await visits.checkIn(retailer);
+  await visits.checkOut(day.openVisit, {outcome: 'closed'});
+  await advanceMinutes(0);
+};
+
+test.each([
+  [12.9761, 500, 'far'],
+  [12.9733, 189, null],
+  [12.9735, 211, 'far'],
+])(
+  'regression 9: a check-in at latitude %f is %i m away with flag %s',
+  async (lat, distanceM, flag) => {
+    const {services, visits, day} = await openSalesDay();
+    await services.location.getCurrentPosition();
+    services.location.setPosition({lat});
+
+    await visits.checkIn(retailer);
+
+    expect([day.openVisit.distanceM, getVisitFlag(day.openVisit)]).toEqual([
+      distanceM,
+      flag,
+    ]);
+  },
+);
+
+test('an open visit survives a restart with no signal', async () => {
+  const context = await openSalesDay();
+  context.services.network.setConnected(false);
+  await context.visits.checkIn(retailer);
+
+  const {day} = await restartSalesDay(context);
+
+  expect(day.openVisit.retailerName).toBe('Lakshmi Stores');
+});
+
+test('a visit that was sent after the last load survives a restart with no signal', async () => {
+  const context = await openSalesDay();
+  await visitShop(context);
+  context.services.network.setConnected(false);
+
+  const {day, syncQueue} = await restartSalesDay(context);
+
+  expect([syncQueue.items, day.stops[0].status]).toEqual([[], 'visited']);
+});
+
+test('a visit that the server also lists counts once', async () => {
+  const context = await openSalesDay();
+  await visitShop(context);
+  const [{clientId}] = context.day.records.visits;
+  context.server.routes['GET /sales-day'] = buildSalesDay({
+    visits: [buildVisit({clientId})],
+  });
+
+  await context.day.resource.load();
+
+  expect(context.day.records.visits).toMatchObject([{id: 'visit-1'}]);
+});
+
+test('a discarded visit leaves the stop pending', async () => {
+  const context = await openSalesDay();
+  context.server.routes['POST /visits'] = () => {
+    throw buildRefusal(404, 'not_found');
+  };
+  await visitShop(context);
+
+  await context.syncQueue.discard(context.syncQueue.failedItems[0].clientId);
+
+  expect(context.day.stops[0].status).toBe('pending');
+});
+
+test('two simultaneous check-ins open one visit', async () => {
+  const {visits, day} = await openSalesDay();
+
+  await Promise.all([visits.checkIn(retailer), visits.checkIn(retailer)]);
+
+  expect(day.records.visits).toHaveLength(1);
+});
+
+test('a visit supersedes a skip', async () => {
+  const context = await openSalesDay();
+  await context.visits.skipStop(retailer, 'Road blocked');
+
+  await visitShop(context);
+
+  expect(context.day.stops[0].status).toBe('visited');
+});
+
+test("the next day's route starts at the company's midnight with no signal", async () => {
+  const routes = [
+    {id: 'route-2', name: 'Tuesday', weekdays: [2], retailerIds: [retailer.id]},
+  ];
+  const context = await openSalesDay({routes});
+  context.services.network.setConnected(false);
+  await visitShop(context);
+
+  jest.setSystemTime(new Date('2027-01-04T18:30:00Z'));
+  await advanceMinutes(1);
+
+  expect(context.day.stops).toMatchObject([
+    {id: 'retailer-1', status: 'pending'},
+  ]);
+});

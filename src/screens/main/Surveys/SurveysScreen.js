@@ -1,0 +1,118 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useTranslation} from 'react-i18next';
+import {
+  AddButton,
+  Badge,
+  Button,
+  EmptyState,
+  Header,
+  HomeHeader,
+  IconTile,
+  ListCard,
+  ListRow,
+  PagedListView,
+  Screen,
+  SearchField,
+  Toolbar,
+} from '../../../components';
+import {useWorkspace, useWorkspaceStore} from '../../../hooks';
+import {formatCategory} from '../../../models/retailer/category';
+import {SurveyStore} from '../../../models/survey/survey-store';
+import {formatDay} from '../../../utils/dates';
+
+const SurveyRow = observer(({survey}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isConverted = useWorkspaceStore(SurveyStore).isConverted(survey);
+  const badges = {
+    failed: <Badge tone="danger" text={t('sync.failed')} />,
+    waiting: <Badge icon="clock-outline" text={t('sync.waiting')} />,
+    converted: <Badge tone="success" text={t('roles.retailer')} />,
+  };
+  return (
+    <ListRow
+      leading={
+        isConverted ? (
+          <IconTile icon="store-check-outline" tone="success" />
+        ) : (
+          <IconTile icon="clipboard-text-outline" />
+        )
+      }
+      title={survey.shopName}
+      subtitle={[
+        formatCategory(survey.category),
+        t('surveys.brandCount', {count: survey.brandsPresent.length}),
+        formatDay(survey.surveyedAt),
+      ].join(' · ')}
+      trailing={badges[survey.syncState ?? (isConverted && 'converted')]}
+      onPress={() =>
+        survey.syncState === 'failed'
+          ? navigation.navigate('SyncStatus')
+          : navigation.navigate('SurveyDetail', {survey})
+      }
+    />
+  );
+});
+
+/** A scout's first tab, and in an admin's Menu the surveys of all scouts. */
+const SurveysScreen = observer(({navigation}) => {
+  const {t} = useTranslation();
+  const isScout = useWorkspace().membership.role === 'scout';
+  const {list, queuedSurveys} = useWorkspaceStore(SurveyStore);
+  const addSurvey = () => navigation.navigate('SurveyForm');
+  const isEmpty = list.isEmpty && queuedSurveys.length === 0;
+
+  return (
+    <Screen
+      header={isScout ? <HomeHeader /> : <Header title={t('menu.Surveys')} />}>
+      {!list.isEmpty && (
+        <Toolbar>
+          <SearchField list={list} placeholder={t('surveys.search')} />
+        </Toolbar>
+      )}
+      <PagedListView
+        isGrouped
+        isHeaderContent
+        hasFloatingControl={isScout}
+        list={list}
+        header={
+          queuedSurveys.length > 0 && (
+            <ListCard>
+              {queuedSurveys.map(survey => (
+                <SurveyRow key={survey.clientId} survey={survey} />
+              ))}
+            </ListCard>
+          )
+        }
+        renderItem={survey => <SurveyRow survey={survey} />}
+        emptyState={
+          <EmptyState
+            icon="clipboard-text-outline"
+            title={
+              isScout ? t('surveys.emptyTitle') : t('surveys.adminEmptyTitle')
+            }
+            message={
+              isScout
+                ? t('surveys.emptyMessage')
+                : t('surveys.adminEmptyMessage')
+            }
+            onRefresh={list.load}>
+            {isScout && (
+              <Button
+                icon="plus"
+                title={t('surveys.add')}
+                onPress={addSurvey}
+              />
+            )}
+          </EmptyState>
+        }
+      />
+      {isScout && !isEmpty && (
+        <AddButton label={t('surveys.add')} onPress={addSurvey} />
+      )}
+    </Screen>
+  );
+});
+
+export default SurveysScreen;

@@ -1,0 +1,72 @@
+import {screen} from '@testing-library/react-native';
+import {buildScoutRoutes} from '../../../../test/field-records';
+import {renderScreen} from '../../../../test/render-screen';
+import NewRetailerScreen from '../NewRetailer/NewRetailerScreen';
+import SurveysScreen from './SurveysScreen';
+
+const renderScoutScreen = (ScreenComponent = SurveysScreen) =>
+  renderScreen(ScreenComponent, {role: 'scout', routes: buildScoutRoutes()});
+
+const openForm = async (user, shopName) => {
+  await user.press(screen.getByRole('button', {name: 'New survey'}));
+  await user.paste(await screen.findByLabelText('Shop name'), shopName);
+};
+
+test('unchecking the top brand clears it', async () => {
+  const {user, server} = await renderScoutScreen();
+  await openForm(user, 'Lotus Mart');
+  await user.press(screen.getByRole('checkbox', {name: 'Sunfield'}));
+  await user.press(
+    screen.getByRole('radio', {name: 'Sunfield has the largest share'}),
+  );
+
+  await user.press(screen.getByRole('checkbox', {name: 'Sunfield'}));
+  await user.press(screen.getByRole('button', {name: 'Save survey'}));
+
+  expect(server.listRequests('POST /surveys')).toMatchObject([
+    {body: {brandsPresent: [], topBrand: null}},
+  ]);
+});
+
+test('the form warns of a similar shop nearby', async () => {
+  const {user} = await renderScoutScreen();
+
+  await openForm(user, 'Laxmi Stores');
+
+  expect(
+    screen.getByText('A similar shop, Lakshmi Stores, is listed 22 m away'),
+  ).toBeOnTheScreen();
+});
+
+test('a survey without a location is refused at the field', async () => {
+  const {user, services} = await renderScoutScreen();
+  services.location.setSignal('timeout');
+  await openForm(user, 'Lotus Mart');
+
+  await user.press(screen.getByRole('button', {name: 'Save survey'}));
+
+  expect(
+    screen.getByText("A survey needs the shop's location"),
+  ).toBeOnTheScreen();
+});
+
+test('the retailer form warns of a listed phone', async () => {
+  const {user} = await renderScoutScreen(NewRetailerScreen);
+
+  await user.paste(screen.getByLabelText('Phone'), '+91 98450 00001');
+
+  expect(
+    screen.getByText('A shop with this phone number is already listed'),
+  ).toBeOnTheScreen();
+});
+
+test('an admin opens a survey and sees its scout', async () => {
+  const {user} = await renderScreen(SurveysScreen, {
+    role: 'admin',
+    routes: buildScoutRoutes(),
+  });
+
+  await user.press(await screen.findByText('Green Basket'));
+
+  expect(await screen.findByText('Test Scout')).toBeOnTheScreen();
+});
