@@ -47,3 +47,21 @@ export const buildNetworkRoutes = retailerOverrides => {
     'GET /members': {...buildPage([]), canInvite: true},
   };
 };
+
+export const buildSalesRoute = overrides => ({
+  id: 'route-1',
+  name: 'Market Road',
+  areaId: 'area-1',
+  areaName: 'North',
+  salesUserId: 'user-2',
+  salesUserName: 'Test Sales',
+  weekdays: [1, 4],
+  stops: ['City Mart', 'Corner Stores', 'Lotus Bakery'].map((name, index) => ({
+    retailerId: `retailer-${index + 1}`,
+    name,
+    lat: 12.97 + index / 100,
+    lng: 77.59,
+    active: true,
+  })),
+  ...overrides,
+});

@@ -26,6 +26,7 @@ export * from './HeroFigure/HeroFigure';
 export * from './HomeHeader/HomeHeader';
 export * from './Icon/Icon';
 export * from './IconButton/IconButton';
+export * from './IconText/IconText';
 export * from './IconTile/IconTile';
 export * from './ImportButton/ImportButton';
 export * from './Input/Input';

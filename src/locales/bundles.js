@@ -14,6 +14,7 @@ export const BUNDLES = [
   {en: require('./ordering/en.json'), hi: require('./ordering/hi.json')},
   {en: require('./photos/en.json'), hi: require('./photos/hi.json')},
   {en: require('./reports/en.json'), hi: require('./reports/hi.json')},
+  {en: require('./schemes/en.json'), hi: require('./schemes/hi.json')},
   {en: require('./session/en.json'), hi: require('./session/hi.json')},
   {en: require('./suggestions/en.json'), hi: require('./suggestions/hi.json')},
   {en: require('./sync/en.json'), hi: require('./sync/hi.json')},

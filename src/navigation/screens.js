@@ -7,10 +7,15 @@ import EnterCodeScreen from '../screens/auth/OneTimeCode/EnterCodeScreen';
 import RequestCodeScreen from '../screens/auth/OneTimeCode/RequestCodeScreen';
 import SignInScreen from '../screens/auth/SignIn/SignInScreen';
 import WorkspacePickerScreen from '../screens/auth/WorkspacePicker/WorkspacePickerScreen';
+import AreaFormScreen from '../screens/main/AreasAndRoutes/AreaFormScreen';
+import AreasAndRoutesScreen from '../screens/main/AreasAndRoutes/AreasAndRoutesScreen';
+import RouteFormScreen from '../screens/main/AreasAndRoutes/RouteFormScreen';
 import CartScreen from '../screens/main/Cart/CartScreen';
 import EditQueuedOrderScreen from '../screens/main/Cart/EditQueuedOrderScreen';
 import OrderPlacedScreen from '../screens/main/Cart/OrderPlacedScreen';
 import ProductFormScreen from '../screens/main/Catalog/ProductFormScreen';
+import CompaniesScreen from '../screens/main/Companies/CompaniesScreen';
+import LinkCodeScreen from '../screens/main/Companies/LinkCodeScreen';
 import PickListScreen from '../screens/main/DeliveryAssignment/PickListScreen';
 import DeliveryDetailScreen from '../screens/main/DeliveryDetail/DeliveryDetailScreen';
 import ImportScreen from '../screens/main/Import/ImportScreen';
@@ -38,6 +43,8 @@ import ProfileScreen from '../screens/main/Profile/ProfileScreen';
 import OverdueRetailersScreen from '../screens/main/Reports/OverdueRetailersScreen';
 import ReportScreen from '../screens/main/Reports/ReportScreen';
 import UncoveredRetailersScreen from '../screens/main/Reports/UncoveredRetailersScreen';
+import SchemeFormScreen from '../screens/main/Schemes/SchemeFormScreen';
+import SchemesScreen from '../screens/main/Schemes/SchemesScreen';
 import ShopScreen from '../screens/main/Shop/ShopScreen';
 import SurveyDetailScreen from '../screens/main/Surveys/SurveyDetailScreen';
 import SurveyFormScreen from '../screens/main/Surveys/SurveyFormScreen';
@@ -51,8 +58,11 @@ import {RoleTabs} from './RoleTabs';
 const WORKSPACE_SCREENS = {
   Tabs: RoleTabs,
   AddContact: AddContactScreen,
+  AreaForm: AreaFormScreen,
+  AreasAndRoutes: AreasAndRoutesScreen,
   Cart: CartScreen,
   ChangePassword: ChangePasswordScreen,
+  Companies: CompaniesScreen,
   CompanySetup: CompanySetupScreen,
   DeleteAccount: DeleteAccountScreen,
   DeliveryDetail: DeliveryDetailScreen,
@@ -64,6 +74,7 @@ const WORKSPACE_SCREENS = {
   Insights: InsightsScreen,
   Invite: InviteScreen,
   JoinDistributor: JoinDistributorScreen,
+  LinkCode: LinkCodeScreen,
   NewRetailer: NewRetailerScreen,
   Notifications: NotificationsScreen,
   OrderDetail: OrderDetailScreen,
@@ -80,6 +91,9 @@ const WORKSPACE_SCREENS = {
   RetailerForm: RetailerFormScreen,
   RetailerPin: RetailerPinScreen,
   Retailers: RetailersScreen,
+  RouteForm: RouteFormScreen,
+  SchemeForm: SchemeFormScreen,
+  Schemes: SchemesScreen,
   Shop: ShopScreen,
   ShopDetails: RetailerDetailScreen,
   Staff: MembersScreen,

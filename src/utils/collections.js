@@ -32,3 +32,10 @@ export const pickByText = (options, text) =>
   options[
     sumBy([...text], character => character.codePointAt(0)) % options.length
   ];
+
+/** Returns a copy of `items` in which the item at `fromIndex` is at `toIndex`. */
+export const moveItem = (items, fromIndex, toIndex) => {
+  const result = items.filter((_, index) => index !== fromIndex);
+  result.splice(toIndex, 0, items[fromIndex]);
+  return result;
+};

@@ -3,12 +3,14 @@ import {Icon} from '../Icon/Icon';
 import {Column, Row} from '../Stack/Stack';
 import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
+import {useInvalidFieldRef} from './use-error-scrolling';
 
 /** A label above a control, with its `error` or `hint` below. */
 export const Field = ({label, hint, error, grow, children}) => {
   const styles = useStyles();
+  const viewRef = useInvalidFieldRef(Boolean(error));
   return (
-    <Column gap={6} grow={grow} style={grow && styles.grown}>
+    <Column ref={viewRef} gap={6} grow={grow} style={grow && styles.grown}>
       {label && <Text variant="label">{label}</Text>}
       {children}
       {error ? (

@@ -7,6 +7,10 @@ import {runWithToast} from '../../utils/toasts';
 import {Button} from '../Button/Button';
 import {ConfirmDialog} from '../ConfirmDialog/ConfirmDialog';
 import {FormError} from '../Field/FormError';
+import {
+  InvalidFieldsContext,
+  useErrorScrolling,
+} from '../Field/use-error-scrolling';
 import {Header} from '../Header/Header';
 import {IconButton} from '../IconButton/IconButton';
 import {Screen, ScreenContent} from '../Screen/Screen';
@@ -35,7 +39,10 @@ export const FormScreen = ({
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {isDirty} = useFormState({control: form.control});
+  const {isDirty, submitCount} = useFormState({control: form.control});
+  const ownScrollRef = useRef(null);
+  const contentRef = scrollRef ?? ownScrollRef;
+  const invalidFields = useErrorScrolling(contentRef, submitCount);
   const [blockedAction, setBlockedAction] = useState(null);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isSavedRef = useRef(false);
@@ -94,7 +101,9 @@ export const FormScreen = ({
           </Row>
         </Column>
       }>
-      <ScreenContent ref={scrollRef}>{children}</ScreenContent>
+      <InvalidFieldsContext value={invalidFields}>
+        <ScreenContent ref={contentRef}>{children}</ScreenContent>
+      </InvalidFieldsContext>
       <ConfirmDialog
         isOpen={blockedAction !== null}
         title={t('common.discardChangesTitle')}

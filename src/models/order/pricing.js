@@ -2,7 +2,7 @@
 import {parseMoney, prorateHalfUp} from '../../utils/money';
 
 // 100%, in the hundredths of a percent that a scheme's value counts.
-const FULL_PERCENT = 100_00;
+export const FULL_PERCENT = 100_00;
 
 /** Converts a scheme from the API, whose `value` is a decimal string, for pricing. */
 export const parseScheme = scheme => ({

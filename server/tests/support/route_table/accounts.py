@@ -25,6 +25,7 @@ ACCOUNT_EXAMPLES = [
     UserExample("POST /notifications/read", "distributor", {"throughId": "{notification_id}"}),
     UserExample("POST /notifications/{notification_id}/read", "distributor"),
     Example("GET /companies", ALL_ROLES),
+    Example("GET /companies/setup-progress", "admin"),
     Example(
         "POST /invites",
         MANAGERS,

@@ -18,6 +18,7 @@ import {DEFAULT_PERIOD} from '../../../models/report/period';
 import {ReportStore} from '../../../models/report/report-store';
 import {AttentionCard} from './AttentionCard';
 import {DashboardTiles} from './DashboardTiles';
+import {SetupChecklist} from './SetupChecklist';
 
 const SKELETON_HEIGHTS = [144, 80, 176, 128];
 
@@ -37,6 +38,7 @@ const DashboardScreen = ({navigation}) => {
   const renderDashboard = dashboard => (
     <ScreenContent
       onRefresh={() => Promise.all([resource.load(), attention.load()])}>
+      <SetupChecklist />
       <DashboardTiles
         dashboard={dashboard}
         preset={period.period}

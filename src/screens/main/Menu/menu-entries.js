@@ -2,6 +2,8 @@
 export const MENU_ENTRIES_BY_ROLE = {
   admin: [
     {route: 'Orders', icon: 'receipt-text-outline', tone: 'primary'},
+    {route: 'Schemes', icon: 'sale-outline', tone: 'success'},
+    {route: 'AreasAndRoutes', icon: 'map-outline', tone: 'warning'},
     {
       route: 'TeamActivity',
       icon: 'map-marker-account-outline',
@@ -15,6 +17,7 @@ export const MENU_ENTRIES_BY_ROLE = {
   distributor: [
     {route: 'Prices', icon: 'tag-outline', tone: 'success'},
     {route: 'Staff', icon: 'account-multiple-outline', tone: 'primary'},
+    {route: 'Companies', icon: 'domain', tone: 'warning'},
     {
       route: 'TeamActivity',
       icon: 'map-marker-account-outline',

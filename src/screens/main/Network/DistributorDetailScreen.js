@@ -4,6 +4,7 @@ import {IconTile, ListCard, ListRow, ValueRow} from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
 import {formatAreaNames} from '../../../models/area/area';
 import {DistributorStore} from '../../../models/distributor/distributor-store';
+import {MembersCard} from '../Members/MembersCard';
 import {ActivationButton} from './ActivationButton';
 import {PartyCard} from './PartyCard';
 import {PartyDetail} from './PartyDetail';
@@ -44,6 +45,12 @@ const DistributorDetailScreen = ({navigation, route}) => {
               onPress={() => navigation.navigate('Retailers', {distributor})}
             />
           </ListCard>
+          <MembersCard
+            orgId={distributorId}
+            orgType="distributor"
+            orgName={distributor.name}
+            suggestedIdentifier={distributor.phone}
+          />
           <RecentOrders name={distributor.name} distributorId={distributorId} />
           <ActivationButton
             party={distributor}

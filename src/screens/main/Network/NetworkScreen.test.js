@@ -1,11 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {buildPage, buildRefusal} from '../../../../test/fake-server';
+import {pressButton} from '../../../../test/press-button';
 import {buildCompany, buildProduct} from '../../../../test/records';
 import {renderScreen} from '../../../../test/render-screen';
 import {
   buildNetworkRoutes,
   buildRetailer,
 } from '../../../../test/setup-records';
+import CompaniesScreen from '../Companies/CompaniesScreen';
+import {SetupChecklist} from '../Dashboard/SetupChecklist';
 import PricesScreen from '../Prices/PricesScreen';
 import DistributorDetailScreen from './DistributorDetailScreen';
 import DistributorFormScreen from './DistributorFormScreen';
@@ -23,9 +26,6 @@ const renderNetworkScreen = (ScreenComponent, {routes, ...options} = {}) =>
     routes: {...buildNetworkRoutes(), ...routes},
     ...options,
   });
-
-const pressButton = async (user, name) =>
-  user.press((await screen.findAllByRole('button', {name})).at(-1));
 
 const listRetailerChanges = server =>
   server.listRequests('PATCH /retailers/retailer-1').map(({body}) => body);
@@ -176,9 +176,10 @@ describe('shop pin', () => {
 
   test('the position of the phone becomes the pin', async () => {
     const {user, server, services} = await renderNetworkScreen(
-      RetailerPinScreen,
-      {params},
+      RetailerDetailScreen,
+      {params: {retailerId: 'retailer-1'}},
     );
+    await pressButton(user, /Shop location/);
     services.location.setPosition({lat: -33.8688, lng: 151.2093});
 
     await pressButton(user, 'Use my current location');
@@ -233,5 +234,76 @@ describe('prices', () => {
       price: null,
       inStock: true,
     });
+  });
+});
+
+describe('link code', () => {
+  const openLinkCode = async () => {
+    const member = {
+      id: 'member-1',
+      name: 'Warehouse Desk',
+      identifier: 'desk@example.com',
+      role: 'distributor',
+      status: 'active',
+      allowedActions: [],
+    };
+    const context = await renderNetworkScreen(CompaniesScreen, {
+      role: 'distributor',
+      routes: {
+        'GET /companies': buildPage([buildCompany()]),
+        'GET /members': buildPage([member]),
+        'POST /distributors/link-codes': {
+          code: 'AAAA-BBBB-CCCC',
+          expiresAt: '2027-01-17T10:00:00Z',
+        },
+      },
+    });
+    await pressButton(context.user, 'Link another company');
+    await screen.findByText('Warehouse Desk');
+    return context;
+  };
+
+  test('no code is created before the users are confirmed', async () => {
+    const {server} = await openLinkCode();
+
+    expect(server.listRequests('POST /distributors/link-codes')).toEqual([]);
+  });
+
+  test('the code can be shared', async () => {
+    const {user, services} = await openLinkCode();
+
+    await pressButton(user, 'Yes, create a link code');
+    await pressButton(user, 'Share code');
+
+    expect(services.sharing.state.shared[0].text).toContain('AAAA-BBBB-CCCC');
+  });
+});
+
+describe('first-run checklist', () => {
+  const renderChecklist = overrides =>
+    renderNetworkScreen(SetupChecklist, {
+      routes: {
+        'GET /companies/setup-progress': {
+          hasProduct: true,
+          hasDistributor: true,
+          hasRetailer: true,
+          hasInvite: true,
+          ...overrides,
+        },
+      },
+    });
+
+  test('an open step leads to its form', async () => {
+    const {user} = await renderChecklist({hasRetailer: false});
+
+    await pressButton(user, /Add a retailer/);
+
+    expect(screen.getByText('New retailer')).toBeOnTheScreen();
+  });
+
+  test('it is hidden once every step is done', async () => {
+    await renderChecklist();
+
+    expect(screen.queryByText('Get your first order')).toBeNull();
   });
 });

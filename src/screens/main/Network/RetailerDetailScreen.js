@@ -5,6 +5,7 @@ import {useWorkspace, useWorkspaceStore} from '../../../hooks';
 import {formatAreaName} from '../../../models/area/area';
 import {formatCategory} from '../../../models/retailer/category';
 import {RetailerStore} from '../../../models/retailer/retailer-store';
+import {MembersCard} from '../Members/MembersCard';
 import {ActivationButton} from './ActivationButton';
 import {LinkedDistributors} from './LinkedDistributors';
 import {PartyCard} from './PartyCard';
@@ -55,6 +56,12 @@ const RetailerDetailScreen = ({navigation, route}) => {
               isEditable={role === 'admin'}
             />
           )}
+          <MembersCard
+            orgId={retailerId}
+            orgType="retailer"
+            orgName={retailer.name}
+            suggestedIdentifier={retailer.phone}
+          />
           {!isOwnShop && (
             <>
               <RecentOrders name={retailer.name} retailerId={retailerId} />

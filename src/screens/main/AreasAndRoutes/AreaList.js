@@ -1,0 +1,75 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {IconButton, IconTile, ListRow, RecordList} from '../../../components';
+import {useWorkspaceStore} from '../../../hooks';
+import {formatAreaName} from '../../../models/area/area';
+import {AreaStore} from '../../../models/area/area-store';
+
+const INDENT_WIDTH = 20;
+// Deeper areas are told apart by their subtitle, so that the name keeps its room.
+const MAX_INDENT_COUNT = 3;
+
+const AreaRow = ({area, onEdit, onAddChild}) => {
+  const {t} = useTranslation();
+  const {name, parentName, depth} = area;
+  const isTopLevel = depth === 0;
+  const marginLeft = Math.min(depth ?? 0, MAX_INDENT_COUNT) * INDENT_WIDTH;
+  return (
+    <ListRow
+      leading={
+        <View style={{marginLeft}}>
+          <IconTile
+            icon={isTopLevel ? 'map-outline' : 'map-marker-radius-outline'}
+            tone={isTopLevel ? 'primary' : 'violet'}
+            size={36}
+          />
+        </View>
+      }
+      title={name}
+      subtitle={
+        !isTopLevel && t('areas.inside', {name: formatAreaName(parentName)})
+      }
+      action={
+        <IconButton
+          icon="plus"
+          color="primary"
+          label={t('areas.addInside', {name})}
+          onPress={onAddChild}
+        />
+      }
+      onPress={onEdit}
+    />
+  );
+};
+
+export const AreaList = ({navigation}) => {
+  const {t} = useTranslation();
+  const store = useWorkspaceStore(AreaStore);
+  const list = useMemo(() => store.createTreeList(), [store]);
+  const openForm = area => navigation.navigate('AreaForm', {area});
+
+  return (
+    <RecordList
+      isGrouped
+      list={list}
+      searchPlaceholder={t('areas.search')}
+      empty={{
+        icon: 'map-outline',
+        title: t('areas.emptyTitle'),
+        message: t('areas.emptyMessage'),
+      }}
+      addTitle={t('areas.add')}
+      onAdd={() => openForm()}
+      renderItem={area => (
+        <AreaRow
+          area={area}
+          onEdit={() => openForm(area)}
+          onAddChild={() =>
+            openForm({parentId: area.id, parentName: area.name})
+          }
+        />
+      )}
+    />
+  );
+};

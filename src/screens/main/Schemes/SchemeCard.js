@@ -1,0 +1,66 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Badge,
+  Card,
+  Column,
+  Divider,
+  IconText,
+  IconTile,
+  Row,
+  Text,
+} from '../../../components';
+import {useWorkspace} from '../../../hooks';
+import {formatAreaNames} from '../../../models/area/area';
+import {parseScheme} from '../../../models/order/pricing';
+import {describeScheme} from '../../../models/scheme/scheme';
+import {spacing} from '../../../theme';
+import {formatDate} from '../../../utils/dates';
+
+const ICONS = {
+  percent: 'percent-outline',
+  flat: 'tag-outline',
+  bxgy: 'gift-outline',
+};
+const TONES = {active: 'success', upcoming: 'primary', ended: 'muted'};
+
+export const SchemeCard = ({scheme, status, onPress}) => {
+  const {t} = useTranslation();
+  const {currency} = useWorkspace().membership;
+  const {name, type, products, areas, startDate, endDate} = scheme;
+  const terms = describeScheme(parseScheme(scheme), currency);
+  const [firstProduct, ...otherProducts] = products;
+  const productNames =
+    otherProducts.length > 0
+      ? t('schemes.productAndOthers', {
+          name: firstProduct.name,
+          count: otherProducts.length,
+        })
+      : firstProduct.name;
+
+  return (
+    <Card onPress={onPress}>
+      <Row gap={spacing.gap}>
+        <IconTile icon={ICONS[type]} tone={TONES[status]} />
+        <Column grow gap={1}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {name || productNames}
+          </Text>
+          {Boolean(name) && (
+            <Text variant="caption" numberOfLines={2}>
+              {productNames}
+            </Text>
+          )}
+        </Column>
+        <Badge text={terms} tone={TONES[status]} />
+      </Row>
+      <Divider />
+      <Row gap={spacing.card}>
+        <IconText
+          icon="calendar-outline"
+          text={`${formatDate(startDate)} – ${formatDate(endDate)}`}
+        />
+        <IconText icon="map-marker-outline" text={formatAreaNames(areas)} />
+      </Row>
+    </Card>
+  );
+};

@@ -1,0 +1,54 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {buildPage} from '../../../../test/fake-server';
+import {pressButton} from '../../../../test/press-button';
+import {buildProduct, buildScheme} from '../../../../test/records';
+import {renderScreen} from '../../../../test/render-screen';
+import {ROOT_AREA} from '../../../../test/setup-records';
+import SchemesScreen from './SchemesScreen';
+
+const openScheme = async () => {
+  const scheme = buildScheme({
+    name: '',
+    products: [buildProduct()],
+    areas: [ROOT_AREA],
+  });
+  const context = await renderScreen(SchemesScreen, {
+    role: 'admin',
+    routes: {'GET /schemes': buildPage([scheme])},
+  });
+  await context.user.press(await screen.findByText('10% off'));
+  return context;
+};
+
+test('the example follows the typed discount', async () => {
+  const {user} = await openScheme();
+
+  await user.paste(screen.getByLabelText('Discount'), '20');
+
+  expect(
+    screen.getByText('Order 5 × Sunflower Oil 1 L, pay ₹480 instead of ₹600'),
+  ).toBeOnTheScreen();
+});
+
+test('an end date before the start date is refused at its field', async () => {
+  const {user} = await openScheme();
+  await pressButton(user, /^End date/);
+  fireEvent.changeText(screen.getByTestId('date-picker-input'), '2019-12-31');
+
+  await pressButton(user, 'Save');
+
+  expect(
+    screen.getByText('The end date must not be before the start date'),
+  ).toBeOnTheScreen();
+});
+
+test('a percentage above 100 is refused at its field', async () => {
+  const {user} = await openScheme();
+  await user.paste(screen.getByLabelText('Discount'), '101');
+
+  await pressButton(user, 'Save');
+
+  expect(
+    screen.getByText('Enter a percentage above 0 and up to 100'),
+  ).toBeOnTheScreen();
+});
