@@ -9,6 +9,7 @@ export class LiveUpdates {
   #account;
   #pendingTopics = new Set();
   #reloadTimer = null;
+  #nextReloadMs = 0;
 
   constructor(account) {
     this.#account = account;
@@ -55,9 +56,21 @@ export class LiveUpdates {
       this.#account.memberships.load();
     } else {
       this.#pendingTopics.add(type);
-      if (this.#reloadTimer === null) {
-        this.#publishPendingTopics();
-      }
+      this.#scheduleReload();
+    }
+  }
+
+  /** The first message needs no timer, because Android pauses timers in the background. */
+  #scheduleReload() {
+    clearTimeout(this.#reloadTimer);
+    const delayMs = this.#nextReloadMs - globalThis.performance.now();
+    if (delayMs > 0) {
+      this.#reloadTimer = setTimeout(
+        () => this.#publishPendingTopics(),
+        delayMs,
+      );
+    } else {
+      this.#publishPendingTopics();
     }
   }
 
@@ -66,9 +79,6 @@ export class LiveUpdates {
     this.#pendingTopics.clear();
     this.#account.changes.publish(...topics);
     this.#account.workspace?.changes.publish(...topics);
-    this.#reloadTimer =
-      topics.length > 0
-        ? setTimeout(() => this.#publishPendingTopics(), RELOAD_INTERVAL_MS)
-        : null;
+    this.#nextReloadMs = globalThis.performance.now() + RELOAD_INTERVAL_MS;
   }
 }

@@ -11,6 +11,12 @@ import {createPressDispatcher} from './press-dispatcher';
 const isAuthorized = ({authorizationStatus}) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
+// On Android, notifee reads a text as HTML, and a shop's name can contain anything.
+const escapeText = text =>
+  Platform.OS === 'android'
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+    : text;
+
 export const createNotifications = () => {
   const {dispatchPress, onPress} = createPressDispatcher();
   // Android can report the tap that launched the app both as an event and as the initial one.
@@ -49,8 +55,8 @@ export const createNotifications = () => {
       pressedIds.delete(id);
       await notifee.displayNotification({
         id,
-        title,
-        body,
+        title: escapeText(title),
+        body: escapeText(body),
         data,
         android: {...ANDROID_NOTIFICATION, channelId},
         ios: {sound: 'default'},

@@ -139,3 +139,13 @@ describePlatform('android', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 });
+
+describePlatform('android', () => {
+  test('escapes HTML in the body', async () => {
+    await createNotifications().show({...NOTIFICATION, body: '<b>A & B'});
+
+    expect(notifee.displayNotification.mock.lastCall[0].body).toBe(
+      '&lt;b>A &amp; B',
+    );
+  });
+});

@@ -36,7 +36,7 @@ export const NotificationRow = ({notification}) => {
       }
       onPress={() => notifications.setTappedNotification(notification)}>
       {workspaceText && (
-        <Text variant="label" color="primary" numberOfLines={1}>
+        <Text variant="label" color="primary" numberOfLines={2}>
           {workspaceText}
         </Text>
       )}
