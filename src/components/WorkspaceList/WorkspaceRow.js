@@ -1,11 +1,12 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useAccount} from '../../hooks';
+import {spacing} from '../../theme';
 import {Avatar} from '../Avatar/Avatar';
 import {Badge} from '../Badge/Badge';
 import {Button} from '../Button/Button';
 import {Icon} from '../Icon/Icon';
-import {IconButton} from '../IconButton/IconButton';
 import {ListRow} from '../ListRow/ListRow';
 import {Row} from '../Stack/Stack';
 
@@ -23,28 +24,29 @@ export const WorkspaceRow = observer(
 
     if (status === 'invited') {
       return (
-        <ListRow
-          leading={<Avatar name={orgName} tone="violet" />}
-          title={orgName}
-          subtitle={t('workspaces.invitedAs', {role: t(`roles.${role}`)})}
-          action={
-            <Row gap={0}>
-              <IconButton
-                icon="close"
-                size={20}
-                color="muted"
-                label={t('workspaces.declineInvite', {name: orgName})}
-                onPress={onDecline}
-              />
-              <Button
-                compact
-                variant="secondary"
-                title={t('common.accept')}
-                onPress={onAccept}
-              />
-            </Row>
-          }
-        />
+        <>
+          <ListRow
+            leading={<Avatar name={orgName} tone="violet" />}
+            title={orgName}
+            subtitle={t('workspaces.invitedAs', {role: t(`roles.${role}`)})}
+          />
+          <Row gap={spacing.gap} style={styles.inviteActions}>
+            <Button
+              grow
+              compact
+              variant="secondary"
+              title={t('workspaces.decline')}
+              label={t('workspaces.declineInvite', {name: orgName})}
+              onPress={onDecline}
+            />
+            <Button
+              grow
+              compact
+              title={t('common.accept')}
+              onPress={onAccept}
+            />
+          </Row>
+        </>
       );
     }
 
@@ -73,3 +75,7 @@ export const WorkspaceRow = observer(
     );
   },
 );
+
+const styles = StyleSheet.create({
+  inviteActions: {paddingBottom: spacing.card},
+});
