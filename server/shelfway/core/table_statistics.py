@@ -11,6 +11,8 @@ from shelfway.core.models import Base
 
 # ANALYZE holds the write lock while it reads a table's indexes, so it waits for this growth.
 GROWTH_FACTOR = 2
+# Statistics of a smaller table lead to scans, which are slow once an import has filled it.
+MIN_ROW_COUNT = 1000
 
 
 def update_statistics(database: Database) -> list[str]:
@@ -23,7 +25,7 @@ def update_statistics(database: Database) -> list[str]:
             table.name
             for table in Base.metadata.sorted_tables
             if session.scalars(select(func.count()).select_from(table)).one()
-            >= max(1, GROWTH_FACTOR * analyzed_counts.get(table.name, 0))
+            >= max(MIN_ROW_COUNT, GROWTH_FACTOR * analyzed_counts.get(table.name, 0))
         ]
     for table_name in table_names:
         with database.begin_write() as session:
@@ -32,6 +34,12 @@ def update_statistics(database: Database) -> list[str]:
         # A connection keeps the statistics that it loaded when it opened.
         database.read_engine.dispose()
     return table_names
+
+
+def refresh_statistics(session: Session) -> None:
+    """Analyze again each table that has statistics, since a migration may have added an index."""
+    for table_name in get_analyzed_row_counts(session):
+        session.execute(text(f"ANALYZE {table_name}"))
 
 
 def get_analyzed_row_counts(session: Session) -> dict[str, int]:

@@ -8,6 +8,7 @@ import shelfway.routers  # noqa: F401  (registers every model)
 from shelfway.core.database import Database
 from shelfway.core.models import Base
 from shelfway.core.settings import StorageSettings
+from shelfway.core.table_statistics import refresh_statistics
 
 
 def render_item(kind: str, item: object, _context: object) -> str | Literal[False]:
@@ -41,6 +42,7 @@ def run_migrations(database: Database) -> None:
             violation = connection.exec_driver_sql("PRAGMA foreign_key_check").first()
             if violation is not None:
                 raise RuntimeError(f"migration violates a foreign key: {violation}")
+            refresh_statistics(session)
 
 
 database = Database(context.config.attributes.get("database_url") or StorageSettings().database_url)

@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import text
 
+from shelfway.core import table_statistics
 from shelfway.core.table_statistics import update_statistics
 
 
@@ -16,9 +17,11 @@ def discard_statistics(database):
     database.write_engine.dispose()
 
 
-def test_table_is_analyzed_when_first_filled_and_when_doubled(database, network):
+def test_table_is_analyzed_at_the_minimum_size_and_when_doubled(database, network, monkeypatch):
+    monkeypatch.setattr(table_statistics, "MIN_ROW_COUNT", 2)
+
     def place_order_and_update():
         network.place_order()
         return "orders" in update_statistics(database)
 
-    assert [place_order_and_update() for _ in range(4)] == [True, True, False, True]
+    assert [place_order_and_update() for _ in range(5)] == [False, True, False, True, False]
