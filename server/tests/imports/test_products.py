@@ -132,3 +132,16 @@ def test_failure_after_the_inserts_saves_nothing(network, import_products, monke
 
 def test_distributor_cannot_import_products(network):
     assert post_file(network.distributor, "products", b"Name,Price\nTea,98").status_code == 403
+
+
+def test_product_created_after_planning_is_updated(network, database, import_products, monkeypatch):
+    begin_write = database.begin_write
+
+    def add_product_then_begin_write(**options):
+        monkeypatch.undo()
+        network.add_product(sku="T-1")
+        return begin_write(**options)
+
+    monkeypatch.setattr(database, "begin_write", add_product_then_begin_write)
+
+    assert get_counts(import_products("SKU,Name,Price", "T-1,Tea,98")) == (0, 1, 0)
