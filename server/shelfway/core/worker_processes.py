@@ -3,9 +3,11 @@
 from collections.abc import Callable
 from typing import TypeVar, TypeVarTuple
 
-from anyio import CapacityLimiter, to_process
+from anyio import CapacityLimiter, fail_after, to_process
 
 MAX_WORKER_COUNT = 2
+# A worker that exceeds it is killed, so that one input cannot occupy it.
+TIMEOUT_SECONDS = 120
 
 Arguments = TypeVarTuple("Arguments")
 Result = TypeVar("Result")
@@ -17,4 +19,7 @@ async def run_in_worker_process(
     function: Callable[[*Arguments], Result], *arguments: *Arguments
 ) -> Result:
     """Call a module-level `function`. Its arguments, result and exceptions must be picklable."""
-    return await to_process.run_sync(function, *arguments, limiter=worker_limiter)
+    with fail_after(TIMEOUT_SECONDS):
+        return await to_process.run_sync(
+            function, *arguments, cancellable=True, limiter=worker_limiter
+        )

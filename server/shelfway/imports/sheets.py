@@ -18,6 +18,8 @@ MAX_IMPORT_BYTES = 10 * 1024 * 1024
 MAX_UNPACKED_BYTES = 80 * 1024 * 1024
 MAX_SHEET_COUNT = 50
 MAX_COLUMN_COUNT = 100
+# Longer than any valid value, so a truncated one is still refused.
+MAX_CELL_LENGTH = 500
 # The height of an Excel sheet. Empty rows count towards it.
 MAX_SHEET_ROW_COUNT = 1_048_576
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -39,11 +41,15 @@ class Sheet:
 
     def read_rows(self) -> Iterator[NumberedRow]:
         """Yield the rows that have a value."""
-        for row_number, cells in enumerate(islice(self.read_cells(), MAX_SHEET_ROW_COUNT), 1):
+        for row_number, cells in enumerate(self.read_cells(), 1):
             while cells and is_blank(cells[-1]):
                 cells.pop()
             if cells:
-                yield row_number, cells[:MAX_COLUMN_COUNT]
+                yield row_number, [truncate_cell(cell) for cell in cells[:MAX_COLUMN_COUNT]]
+
+
+def truncate_cell(cell: Cell) -> Cell:
+    return cell.strip()[:MAX_CELL_LENGTH] if isinstance(cell, str) else cell
 
 
 def is_blank(cell: Cell) -> bool:
@@ -118,7 +124,7 @@ def read_worksheet_cells(worksheet: Any) -> Iterator[list[Cell]]:  # noqa: ANN40
     # Some programs write wrong dimensions, which would cut the sheet short.
     worksheet.reset_dimensions()
     try:
-        for row in worksheet.iter_rows():
+        for row in islice(worksheet.iter_rows(), MAX_SHEET_ROW_COUNT):
             yield [convert_cell(cell) for cell in row[:MAX_COLUMN_COUNT]]
     except Exception:
         raise errors.UnreadableFileError() from None

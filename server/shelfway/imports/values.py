@@ -14,6 +14,8 @@ from shelfway.core.errors import InvalidAmountError, InvalidValueError, PriceNot
 from shelfway.imports import errors
 from shelfway.imports.sheets import Cell
 
+MAX_PRICE_LENGTH = 40
+
 NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(schemas.Name)
 LABEL_ADAPTER: TypeAdapter[str] = TypeAdapter(schemas.Label)
 PHONE_ADAPTER: TypeAdapter[str] = TypeAdapter(schemas.ContactPhone)
@@ -144,7 +146,8 @@ def parse_pack(cell: Cell) -> object:
 def remove_currency(text: str) -> str:
     from price_parser import Price
 
-    if text[:1].isdigit() and text[-1:].isdigit():
+    # The time that the library takes is quadratic in the length of the text.
+    if len(text) > MAX_PRICE_LENGTH or (text[:1].isdigit() and text[-1:].isdigit()):
         return text
     symbol = Price.fromstring(text).currency
     if symbol:

@@ -81,6 +81,7 @@ def test_price_is_read_as_written(text, expected_price):
         ("10000000", "price_too_high"),
         ("12 to 15", "invalid_amount"),
         ("1,2,3", "invalid_amount"),
+        pytest.param("1 " * 50_000 + "x", "invalid_amount", id="long text"),
         ("#REF!", "import_formula_error"),
         ("", "required"),
     ],
