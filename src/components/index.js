@@ -53,7 +53,7 @@ export * from './ReasonSheet/ReasonSheet';
 export * from './RecordList/RecordList';
 export * from './ResourceView/ResourceView';
 export * from './RetailerFields/CategoryField';
-export * from './RetailerFields/RetailerContactFields';
+export * from './RetailerFields/RetailerTextFields';
 export * from './Screen/Screen';
 export * from './SearchField/SearchField';
 export * from './Section/Section';

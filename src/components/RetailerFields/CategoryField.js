@@ -5,8 +5,8 @@ import {requiredRules} from '../../utils/validation';
 import {Chips} from '../Chips/Chips';
 import {Field} from '../Field/Field';
 
-/** The field `category` of a shop. */
-export const CategoryField = ({control}) => {
+/** The field `category` of a shop. Its chips scroll sideways unless `wrap`. */
+export const CategoryField = ({control, wrap}) => {
   const {t} = useTranslation();
   const {field, fieldState, formState} = useController({
     control,
@@ -22,7 +22,7 @@ export const CategoryField = ({control}) => {
   return (
     <Field label={t('retailers.category')} error={fieldState.error?.message}>
       <Chips
-        wrap
+        wrap={wrap}
         options={options}
         value={field.value}
         onChange={field.onChange}

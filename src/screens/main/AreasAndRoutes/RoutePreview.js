@@ -20,7 +20,7 @@ export const RoutePreview = ({stops}) => {
       lng,
       title: name,
       label: String(index + 1),
-      color: colors.heroEnd,
+      color: colors.primary,
     }));
   return line.length > 0 ? (
     <MapView

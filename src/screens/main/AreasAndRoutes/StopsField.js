@@ -8,6 +8,7 @@ import {
   OptimizeOrderControl,
   Section,
   SelectSheet,
+  Text,
 } from '../../../components';
 import {MAX_STOP_COUNT} from '../../../constants/limits';
 import {useWorkspaceStore} from '../../../hooks';
@@ -60,6 +61,9 @@ export const StopsField = ({form}) => {
           onPress={() => setIsChoosing(true)}
         />
       </Field>
+      {stops.length > 0 && (
+        <Text variant="caption">{t('salesRoutes.stopsHint')}</Text>
+      )}
       {stops.length > 0 && (
         <ListCard>
           {stops.map((stop, index) => (

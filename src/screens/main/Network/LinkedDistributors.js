@@ -76,7 +76,6 @@ export const LinkedDistributors = ({retailer, isEditable}) => {
       )}
       {isEditable && (
         <Button
-          compact
           variant="dashed"
           icon="link-variant"
           title={t('retailers.link')}

@@ -32,7 +32,7 @@ const listRetailerChanges = server =>
 
 const submitRetailer = async (user, phone) => {
   await user.paste(screen.getByLabelText('Shop name'), 'City Mart');
-  await user.paste(screen.getByLabelText('Owner'), 'Shop Owner');
+  await user.paste(screen.getByLabelText("Owner's name"), 'Shop Owner');
   await user.paste(screen.getByLabelText('Phone'), phone);
   await pressButton(user, 'Save');
 };

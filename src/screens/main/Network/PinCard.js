@@ -1,6 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {IconButton, IconTile, ListCard, ListRow} from '../../../components';
+import {
+  Icon,
+  IconButton,
+  IconTile,
+  ListCard,
+  ListRow,
+} from '../../../components';
 import {useServices} from '../../../hooks';
 import {formatCoordinate} from '../../../models/retailer/pin';
 import {hasPin} from '../../../utils/distance';
@@ -18,6 +24,7 @@ export const PinCard = ({retailer}) => {
           leading={<IconTile icon="map-marker-outline" />}
           title={t('pin.title')}
           subtitle={`${formatCoordinate(lat)}, ${formatCoordinate(lng)}`}
+          trailing={<Icon name="pencil-outline" size={20} color="muted" />}
           action={
             <IconButton
               icon="directions"

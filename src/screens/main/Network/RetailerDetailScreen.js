@@ -33,10 +33,7 @@ const RetailerDetailScreen = ({navigation, route}) => {
       {retailer => (
         <>
           <PartyCard party={retailer} tone="success">
-            <ValueRow
-              label={t('retailers.ownerName')}
-              value={retailer.ownerName}
-            />
+            <ValueRow label={t('retailers.owner')} value={retailer.ownerName} />
             <ValueRow label={t('network.phone')} value={retailer.phone} />
             <ValueRow
               label={t('retailers.category')}

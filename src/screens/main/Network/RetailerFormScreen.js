@@ -6,8 +6,10 @@ import {
   Card,
   CategoryField,
   FormScreen,
-  RetailerContactFields,
+  RetailerNameField,
+  RetailerOwnerFields,
   SelectField,
+  linkToNextField,
 } from '../../../components';
 import {
   useServerForm,
@@ -93,8 +95,12 @@ const RetailerFormScreen = ({navigation, route}) => {
       onSubmit={save}
       onSaved={id ? undefined : openDetail}>
       <Card>
-        <RetailerContactFields form={form} />
-        <CategoryField control={control} />
+        <RetailerNameField
+          control={control}
+          {...linkToNextField(form, 'ownerName')}
+        />
+        <RetailerOwnerFields form={form} />
+        <CategoryField wrap control={control} />
       </Card>
       {role === 'admin' && (
         <Card>

@@ -93,7 +93,7 @@ const RetailerPinScreen = ({route}) => {
                       ...pin,
                       id: retailer.id,
                       title: retailer.name,
-                      color: colors.heroEnd,
+                      color: colors.primary,
                     },
                   ]
                 : []

@@ -4,16 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {
   Card,
   Notice,
+  RetailerOwnerFields,
   SelectField,
-  TextField,
-  linkToNextField,
 } from '../../../components';
-import {MAX_NAME_LENGTH} from '../../../constants/limits';
 import {useWorkspaceStore} from '../../../hooks';
 import {ScoutStore} from '../../../models/survey/scout-store';
-import {phoneRules, requiredRules} from '../../../utils/validation';
-
-const MAX_PHONE_TEXT_LENGTH = 40;
+import {phoneRules} from '../../../utils/validation';
 
 export const RetailerDetailsFields = observer(({form, editedItem}) => {
   const {t} = useTranslation();
@@ -30,25 +26,7 @@ export const RetailerDetailsFields = observer(({form, editedItem}) => {
 
   return (
     <Card>
-      <TextField
-        control={control}
-        name="ownerName"
-        rules={requiredRules}
-        label={t('newRetailer.ownerName')}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoCorrect={false}
-        {...linkToNextField(form, 'phone')}
-      />
-      <TextField
-        control={control}
-        name="phone"
-        rules={phoneRules}
-        label={t('newRetailer.phone')}
-        maxLength={MAX_PHONE_TEXT_LENGTH}
-        inputMode="tel"
-        returnKeyType="done"
-      />
+      <RetailerOwnerFields form={form} />
       {isDuplicate && (
         <Notice tone="warning" text={t('newRetailer.duplicatePhone')} />
       )}

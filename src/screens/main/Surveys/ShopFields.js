@@ -5,18 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
-  Chips,
+  CategoryField,
   Field,
   LocationErrorNotice,
   Notice,
-  TextField,
+  RetailerNameField,
 } from '../../../components';
-import {MAX_NAME_LENGTH} from '../../../constants/limits';
 import {useLocationAction, useWorkspaceStore} from '../../../hooks';
-import {listCategoryOptions} from '../../../models/retailer/category';
 import {ScoutStore} from '../../../models/survey/scout-store';
 import {formatDistance} from '../../../utils/distance';
-import {requiredRules} from '../../../utils/validation';
 
 const PositionField = ({form, isRequired, capturesOnMount}) => {
   const {t} = useTranslation();
@@ -94,35 +91,18 @@ export const SimilarShopNotice = observer(({name, position, editedItem}) => {
 
 /** The fields `name`, `position` and `category`. Other props go to the position's field. */
 export const ShopFields = ({form, editedItem, ...positionProps}) => {
-  const {t} = useTranslation();
   const {control} = form;
   const [name, position] = useWatch({control, name: ['name', 'position']});
-  const {field: category} = useController({control, name: 'category'});
   return (
     <Card>
-      <TextField
-        control={control}
-        name="name"
-        rules={requiredRules}
-        label={t('surveyForm.shopName')}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <RetailerNameField control={control} returnKeyType="done" />
       <PositionField form={form} {...positionProps} />
       <SimilarShopNotice
         name={name}
         position={position}
         editedItem={editedItem}
       />
-      <Field label={t('surveyForm.category')}>
-        <Chips
-          options={listCategoryOptions()}
-          value={category.value}
-          onChange={category.onChange}
-        />
-      </Field>
+      <CategoryField control={control} />
     </Card>
   );
 };

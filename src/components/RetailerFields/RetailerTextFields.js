@@ -3,27 +3,36 @@ import {MAX_NAME_LENGTH, MAX_PHONE_LENGTH} from '../../constants/limits';
 import {phoneRules, requiredRules} from '../../utils/validation';
 import {TextField, linkToNextField} from '../TextField/TextField';
 
-/** The fields `name`, `ownerName` and `phone` of a shop. */
-export const RetailerContactFields = ({form}) => {
+const NAME_PROPS = {
+  rules: requiredRules,
+  maxLength: MAX_NAME_LENGTH,
+  autoCapitalize: 'words',
+  autoCorrect: false,
+};
+
+/** The field `name` of a shop. Other props go to TextField. */
+export const RetailerNameField = props => {
+  const {t} = useTranslation();
+  return (
+    <TextField
+      name="name"
+      label={t('retailers.name')}
+      {...NAME_PROPS}
+      {...props}
+    />
+  );
+};
+
+/** The fields `ownerName` and `phone` of a shop. */
+export const RetailerOwnerFields = ({form}) => {
   const {t} = useTranslation();
   return (
     <>
       <TextField
         control={form.control}
-        name="name"
-        rules={requiredRules}
-        label={t('retailers.name')}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        {...linkToNextField(form, 'ownerName')}
-      />
-      <TextField
-        control={form.control}
         name="ownerName"
-        rules={requiredRules}
         label={t('retailers.ownerName')}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
+        {...NAME_PROPS}
         {...linkToNextField(form, 'phone')}
       />
       <TextField
@@ -33,6 +42,7 @@ export const RetailerContactFields = ({form}) => {
         label={t('network.phone')}
         maxLength={MAX_PHONE_LENGTH}
         inputMode="tel"
+        returnKeyType="done"
       />
     </>
   );
