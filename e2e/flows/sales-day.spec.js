@@ -26,6 +26,7 @@ test('ten offline visits with orders and photos arrive once and in order', async
 }) => {
   const {admin, sales, shops} = await createSalesNetwork(10);
   const phone = await openRouteOffline(openPhone, sales);
+  await phone.callFake('photos', 'setByteCount', 200_000);
   await phone.restart();
   await phone.press('Start day');
   for (let count = 1; count <= shops.length; count++) {

@@ -1,5 +1,6 @@
 import {TEST_LOGINS} from '../../dev/test-logins';
 import {addMember, createAdmin, getDemoActor} from '../support/api';
+import {createSalesNetwork} from '../support/field';
 import {test} from '../support/fixtures';
 import {photographScreen, photographState} from '../support/photograph';
 
@@ -49,4 +50,35 @@ test('team activity', async ({openPhone}) => {
   await phone.press('Previous day');
   await phone.expectText('Start of day');
   await photographScreen(phone, 'team-day');
+});
+
+test("a distributor's team", async ({openPhone}) => {
+  const phone = await openPhone(await getDemoActor(TEST_LOGINS.Distributor));
+  await phone.openTab('Menu');
+  await phone.press('Team activity');
+  await phone.expectText('Metro Van 2');
+  await photographState(phone, 'team-distributor');
+  await phone.press(/^Metro Van 2/);
+  await phone.expectText('Travelled');
+  await photographState(phone, 'team-day-delivery');
+});
+
+test('a flagged visit with a photo', async ({openPhone}) => {
+  const {admin, sales} = await createSalesNetwork();
+  const salesPhone = await openPhone(sales);
+  await salesPhone.callFake('location', 'setPosition', {lat: 12.9761});
+  await salesPhone.press('Check in');
+  await salesPhone.press(/^Shelf photo/);
+  const phone = await openPhone(admin);
+  await phone.openTab('Menu');
+  await phone.press('Team activity');
+  await phone.press(/^Test sales/);
+  await phone.getControl('button', 'Photo at Lakshmi Stores').waitFor();
+  await photographState(phone, 'team-day-flagged');
+  await phone.press('Photo at Lakshmi Stores');
+  await photographState(phone, 'team-day-photo');
+  await phone.press('Close');
+  await phone.press('Previous day');
+  await phone.expectText('No activity on this day');
+  await photographState(phone, 'team-day-empty');
 });

@@ -4,6 +4,7 @@ from datetime import timedelta
 import time_machine
 from sqlalchemy import delete
 
+from dev.demo.delivery_trails import seed_delivery_trails
 from dev.demo.network import TIME_ZONE, DemoNetwork
 from dev.demo.notifications import age_notifications
 from dev.demo.orders import HISTORY_DAYS, seed_orders
@@ -29,6 +30,7 @@ def seed_demo_data(settings: StorageSettings) -> None:
             routes = seed_routes(network)
         seed_orders(network, routes, now)
         seed_visits(network, routes, now)
+        seed_delivery_trails(network, now)
         seed_surveys(network, now)
         age_notifications(session, now)
         # Every demo invite is already accepted.

@@ -1,9 +1,13 @@
+import {createTestStores} from '../../../test/create-test-stores';
+import {buildStop} from '../../../test/delivery-records';
+import {buildPage} from '../../../test/fake-server';
 import {buildSalesRetailer} from '../../../test/field-records';
 import {
   advanceMinutes,
   openSalesDay,
   restartSalesDay,
 } from '../../../test/open-sales-day';
+import {DeliveryRunStore} from '../delivery/delivery-run-store';
 import {runHeadlessSync} from '../sync/headless-sync';
 
 const listBatches = server =>
@@ -120,4 +124,25 @@ test('the headless task pings for a day that was started before termination', as
   await runHeadlessSync(services, services.backgroundFetch.emit);
 
   expect(listPingTimes(server)).toEqual(['04:30', '04:45']);
+});
+
+test('a delivery executive pings only while deliveries are out', async () => {
+  const {server, workspace} = await createTestStores({
+    role: 'delivery',
+    routes: {
+      'GET /deliveries/stops': buildPage([buildStop()]),
+      'POST /pings': {},
+    },
+  });
+  const run = workspace.getStore(DeliveryRunStore);
+  const reportStatus = async (status, minuteCount) => {
+    run.resource.setData([buildStop({status})]);
+    await advanceMinutes(minuteCount);
+  };
+
+  await advanceMinutes(10);
+  await reportStatus('out', 6);
+  await reportStatus('delivered', 30);
+
+  expect(listPingTimes(server)).toEqual(['04:40', '04:45']);
 });

@@ -116,3 +116,38 @@ test("the next day's route starts at the company's midnight with no signal", asy
     {id: 'retailer-1', status: 'pending'},
   ]);
 });
+
+describe('regression 8: 30 offline visits with 200 KB photos, after a restart', () => {
+  const queueVisitsAndRestart = async () => {
+    const context = await openSalesDay();
+    const {services, visits, day} = context;
+    services.network.setConnected(false);
+    services.photos.setByteCount(200_000);
+    for (let index = 0; index < 30; index++) {
+      await visits.checkIn(retailer);
+      await visits.addPhoto(day.openVisit, await services.photos.capture());
+      await visits.checkOut(day.openVisit, {outcome: 'closed'});
+    }
+    return restartSalesDay(context);
+  };
+
+  test('count as 30 waiting items', async () => {
+    const {syncQueue} = await queueVisitsAndRestart();
+
+    expect(syncQueue.countItems(syncQueue.waitingItems)).toBe(30);
+  });
+
+  test('all sync with their photos', async () => {
+    const {services, server, syncQueue} = await queueVisitsAndRestart();
+
+    services.network.setConnected(true);
+    await syncQueue.flush();
+
+    const requestCounts = [
+      'POST /visits',
+      'POST /visits/check-outs',
+      'POST /photos',
+    ].map(name => server.listRequests(name).length);
+    expect([requestCounts, syncQueue.items]).toEqual([[30, 30, 30], []]);
+  });
+});

@@ -5,7 +5,15 @@ import {
   buildShopRoutes,
 } from '../../../../test/records';
 import {renderScreen} from '../../../../test/render-screen';
+import {CartProductRow} from './CartProductRow';
 import ShopScreen from './ShopScreen';
+
+// The real row, wrapped to record its renders.
+jest.mock('./CartProductRow', () => ({
+  CartProductRow: jest.fn(
+    jest.requireActual('./CartProductRow').CartProductRow,
+  ),
+}));
 
 const OIL = 'Sunflower Oil 1 L';
 
@@ -53,4 +61,16 @@ test('the Offers filter hides products without a scheme', async () => {
 
   expect(screen.getByText(OIL)).toBeOnTheScreen();
   expect(screen.queryByText('Assam Tea')).toBeNull();
+});
+
+test('a stepper tap renders no other row', async () => {
+  const {user} = await renderShop();
+  await typeQuantity(user, '5');
+  CartProductRow.mockClear();
+
+  await user.press(screen.getByRole('button', {name: `One more ${OIL}`}));
+
+  expect(CartProductRow.mock.calls.map(([{product}]) => product.name)).toEqual([
+    OIL,
+  ]);
 });

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {buildRefusal} from '../../../../test/fake-server';
 import {buildScoutRoutes} from '../../../../test/field-records';
 import {renderScreen} from '../../../../test/render-screen';
 import NewRetailerScreen from '../NewRetailer/NewRetailerScreen';
@@ -69,4 +70,21 @@ test('an admin opens a survey and sees its scout', async () => {
   await user.press(await screen.findByText('Green Basket'));
 
   expect(await screen.findByText('Test Scout')).toBeOnTheScreen();
+});
+
+test('a refused survey is edited and resent under its clientId', async () => {
+  const {user, server} = await renderScoutScreen();
+  server.routes['POST /surveys'] = () => {
+    throw buildRefusal(422, 'invalid_value');
+  };
+  await openForm(user, 'Lotus Mart');
+  await user.press(screen.getByRole('button', {name: 'Save survey'}));
+
+  await user.press(await screen.findByText('Failed'));
+  await user.press(screen.getByRole('button', {name: 'Edit and resend'}));
+  await user.paste(screen.getByLabelText('Shop name'), 'Lotus Bazaar');
+  await user.press(screen.getByRole('button', {name: 'Save survey'}));
+
+  const [first, second] = server.listRequests('POST /surveys');
+  expect(second.body).toEqual({...first.body, shopName: 'Lotus Bazaar'});
 });
