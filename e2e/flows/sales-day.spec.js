@@ -2,6 +2,8 @@ import {createSalesNetwork} from '../support/field';
 import {expect, test} from '../support/fixtures';
 
 const OIL = 'Sunflower Oil 1 L';
+// The queue sends its 42 items one at a time.
+const SYNC_TIMEOUT_MS = 90_000;
 
 const openRouteOffline = async (openPhone, sales) => {
   const phone = await openPhone(sales);
@@ -46,7 +48,9 @@ test('ten offline visits with orders and photos arrive once and in order', async
 
   await phone.openTab('Menu');
   await phone.press(/^Sync status/);
-  await phone.expectText('Everything is sent');
+  await expect(phone.getText('Everything is sent')).toBeVisible({
+    timeout: SYNC_TIMEOUT_MS,
+  });
   const visits = (await admin.listItems('/visits')).reverse();
   const orders = (await admin.listItems('/orders')).reverse();
   expect(visits).toMatchObject(

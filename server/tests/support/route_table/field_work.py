@@ -16,7 +16,7 @@ PING = {"at": "{now}", "lat": 13, "lng": 77, "accuracyM": 10, "activity": "trave
 
 FIELD_WORK_EXAMPLES = [
     Example("GET /sales-day", "sales"),
-    Example("GET /sales-day/retailers/{retailer_id}", "sales"),
+    Example("GET /sales-day/retailers", "sales"),
     Example("GET /visits", "admin sales"),
     Example("GET /visits", "admin sales", params=SHOP | {"salesUserId": "{sales_user_id}"}),
     Example("POST /visits", "sales", QUEUED | SHOP | CHECK_IN),

@@ -99,6 +99,15 @@ const DayActivity = ({day, role, onRefresh}) => {
     label: number,
     color: colors[tone],
   }));
+  const lastPositionPins = day.pings
+    .slice(-1)
+    .map(({lat, lng}) => ({
+      id: 'lastPosition',
+      lat,
+      lng,
+      title: t('team.lastPosition'),
+      color: colors.primary,
+    }));
   const isSales = role === 'sales';
   return (
     <List
@@ -129,7 +138,7 @@ const DayActivity = ({day, role, onRefresh}) => {
           {pins.length + day.pings.length > 0 && (
             <MapView
               accessibilityLabel={t('team.trail')}
-              pins={pins}
+              pins={[...lastPositionPins, ...pins]}
               line={day.pings}
               style={styles.map}
             />
