@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from shelfway.auth.dependencies import CallerDependency
+from shelfway.auth.request_limits import limit_requests
 from shelfway.companies import service
 from shelfway.companies.errors import CompanySignupDisabledError
 from shelfway.companies.schemas import CompanyCreate, CompanyCreated, CompanyRead, SetupProgress
@@ -26,7 +27,7 @@ def get_setup_progress(membership: AdminMembership, database: DatabaseDependency
         return read_setup_progress(session, membership)
 
 
-@router.post("", status_code=201)
+@router.post("", status_code=201, dependencies=[limit_requests("companies", 30)])
 def create_company(
     body: CompanyCreate,
     caller: CallerDependency,

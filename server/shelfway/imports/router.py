@@ -4,6 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Form
 from fastapi.concurrency import run_in_threadpool
 
+from shelfway.auth.request_limits import limit_requests
 from shelfway.core.database import Database
 from shelfway.core.dependencies import DatabaseDependency
 from shelfway.core.worker_processes import run_in_worker_process
@@ -23,7 +24,9 @@ from shelfway.memberships.dependencies import (
 )
 from shelfway.memberships.models import ActiveMembership, Role
 
-router = APIRouter(prefix="/imports", tags=["imports"])
+router = APIRouter(
+    prefix="/imports", tags=["imports"], dependencies=[limit_requests("imports", 300)]
+)
 
 ImportBody = Annotated[ImportForm, Form(media_type="multipart/form-data")]
 

@@ -5,6 +5,7 @@ from fastapi import APIRouter, File, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
+from shelfway.auth.request_limits import limit_requests
 from shelfway.core.dependencies import DatabaseDependency, SettingsDependency
 from shelfway.core.errors import NotFoundError
 from shelfway.core.idempotency import REPLAY_STATUS_CODE, describe_replay, find_replayed_record
@@ -24,7 +25,12 @@ PHOTO_HEADERS = {
 }
 
 
-@router.post("", status_code=201, responses=describe_replay(PhotoRead))
+@router.post(
+    "",
+    status_code=201,
+    responses=describe_replay(PhotoRead),
+    dependencies=[limit_requests("photos", 600)],
+)
 async def upload_photo(
     body: Annotated[PhotoCreate, File()],
     membership: AnyMembership,

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query
 from fastapi.concurrency import run_in_threadpool
 
+from shelfway.auth.request_limits import limit_requests
 from shelfway.core.dependencies import DatabaseDependency
 from shelfway.core.pagination import Page
 from shelfway.core.worker_processes import run_in_worker_process
@@ -47,7 +48,7 @@ def create_route(
         return reading.read_route(session, membership, route)
 
 
-@router.post("/optimize")
+@router.post("/optimize", dependencies=[limit_requests("optimize", 300)])
 async def optimize_route(
     body: RouteOptimization, membership: PlannerMembership, database: DatabaseDependency
 ) -> OptimizedRoute:

@@ -1,0 +1,30 @@
+from datetime import timedelta
+
+import time_machine
+
+from shelfway.core.clock import get_current_time
+from tests.support.servers import count_status_codes
+
+COMPANY = {"name": "Sunfield Foods", "currency": "INR", "timeZone": "Asia/Kolkata"}
+
+
+def create_companies(user, count):
+    return count_status_codes(user.post("/companies", COMPANY) for _ in range(count))
+
+
+def test_31st_company_in_15_minutes_returns_429(api):
+    assert create_companies(api.sign_in(), 31) == {201: 30, 429: 1}
+
+
+def test_limit_of_one_user_does_not_affect_another(api):
+    create_companies(api.sign_in(), 31)
+
+    assert create_companies(api.sign_in(), 1) == {201: 1}
+
+
+def test_limit_ends_with_its_window(api):
+    user = api.sign_in()
+    create_companies(user, 31)
+
+    with time_machine.travel(get_current_time() + timedelta(minutes=15)):
+        assert create_companies(user, 1) == {201: 1}
