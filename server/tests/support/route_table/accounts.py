@@ -16,6 +16,10 @@ ACCOUNT_EXAMPLES = [
     UserExample("POST /auth/logout", "new_user"),
     UserExample("GET /me", "admin"),
     UserExample("PATCH /me", "admin", {"name": "Head Office"}),
+    UserExample(
+        "POST /me/contacts", "new_user", {"identifier": "{new_phone}", "code": "{phone_code}"}
+    ),
+    UserExample("POST /me/deletion", "new_user", {}),
     UserExample("POST /companies", "new_user", COMPANY),
     UserExample("GET /memberships", "admin"),
     UserExample("POST /memberships/{membership_id}/accept", "new_user", path=OWN_INVITE),
@@ -25,6 +29,7 @@ ACCOUNT_EXAMPLES = [
     UserExample("POST /notifications/read", "distributor", {"throughId": "{notification_id}"}),
     UserExample("POST /notifications/{notification_id}/read", "distributor"),
     Example("GET /companies", ALL_ROLES),
+    Example("GET /companies/setup-progress", "admin"),
     Example("GET /companies/setup-progress", "admin"),
     Example(
         "POST /invites",

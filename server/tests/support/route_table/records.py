@@ -3,7 +3,7 @@ from functools import cached_property
 from uuid import uuid4
 
 from shelfway.core.clock import get_current_time
-from tests.support.actors import expect_json, generate_email
+from tests.support.actors import expect_json, generate_email, sequence
 from tests.support.bodies import build_retailer
 from tests.support.deliveries import post_assignment
 from tests.support.field import build_survey
@@ -35,6 +35,7 @@ class Records:
         ).membership_id
         self.new_id = str(uuid4())
         self.new_email = generate_email()
+        self.new_phone = f"+9198450{next(sequence) % 100_000:05d}"
         self.now = get_current_time().isoformat()
 
     @property
@@ -48,6 +49,10 @@ class Records:
     @cached_property
     def code(self):
         return self._tenant.api.request_code(self.new_email)
+
+    @cached_property
+    def phone_code(self):
+        return self._tenant.api.request_code(self.new_phone)
 
     @cached_property
     def link_code(self):

@@ -23,6 +23,7 @@ NETWORK_EXAMPLES = [
     Example("PATCH /areas/{area_id}", "admin", {"parentId": "{parent_area_id}"}),
     Example("DELETE /areas/{area_id}", "admin"),
     Example("GET /distributors", ALL_ROLES),
+    Example("GET /distributors", TRADING_ROLES, params={"retailerId": "{retailer_id}"}),
     Example("GET /distributors", "admin", params={"retailerId": "{retailer_id}"}),
     Example("POST /distributors", "admin", {"name": "Kaveri Distributors", **AREAS}),
     Example("POST /distributors/link-codes", "distributor"),
