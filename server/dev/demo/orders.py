@@ -10,6 +10,7 @@ import time_machine
 from dev.demo.fulfilment import DemoFulfilment, Step
 from dev.demo.network import SHARED_DISTRIBUTOR_NAME, DemoNetwork, DemoShop
 from dev.demo.routes import DemoRoute, find_sales_booking
+from dev.demo.trends import calculate_demand_factor
 from shelfway.catalog.models import Product
 from shelfway.memberships.models import ActiveMembership
 from shelfway.orders.placement import place_order
@@ -82,14 +83,16 @@ def plan_orders(
         product.id: choose_quantity(generator, product)
         for product in [products[0], *generator.sample(products[1:], generator.randint(4, 7))]
     }
+    names = {product.id: product.name for product in products}
     plans = []
     booked_at = now - timedelta(days=HISTORY_DAYS - generator.uniform(0, interval_days))
     while booked_at < end:
         product_ids = generator.sample(list(basket), round(len(basket) * generator.uniform(0.6, 1)))
-        quantities = {
-            product_id: max(1, round(basket[product_id] * generator.uniform(0.8, 1.2)))
-            for product_id in product_ids
-        }
+        quantities = {}
+        for product_id in product_ids:
+            factor = calculate_demand_factor(shop.area_name, names[product_id], now - booked_at)
+            qty = basket[product_id] * factor * generator.uniform(0.8, 1.2)
+            quantities[product_id] = max(1, round(qty))
         plans.append(PlannedOrder(move_into_business_hours(booked_at), shop, quantities))
         booked_at += timedelta(days=interval_days + generator.uniform(-1.5, 1.5))
     return [plan for plan in plans if plan.booked_at < now]

@@ -41,7 +41,7 @@ export const AttentionCard = observer(({attention, currency}) => {
                 })
               : t('dashboard.waitingAt', {name: slowest.distributorName})
           }
-          onPress={() => navigation.navigate('Orders', {filter: 'new'})}
+          onPress={() => navigation.navigate('Orders', {statusFilter: 'new'})}
         />
       )}
     </ListCard>
