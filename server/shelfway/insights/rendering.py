@@ -8,6 +8,7 @@ from babel.dates import format_date
 from babel.numbers import format_currency, format_decimal, format_percent
 from pydantic import BaseModel
 
+from shelfway.core.money import divide_half_up
 from shelfway.insights.findings import Finding
 from shelfway.insights.llm import LABEL_PATTERN, WrittenFinding
 from shelfway.insights.models import Insight
@@ -35,7 +36,7 @@ def format_amount(minor_units: int, currency: str, locale: str) -> str:
     """Format an amount in whole units of the currency."""
     pattern = "¤#,##,##0" if currency == "INR" else "¤#,##0"
     return format_currency(
-        minor_units / 100, currency, pattern, locale=locale, currency_digits=False
+        divide_half_up(minor_units, 100), currency, pattern, locale=locale, currency_digits=False
     )
 
 

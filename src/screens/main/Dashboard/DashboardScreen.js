@@ -11,6 +11,7 @@ import {
   Screen,
   ScreenContent,
   Skeleton,
+  Text,
   Toolbar,
 } from '../../../components';
 import {useWatch, useWorkspaceStore} from '../../../hooks';
@@ -54,7 +55,14 @@ const DashboardScreen = ({navigation}) => {
             style={styles.link}
           />
         }>
-        <SalesChart days={dashboard.dailySales} currency={dashboard.currency} />
+        {dashboard.dailySales.some(day => day.orderCount > 0) ? (
+          <SalesChart
+            days={dashboard.dailySales}
+            currency={dashboard.currency}
+          />
+        ) : (
+          <Text color="muted">{t('dashboard.noSales')}</Text>
+        )}
       </Card>
       <AttentionCard attention={attention} currency={dashboard.currency} />
     </ScreenContent>

@@ -27,6 +27,7 @@ const OverdueRetailersScreen = () => {
       }>
       <RetailerFollowUpList
         list={list}
+        showsArea
         getNote={describePattern}
         emptyTitle={t('followUp.noneOverdueTitle')}
         emptyMessage={t('followUp.noneOverdueMessage')}

@@ -41,7 +41,7 @@ export const ReportSummary = ({name, definition, report, rows}) => {
 
   return (
     <Card>
-      <Row spread wrap>
+      <Row spread wrap={!secondField}>
         <Column accessible gap={0} style={styles.figure}>
           <Text variant="caption">
             {t([`reports.${name}.headline`, `figures.${field}`])}
@@ -56,7 +56,7 @@ export const ReportSummary = ({name, definition, report, rows}) => {
           </Row>
         </Column>
         {secondField ? (
-          <Column accessible gap={4}>
+          <Column accessible gap={6} style={styles.secondFigure}>
             <Text variant="caption" align="right">
               {t(`figures.${secondField}`)}
             </Text>
@@ -76,4 +76,7 @@ export const ReportSummary = ({name, definition, report, rows}) => {
   );
 };
 
-const styles = StyleSheet.create({figure: {flexShrink: 1}});
+const styles = StyleSheet.create({
+  figure: {flexShrink: 1},
+  secondFigure: {alignSelf: 'flex-start', maxWidth: '55%'},
+});

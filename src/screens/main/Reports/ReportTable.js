@@ -12,7 +12,7 @@ import {
 import {sizes, spacing} from '../../../theme';
 import {formatField} from './report-fields';
 
-const DIGIT_WIDTH = 9;
+const DIGIT_WIDTH = 9.5;
 const MIN_COLUMN_WIDTH = 64;
 const HEADER_ITEM = {key: 'header', type: 'header'};
 const TOTALS_ITEM = {key: 'totals', type: 'totals'};

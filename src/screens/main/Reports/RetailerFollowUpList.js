@@ -15,7 +15,7 @@ import {formatDate} from '../../../utils/dates';
 
 /** A searchable list of shops to call. `getNote(retailer)` adds a line to each row. */
 export const RetailerFollowUpList = observer(
-  ({list, getNote, emptyTitle, emptyMessage}) => {
+  ({list, showsArea, getNote, emptyTitle, emptyMessage}) => {
     const {t} = useTranslation();
     const {links} = useServices();
 
@@ -27,7 +27,9 @@ export const RetailerFollowUpList = observer(
         <ListRow
           leading={<Avatar name={retailer.name} />}
           title={retailer.name}
-          subtitle={[retailer.areaName, lastOrder].filter(Boolean).join(' · ')}
+          subtitle={
+            showsArea ? `${retailer.areaName} · ${lastOrder}` : lastOrder
+          }
           action={
             <IconButton
               icon="phone-outline"
