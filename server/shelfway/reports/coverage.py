@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, and_, exists, func, or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.areas.models import Area
 from shelfway.areas.service import get_area
@@ -43,6 +43,29 @@ def sum_rows(rows: list[CoverageRow]) -> CoverageTotals:
     )
 
 
+def match_covering_orders(
+    scope: ReportScope, retailer_id: QueryableAttribute[UUID], *conditions: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    """Match one shop's orders that count as coverage for the caller, through the shop's index."""
+    caller_column = Order.distributor_id if scope.is_distributor else Order.company_id
+    return and_(
+        Order.retailer_id == retailer_id,
+        exclude_from_index_choice(
+            caller_column == scope.membership.org_id,
+            Order.company_id.in_(scope.company_ids),
+            figures.IS_COVERAGE,
+            *conditions,
+        ),
+    )
+
+
+def match_order_in_period(
+    scope: ReportScope, retailer_id: QueryableAttribute[UUID]
+) -> ColumnElement[bool]:
+    is_in_period = scope.period.build_filter(Order.order_date)
+    return exists().where(match_covering_orders(scope, retailer_id, is_in_period))
+
+
 def count_active_retailers(session: Session, scope: ReportScope) -> int:
     statement = select(func.count()).where(
         CompanyRetailer.company_id == scope.membership.org_id, CompanyRetailer.active
@@ -58,21 +81,16 @@ def count_covered_retailers(session: Session, scope: ReportScope) -> int:
         period.build_filter(CoverageInterval.order_date),
         CoverageInterval.previous_order_date < period.start,
     )
-    has_order = exists().where(
-        Order.retailer_id == CompanyRetailer.retailer_id,
-        exclude_from_index_choice(
-            Order.company_id == company_id,
-            period.build_filter(Order.order_date),
-            figures.IS_COVERAGE,
-        ),
-    )
+    last_order_date = select(ReorderPattern.last_order_date).where(IS_PATTERN_OF_LINK)
     inactive_count = (
         select(func.count())
-        .join_from(CompanyRetailer, ReorderPattern, IS_PATTERN_OF_LINK)
+        .select_from(CompanyRetailer)
         .where(
             CompanyRetailer.company_id == company_id,
             ~CompanyRetailer.active,
-            match_pattern(scope, has_order),
+            # Rules out the shops that stopped ordering earlier, without reading their orders.
+            last_order_date.scalar_subquery() >= period.start,
+            match_order_in_period(scope, CompanyRetailer.retailer_id),
         )
     )
     return session.scalars(all_count).one() - session.scalars(inactive_count).one()
@@ -94,11 +112,8 @@ def match_pattern(scope: ReportScope, has_order: ColumnElement[bool]) -> ColumnE
     )
 
 
-def match_covered_retailers(scope: ReportScope) -> ColumnElement[bool]:
-    retailer_ids = scope.select_orders(Order.retailer_id).where(figures.IS_COVERAGE)
-    if scope.is_distributor:
-        return Retailer.id.in_(retailer_ids)
-    return match_pattern(scope, CompanyRetailer.retailer_id.in_(retailer_ids))
+def select_covered_ids(scope: ReportScope) -> AnySelect:
+    return scope.select_orders(Order.retailer_id).where(figures.IS_COVERAGE)
 
 
 def list_rows(session: Session, scope: ReportScope) -> list[CoverageRow]:
@@ -109,11 +124,12 @@ def list_rows(session: Session, scope: ReportScope) -> list[CoverageRow]:
 
 def count_by_area(session: Session, scope: ReportScope) -> Sequence[Row[UUID, int, int]]:
     """Count the active and the covered shops that are directly in each area."""
+    has_order = CompanyRetailer.retailer_id.in_(select_covered_ids(scope))
     return session.execute(
         select(
             CompanyRetailer.area_id,
             func.count().label("active_count"),
-            count_matches(match_covered_retailers(scope)).label("covered_count"),
+            count_matches(match_pattern(scope, has_order)).label("covered_count"),
         )
         .outerjoin_from(CompanyRetailer, ReorderPattern, IS_PATTERN_OF_LINK)
         .where(CompanyRetailer.company_id == scope.membership.org_id, CompanyRetailer.active)
@@ -138,7 +154,9 @@ def list_category_rows(session: Session, scope: ReportScope) -> list[CoverageRow
     counts = session.execute(
         select_visible_retailers(scope.membership)
         .with_only_columns(
-            Retailer.category, func.count(), count_matches(match_covered_retailers(scope))
+            Retailer.category,
+            func.count(),
+            count_matches(Retailer.id.in_(select_covered_ids(scope))),
         )
         .where(DistributorRetailer.active)
         .group_by(Retailer.category)
@@ -171,24 +189,27 @@ def select_uncovered_retailers(
     session: Session, scope: ReportScope, query: UncoveredRetailerQuery
 ) -> AnySelect:
     statement: AnySelect
+    # A page reads the orders of its few shops, and an export reads the period's orders once.
+    has_order = (
+        Retailer.id.in_(select_covered_ids(scope))
+        if query.format == "csv"
+        else match_order_in_period(scope, Retailer.id)
+    )
     if scope.is_distributor:
         last_order_date = select(func.max(Order.order_date)).where(
-            Order.retailer_id == Retailer.id,
-            exclude_from_index_choice(
-                Order.distributor_id == scope.membership.org_id,
-                Order.company_id.in_(scope.company_ids),
-                figures.IS_COVERAGE,
-            ),
+            match_covering_orders(scope, Retailer.id)
         )
         statement = (
             select_visible_retailers(scope.membership)
             .with_only_columns(*RETAILER_COLUMNS, last_order_date.label("last_order_date"))
-            .where(DistributorRetailer.active)
+            .where(DistributorRetailer.active, ~has_order)
         )
         if query.category is not None:
             statement = statement.where(Retailer.category == query.category)
     else:
-        statement = select_active_retailers(scope)
+        statement = select_active_retailers(scope).where(
+            or_(ReorderPattern.last_order_date.is_(None), ~match_pattern(scope, has_order))
+        )
         if query.area_id is not None:
             area_ids = [get_area(session, scope.membership, query.area_id, field="areaId").id]
             statement = statement.where(
@@ -196,5 +217,4 @@ def select_uncovered_retailers(
                     select_subtree_ids(area_ids) if query.include_subareas else area_ids
                 )
             )
-    # The condition is null for a shop that has no reorder pattern.
-    return statement.where(match_covered_retailers(scope).self_group().is_not(True))
+    return statement

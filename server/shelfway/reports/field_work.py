@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from shelfway.auth.models import User
 from shelfway.catalog.models import Product
-from shelfway.reports.figures import calculate_percent, count_matches
+from shelfway.reports.figures import calculate_percent, count_matches, sum_integers
 from shelfway.reports.schemas import BrandRow, BrandTotals, VisitRow, VisitTotals
 from shelfway.reports.scope import ReportScope
 from shelfway.surveys.models import Survey, SurveyBrand
@@ -18,15 +18,32 @@ from shelfway.visits.models import PlannedStop, Visit
 
 def count_visits_by_user(session: Session, scope: ReportScope) -> dict[UUID, Counter[str]]:
     company_id = scope.membership.org_id
-    is_in_scope = and_(Visit.company_id == company_id, scope.period.build_filter(Visit.work_date))
+    stop_key = (Visit.work_date, Visit.sales_user_id, Visit.retailer_id)
+    stops = (
+        select(
+            *stop_key,
+            func.count().label("visit_count"),
+            count_matches(Visit.compliant).label("compliant_count"),
+        )
+        .where(Visit.company_id == company_id, scope.period.build_filter(Visit.work_date))
+        .group_by(*stop_key)
+        .subquery()
+    )
+    is_planned = and_(
+        PlannedStop.company_id == company_id,
+        PlannedStop.work_date == stops.c.work_date,
+        PlannedStop.sales_user_id == stops.c.sales_user_id,
+        PlannedStop.retailer_id == stops.c.retailer_id,
+    )
     visits = (
         select(
-            Visit.sales_user_id,
-            func.count().label("visit_count"),
-            count_matches(Visit.compliant).label("compliant_visit_count"),
+            stops.c.sales_user_id,
+            sum_integers(stops.c.visit_count).label("visit_count"),
+            sum_integers(stops.c.compliant_count).label("compliant_visit_count"),
+            func.count(PlannedStop.retailer_id).label("visited_stop_count"),
         )
-        .where(is_in_scope)
-        .group_by(Visit.sales_user_id)
+        .outerjoin_from(stops, PlannedStop, is_planned)
+        .group_by(stops.c.sales_user_id)
     )
     planned_stops = (
         select(PlannedStop.sales_user_id, func.count().label("planned_stop_count"))
@@ -35,22 +52,8 @@ def count_visits_by_user(session: Session, scope: ReportScope) -> dict[UUID, Cou
         )
         .group_by(PlannedStop.sales_user_id)
     )
-    stop_key = ("company_id", "work_date", "sales_user_id", "retailer_id")
-    stops = (
-        select(Visit.work_date, Visit.sales_user_id, Visit.retailer_id)
-        .join(
-            PlannedStop,
-            and_(*(getattr(PlannedStop, name) == getattr(Visit, name) for name in stop_key)),
-        )
-        .where(is_in_scope)
-        .distinct()
-        .subquery()
-    )
-    visited_stops = select(
-        stops.c.sales_user_id, func.count().label("visited_stop_count")
-    ).group_by(stops.c.sales_user_id)
     counts_by_user: dict[UUID, Counter[str]] = defaultdict(Counter)
-    for statement in (visits, planned_stops, visited_stops):
+    for statement in (visits, planned_stops):
         for row in session.execute(statement):
             counts = row._asdict()
             counts_by_user[counts.pop("sales_user_id")].update(counts)

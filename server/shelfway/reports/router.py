@@ -6,7 +6,7 @@ from shelfway.core.csv_export import CSV_RESPONSES
 from shelfway.core.dependencies import DatabaseDependency
 from shelfway.core.pagination import Page, PageQueryDependency
 from shelfway.memberships.dependencies import AdminMembership, ManagerMembership
-from shelfway.reports import coverage, dashboard, export, schemas, service
+from shelfway.reports import dashboard, export, schemas, service
 from shelfway.reports.periods import PeriodPreset
 from shelfway.reports.schemas import ScopeQuery
 from shelfway.reports.scope import resolve_scope
@@ -38,10 +38,8 @@ def list_overdue_retailers(
     query: PageQueryDependency, membership: AdminMembership, database: DatabaseDependency
 ) -> Page[schemas.OverdueRetailer]:
     with database.begin_read() as session:
-        statement = dashboard.select_overdue_retailers(
-            resolve_scope(session, membership, ScopeQuery())
-        )
-        return service.fetch_retailer_page(session, statement, query, schemas.OverdueRetailer)
+        scope = resolve_scope(session, membership, ScopeQuery())
+        return service.list_overdue_retailers(session, scope, query)
 
 
 @router.get("/reports/{name}", response_model=schemas.AnyReport, responses=CSV_RESPONSES)
@@ -72,8 +70,7 @@ def list_uncovered_retailers(
 ) -> Page[schemas.UncoveredRetailer] | Response:
     with database.begin_read() as session:
         scope = resolve_scope(session, membership, query)
-        statement = coverage.select_uncovered_retailers(session, scope, query)
+        page = service.list_uncovered_retailers(session, scope, query)
         if query.format == "csv":
-            retailers = service.fetch_all_retailers(session, statement, query.search)
-            return export.export_rows(export.UNCOVERED_RETAILERS, scope, retailers)
-        return service.fetch_retailer_page(session, statement, query, schemas.UncoveredRetailer)
+            return export.export_rows(export.UNCOVERED_RETAILERS, scope, page.items)
+        return page

@@ -2,12 +2,13 @@
 
 from typing import Any, TypeVar
 
-from sqlalchemy import Row, case, func, select
+from pydantic import TypeAdapter
+from sqlalchemy import Row, String, case, func, select, type_coerce
 from sqlalchemy.orm import Session
 
 from shelfway.auth.models import User
 from shelfway.catalog.models import Product
-from shelfway.core.queries import AnySelect
+from shelfway.core.queries import AnySelect, fetch_dicts
 from shelfway.distributors.models import Distributor
 from shelfway.orders.models import Order, OrderChannel, OrderLine
 from shelfway.orders.states import OrderStatus
@@ -21,18 +22,17 @@ SalesRow = TypeVar(
     "SalesRow", schemas.AreaSalesRow, schemas.DistributorSalesRow, schemas.SalespersonSalesRow
 )
 
+PRODUCT_ROWS_ADAPTER = TypeAdapter(list[schemas.ProductSalesRow])
 RETAILER_ORDERS_NAME = "Ordered by retailers"
 NOTHING_DELIVERED = "nothing_delivered"
-STATUS_ORDER = [
+SALE_STATUSES = [
     OrderStatus.SUBMITTED,
     OrderStatus.ACCEPTED,
     OrderStatus.DISPATCHED,
     OrderStatus.DELIVERED,
     OrderStatus.PARTIALLY_DELIVERED,
-    NOTHING_DELIVERED,
-    OrderStatus.REJECTED,
-    OrderStatus.CANCELLED,
 ]
+STATUS_ORDER = [*SALE_STATUSES, NOTHING_DELIVERED, OrderStatus.REJECTED, OrderStatus.CANCELLED]
 ORDER_FIGURES = (
     func.count().label("order_count"),
     sum_integers(figures.ORDER_VALUE).label("order_value"),
@@ -111,10 +111,7 @@ def list_product_rows(session: Session, scope: ReportScope) -> list[schemas.Prod
         .join_from(sales, Product, Product.id == sales.c.product_id)
         .order_by(sales.c.order_value.desc(), Product.name_key)
     )
-    return [
-        schemas.ProductSalesRow(id=product_id, name=name, sku=sku, qty=qty, order_value=order_value)
-        for product_id, name, sku, qty, order_value in rows
-    ]
+    return PRODUCT_ROWS_ADAPTER.validate_python(fetch_dicts(rows))
 
 
 def list_area_rows(session: Session, scope: ReportScope) -> list[schemas.AreaSalesRow]:
@@ -172,17 +169,23 @@ def list_salesperson_rows(
 
 
 def list_status_rows(session: Session, scope: ReportScope) -> list[schemas.OrderStatusRow]:
+    status = case(
+        (Order.delivered_qty == 0, NOTHING_DELIVERED), else_=type_coerce(Order.status, String)
+    )
     rows = session.execute(
         scope.select_orders(
-            Order.status,
-            figures.IS_SALE.label("is_in_totals"),
+            status.label("report_status"),
             *ORDER_FIGURES,
             sum_integers(figures.COMPLETED_ORDERED_QTY).label("ordered_qty"),
             sum_integers(Order.delivered_qty).label("delivered_qty"),
-        ).group_by(Order.status, "is_in_totals")
+        ).group_by("report_status")
     )
-    status_rows = [schemas.OrderStatusRow(**add_fill_rate(row)) for row in rows]
-    for row in status_rows:
-        if row.status == OrderStatus.PARTIALLY_DELIVERED and not row.is_in_totals:
-            row.status = NOTHING_DELIVERED
+    status_rows = [
+        schemas.OrderStatusRow(
+            **add_fill_rate(row),
+            status=row.report_status,
+            is_in_totals=row.report_status in SALE_STATUSES,
+        )
+        for row in rows
+    ]
     return sorted(status_rows, key=lambda row: STATUS_ORDER.index(row.status))

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from typing import Any, TypeVar
+from typing import Any
 
 from sqlalchemy.orm import Session
 
@@ -11,17 +11,15 @@ from shelfway.core.errors import ForbiddenError
 from shelfway.core.pagination import Page, PageQuery, fetch_page
 from shelfway.core.queries import AnySelect
 from shelfway.core.schemas import ApiModel
-from shelfway.reports import coverage, field_work, sales, schemas
+from shelfway.reports import coverage, dashboard, field_work, sales, schemas
+from shelfway.reports.models import ReorderPattern
 from shelfway.reports.schemas import Report, ReportName
 from shelfway.reports.scope import ReportScope, can_combine
-from shelfway.retailers.models import Retailer
+from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Retailer
 
-RetailerItem = TypeVar("RetailerItem", bound=schemas.UncoveredRetailer)
 # The rows, the totals, and the totals of the previous period.
 ReportData = tuple[list[Any], ApiModel, ApiModel | None]
 ReportLoader = Callable[[Session, ReportScope], ReportData]
-
-RETAILER_ORDER = (Retailer.name_key, Retailer.id)
 
 
 def build_sales_loader(list_rows: Callable[[Session, ReportScope], list[Any]]) -> ReportLoader:
@@ -132,20 +130,33 @@ def filter_by_name(statement: AnySelect, search: str) -> AnySelect:
     return statement.where(Retailer.name_key.contains(search.casefold(), autoescape=True))
 
 
-def fetch_retailer_page(
-    session: Session,
-    statement: AnySelect,
-    query: PageQuery,
-    schema: type[RetailerItem],
-) -> Page[RetailerItem]:
-    rows, next_cursor = fetch_page(
-        session, filter_by_name(statement, query.search), query, RETAILER_ORDER
+def list_overdue_retailers(
+    session: Session, scope: ReportScope, query: PageQuery
+) -> Page[schemas.OverdueRetailer]:
+    """List first the shops that became overdue last, which are the easiest to win back."""
+    statement = filter_by_name(dashboard.select_overdue_retailers(scope), query.search)
+    sort_columns = (ReorderPattern.overdue_date, ReorderPattern.retailer_id)
+    rows, next_cursor = fetch_page(session, statement, query, sort_columns, descending=True)
+    return Page(
+        items=list(map(schemas.OverdueRetailer.model_validate, rows)), next_cursor=next_cursor
     )
-    return Page(items=list(map(schema.model_validate, rows)), next_cursor=next_cursor)
 
 
-def fetch_all_retailers(
-    session: Session, statement: AnySelect, search: str
-) -> list[schemas.UncoveredRetailer]:
-    rows = session.execute(filter_by_name(statement, search).order_by(*RETAILER_ORDER))
-    return list(map(schemas.UncoveredRetailer.model_validate, rows))
+def list_uncovered_retailers(
+    session: Session, scope: ReportScope, query: schemas.UncoveredRetailerQuery
+) -> Page[schemas.UncoveredRetailer]:
+    """List every shop by name for CSV, or else one page, oldest shop first.
+
+    That is the order of an index, whereas a page by name would have to test every shop.
+    """
+    statement = filter_by_name(
+        coverage.select_uncovered_retailers(session, scope, query), query.search
+    )
+    if query.format == "csv":
+        rows, next_cursor = session.execute(statement.order_by(Retailer.name_key)).all(), None
+    else:
+        link = DistributorRetailer if scope.is_distributor else CompanyRetailer
+        rows, next_cursor = fetch_page(session, statement, query, [link.retailer_id])
+    return Page(
+        items=list(map(schemas.UncoveredRetailer.model_validate, rows)), next_cursor=next_cursor
+    )

@@ -144,3 +144,22 @@ def test_overdue_list_gives_the_last_order_and_the_interval(regular_shop, clock)
         "2027-01-10",
         2,
     )
+
+
+def test_overdue_list_continues_on_the_next_page(network, clock):
+    shops = [network, add_shop(network, name="City Mart")]
+    for _ in range(4):
+        for shop in shops:
+            place_accepted_order(shop)
+        clock.shift(timedelta(days=1))
+    clock.shift(timedelta(days=3))
+    first_page = expect_json(network.admin.get("/dashboard/overdue-retailers?limit=1"))
+
+    second_items = network.admin.list_items(
+        "/dashboard/overdue-retailers", cursor=first_page["nextCursor"]
+    )
+
+    assert [shop["name"] for shop in first_page["items"] + second_items] == [
+        "City Mart",
+        "Lakshmi Stores",
+    ]
