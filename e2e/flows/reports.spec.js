@@ -76,6 +76,8 @@ test('coverage leads through the areas to the shops that did not order', async (
   await phone.press(/^Hills/);
 
   await phone.expectText('Hill Mart', 'No accepted order yet');
+  await phone.press(/^Hill Mart/);
+  await phone.expectText(/08055500101/);
 });
 
 test('a custom range is checked, and an empty period says so', async ({

@@ -3,6 +3,7 @@ import {debounceChanges} from '../data/debounce-changes';
 import {PagedList} from '../data/paged-list';
 import {Resource} from '../data/resource';
 
+// Longer than for other screens, because a report costs the server more than a page of a list.
 const RELOAD_DELAY_MS = 1500;
 const TOPICS = ['order', 'retailer'];
 const TOPICS_BY_REPORT = {

@@ -80,6 +80,19 @@ describe('dashboard', () => {
     expect(screen.getByText('Sat 9 Jan · ₹1,200')).toBeOnTheScreen();
   });
 
+  test('the waiting row opens the submitted orders', async () => {
+    const {user, server} = await renderDashboard({
+      'GET /dashboard/attention': {
+        overdue: {retailerCount: 0, weeklyValue: '0.00'},
+        waitingOrders: [{distributorName: 'Metro Traders', orderCount: 7}],
+      },
+    });
+
+    await user.press(screen.getByText('7 orders waiting over a day'));
+
+    expect(getLastParams(server, 'GET /orders').status).toEqual(['submitted']);
+  });
+
   test('the overdue row opens the shops with their usual interval', async () => {
     const {user} = await renderDashboard({
       'GET /dashboard/overdue-retailers': buildPage([

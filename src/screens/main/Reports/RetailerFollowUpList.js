@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {
@@ -17,6 +18,7 @@ import {formatDate} from '../../../utils/dates';
 export const RetailerFollowUpList = observer(
   ({list, showsArea, getNote, emptyTitle, emptyMessage}) => {
     const {t} = useTranslation();
+    const navigation = useNavigation();
     const {links} = useServices();
 
     const renderRetailer = retailer => {
@@ -27,6 +29,9 @@ export const RetailerFollowUpList = observer(
         <ListRow
           leading={<Avatar name={retailer.name} />}
           title={retailer.name}
+          onPress={() =>
+            navigation.navigate('RetailerDetail', {retailerId: retailer.id})
+          }
           subtitle={
             showsArea ? `${retailer.areaName} · ${lastOrder}` : lastOrder
           }
