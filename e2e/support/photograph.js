@@ -31,4 +31,6 @@ export const photographScreen = async ({page}, name) => {
   await page.setViewportSize({width: 320, height: 640});
   await savePicture(page, name, 'narrow');
   await page.setViewportSize(viewport);
+  // FlashList throws if a row's layout event arrives after the list has become shorter.
+  await page.waitForTimeout(SETTLE_DELAY_MS);
 };
