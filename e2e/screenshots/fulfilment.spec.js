@@ -93,6 +93,34 @@ test('delivery run', async ({openPhone}) => {
   await photographScreen(phone, 'order-detail-proof');
 });
 
+test('a delivery that was reassigned meanwhile', async ({openPhone}) => {
+  const network = await createNetwork();
+  const {distributor} = network;
+  const {id} = await network.placeOrder(await network.addProduct());
+  const assignToNewExecutive = async () => {
+    const executive = await addMember(distributor, 'delivery');
+    await distributor.post(`/orders/${id}/assign`, {
+      deliveryUserId: executive.userId,
+    });
+    return executive;
+  };
+  await distributor.post(`/orders/${id}/accept`);
+  const phone = await openPhone(await assignToNewExecutive());
+  await phone.press(/Being prepared/);
+  await photographState(phone, 'delivery-detail-not-dispatched');
+  await distributor.post(`/orders/${id}/dispatch`);
+  await phone.fill({'Received by': 'Shop owner'});
+  await phone.press('Take a delivery photo');
+  await assignToNewExecutive();
+  await phone.expectText(/no longer assigned/);
+  await photographState(phone, 'delivery-detail-reassigned');
+  await phone.press('Complete');
+  await phone.expectText('Delivery not sent');
+  await photographState(phone, 'delivery-confirmation-failed');
+  await phone.press('Sync status');
+  await photographScreen(phone, 'sync-status-delivery');
+});
+
 test('orders of a company', async ({openPhone}) => {
   const phone = await openPhone(
     await getDemoActor(TEST_LOGINS['Company admin']),

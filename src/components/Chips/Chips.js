@@ -37,7 +37,7 @@ export const Chips = ({options, value, onChange, wrap}) => {
     />
   ));
   return wrap ? (
-    <Row wrap role="radiogroup" style={styles.wrapped}>
+    <Row wrap gap={0} role="radiogroup" style={styles.wrapped}>
       {chips}
     </Row>
   ) : (
@@ -67,7 +67,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.surface,
   },
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},
-  wrapped: {rowGap: 0},
+  wrapped: {columnGap: spacing.inner},
   // Reaches the edges of the padded screen or card around it.
   scroller: {
     flexGrow: 0,
