@@ -3,6 +3,7 @@ export * from './use-cart';
 export * from './use-is-narrow';
 export * from './use-location-action';
 export * from './use-photo-capture';
+export * from './use-queue-outcome';
 export * from './use-refresh';
 export * from './use-server-form';
 export * from './use-stores';

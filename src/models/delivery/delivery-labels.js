@@ -39,5 +39,5 @@ export const describeQueueItem = ({type, payload, summary}) => {
 
 export const describeQueueError = ({error}) =>
   error.status === 409
-    ? i18next.t('delivery.conflict')
+    ? `${getErrorMessage(error)}\n${i18next.t('delivery.conflict')}`
     : getErrorMessage(error);

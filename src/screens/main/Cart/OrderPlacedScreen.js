@@ -8,15 +8,9 @@ import {
   Screen,
   Text,
 } from '../../../components';
-import {useAccount, useWorkspace} from '../../../hooks';
+import {useAccount, useQueueOutcome, useWorkspace} from '../../../hooks';
 import {getErrorMessage} from '../../../utils/errors';
 import {formatAmount} from '../../../utils/format-number';
-
-const OUTCOME_LOOKS = {
-  sent: {icon: 'check-bold', tone: 'success'},
-  waiting: {icon: 'cloud-upload-outline', tone: 'primary'},
-  failed: {icon: 'alert-circle-outline', tone: 'danger'},
-};
 
 const PlacedOrderRow = observer(({item, onOpen}) => {
   const {t} = useTranslation();
@@ -39,18 +33,9 @@ const PlacedOrderRow = observer(({item, onOpen}) => {
 /** Follows the queued orders `route.params.items` until the server has them. */
 const OrderPlacedScreen = observer(({navigation, route}) => {
   const {t} = useTranslation();
-  const {syncQueue} = useAccount();
   const {role} = useWorkspace().membership;
   const {items} = route.params;
-  const unsentItems = items
-    .map(item => syncQueue.findItem(item.clientId))
-    .filter(Boolean);
-  const error = unsentItems.find(item => item.error)?.error;
-  const outcome = error
-    ? 'failed'
-    : unsentItems.length > 0
-      ? 'waiting'
-      : 'sent';
+  const {outcome, error, look} = useQueueOutcome(items);
   const distributor = items[0].summary.distributor.name;
 
   const finish = () =>
@@ -70,7 +55,7 @@ const OrderPlacedScreen = observer(({navigation, route}) => {
   return (
     <Screen footer={footer}>
       <EmptyState
-        {...OUTCOME_LOOKS[outcome]}
+        {...look}
         title={t(`orderPlaced.${outcome}Title`)}
         message={
           error

@@ -11,27 +11,18 @@ import {
   Row,
   Screen,
 } from '../../../components';
-import {useAccount} from '../../../hooks';
+import {useQueueOutcome} from '../../../hooks';
 import {
   describeOutcome,
   describeQueueError,
   describeQueueItem,
 } from '../../../models/delivery/delivery-labels';
 
-const STATE_LOOKS = {
-  sent: {icon: 'check-bold', tone: 'success'},
-  waiting: {icon: 'cloud-upload-outline', tone: 'primary'},
-  failed: {icon: 'alert-circle-outline', tone: 'danger'},
-};
-
 /** Follows a queued delivery or failed attempt until the server has it. */
 export const DeliveryConfirmation = observer(({item}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const unsentItem = useAccount().syncQueue.findItem(item.clientId);
-  const error = unsentItem?.error;
-  const pendingState = unsentItem ? 'waiting' : 'sent';
-  const state = error ? 'failed' : pendingState;
+  const {outcome, error, look} = useQueueOutcome([item]);
 
   const footer = error ? (
     <Button
@@ -46,20 +37,22 @@ export const DeliveryConfirmation = observer(({item}) => {
   return (
     <Screen footer={footer}>
       <EmptyState
-        {...STATE_LOOKS[state]}
-        title={t(`deliveryConfirmation.${item.type}.${state}`)}
+        {...look}
+        title={t(`deliveryConfirmation.${item.type}.${outcome}`)}
         message={
           error
-            ? describeQueueError(unsentItem)
-            : t(`deliveryConfirmation.${state}Message`)
+            ? describeQueueError({error})
+            : t(`deliveryConfirmation.${outcome}Message`)
         }>
         <ListCard>
           <ListRow
             title={item.summary.retailerName}
             subtitle={describeQueueItem(item)}>
-            <Row style={styles.outcome}>
-              <Badge {...describeOutcome(item.summary.outcome)} />
-            </Row>
+            {!error && (
+              <Row style={styles.outcome}>
+                <Badge {...describeOutcome(item.summary.outcome)} />
+              </Row>
+            )}
           </ListRow>
         </ListCard>
       </EmptyState>
