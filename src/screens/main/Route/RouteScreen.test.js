@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import i18next from 'i18next';
 import {
   buildSalesRetailer,
   buildSalesRoutes,
@@ -6,6 +7,8 @@ import {
 import {renderScreen} from '../../../../test/render-screen';
 import SalesRetailersScreen from '../SalesRetailers/SalesRetailersScreen';
 import RouteScreen from './RouteScreen';
+
+afterEach(() => act(() => i18next.changeLanguage('en')));
 
 const renderSalesScreen = (salesDay, ScreenComponent = RouteScreen) =>
   renderScreen(ScreenComponent, {
@@ -111,4 +114,12 @@ test('the retailer search matches the phone', async () => {
   );
 
   expect(screen.getByText(/Stores$/)).toHaveTextContent('City Stores');
+});
+
+test('a retailer row follows a change of language', async () => {
+  await renderSalesScreen({}, SalesRetailersScreen);
+
+  await act(() => i18next.changeLanguage('hi'));
+
+  expect(screen.getByText('किराना · Market Road')).toBeOnTheScreen();
 });

@@ -58,6 +58,8 @@ export const StopBadge = ({status}) => {
 
 /** A shop with today's status. A shop off the route has no number, and is never "pending". */
 export const StopRow = ({stop}) => {
+  // Renders `describeStop` again when the language changes.
+  useTranslation();
   const navigation = useNavigation();
   const {currency} = useWorkspace().membership;
   const hasBadge = stop.number || stop.status !== 'pending';
