@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {createSalesNetwork} from '../support/field';
 import {expect, test} from '../support/fixtures';
 import {createNetwork} from '../support/network';
 
@@ -70,4 +71,44 @@ test("ordering again uses today's prices and names what is out of stock", async 
   await phone.expectText('1 product is not available', 'Out of stock');
   await phone.press('Continue with 1 item');
   await phone.expectText('Place order · ₹650.00');
+});
+
+/** Returns a sales network in which the executive has booked 7 units for the one shop. */
+const createBookedNetwork = async () => {
+  const network = await createSalesNetwork();
+  const [product] = await network.admin.listItems('/products');
+  await network.sales.post('/orders', {
+    clientId: randomUUID(),
+    distributorId: network.distributor.orgId,
+    retailerId: network.retailer.orgId,
+    lines: [{productId: product.id, qty: 7}],
+  });
+  return network;
+};
+
+test("a sales executive starts a visit's order from the suggestions", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone((await createBookedNetwork()).sales);
+  await phone.press('Check in');
+  await phone.expectText('Usual order', '₹840', 'In the last order');
+
+  await phone.press('Start with these');
+
+  await phone.expectText('1 item · ₹840.00');
+});
+
+test('a sales executive orders again for the same shop', async ({
+  openPhone,
+}) => {
+  const network = await createBookedNetwork();
+  const phone = await openPhone(network.sales);
+  await phone.openTab('My orders');
+  await phone.press(/SF-000001/);
+
+  await phone.press('Order again');
+  await phone.press(/^Place order/);
+
+  await phone.expectText('SF-000002');
+  expect((await getLatestOrder(network)).net).toBe('840.00');
 });

@@ -72,7 +72,8 @@ def read_csv(content: bytes) -> Sheet:
     if detection["encoding"] is None:
         raise errors.UnreadableFileError()
     try:
-        text = content.decode(detection["encoding"])
+        # clevercsv raises an error on the NUL character.
+        text = content.decode(detection["encoding"]).replace("\0", "")
     except UnicodeDecodeError:
         raise errors.UnreadableFileError() from None
     if not text.strip():

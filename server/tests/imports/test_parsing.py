@@ -46,6 +46,7 @@ def test_encoding_does_not_change_the_values(encoding):
         pytest.param(CLEAN_TEXT.replace("SKU,Name,Price", " sku ,NAME,Price (₹)"), id="headers"),
         pytest.param(f"Price list, January\n\n{CLEAN_TEXT}", id="title rows"),
         pytest.param(CLEAN_TEXT.replace("\n", "\r\n,,\r\n"), id="empty rows"),
+        pytest.param(CLEAN_TEXT.replace("Tea", "T\0ea"), id="NUL character"),
         pytest.param(CLEAN_TEXT.replace("008", "SKU,Name,Price\n008"), id="repeated header"),
     ],
 )
