@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {subDays} from 'date-fns/subDays';
 import {createSalesNetwork} from '../support/field';
 import {expect, test} from '../support/fixtures';
 import {createNetwork} from '../support/network';
@@ -73,7 +74,7 @@ test("ordering again uses today's prices and names what is out of stock", async 
   await phone.expectText('Place order · ₹650.00');
 });
 
-/** Returns a sales network in which the executive has booked 7 units for the one shop. */
+/** Returns a sales network in which the executive has booked 7 units for the shop yesterday. */
 const createBookedNetwork = async () => {
   const network = await createSalesNetwork();
   const [product] = await network.admin.listItems('/products');
@@ -82,6 +83,7 @@ const createBookedNetwork = async () => {
     distributorId: network.distributor.orgId,
     retailerId: network.retailer.orgId,
     lines: [{productId: product.id, qty: 7}],
+    bookedAt: subDays(new Date(), 1).toISOString(),
   });
   return network;
 };

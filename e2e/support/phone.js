@@ -70,8 +70,10 @@ export class Phone {
     return this.callFake('network', 'setConnected', isConnected);
   }
 
-  restart() {
-    return this.page.reload();
+  async restart() {
+    // A reload aborts pending IndexedDB writes; a read waits for them.
+    await this.callFake('storage', 'getAllKeys');
+    await this.page.reload();
   }
 
   async signIn({identifier, orgName}) {

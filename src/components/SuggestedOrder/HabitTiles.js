@@ -21,7 +21,7 @@ export const HabitTiles = ({habits}) => {
   const {lastOrderDate, usualNet, currency, intervalDays} = habits;
   const usualAmount = roundToWholeAmount(parseMoney(usualNet));
   return (
-    <Row gap={spacing.inner} style={styles.tiles}>
+    <Row wrap gap={spacing.inner} style={styles.tiles}>
       <Tile
         label={t('suggestions.lastOrder')}
         value={formatDaysAgo(lastOrderDate)}
@@ -42,5 +42,5 @@ export const HabitTiles = ({habits}) => {
 
 const styles = StyleSheet.create({
   tiles: {alignItems: 'stretch'},
-  tile: {flex: 1, gap: 2, padding: spacing.gap},
+  tile: {flexGrow: 1, gap: 2, padding: spacing.gap},
 });
