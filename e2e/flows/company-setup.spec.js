@@ -30,7 +30,7 @@ const acceptInvite = async (phone, identifier, name) => {
   await phone.press(/^Accept/);
 };
 
-// It uses no demo data and no API call, so it also runs against `npm run dev:empty`.
+// It creates everything through the screens, so it also runs against `npm run dev:empty`.
 test('a new customer gets from no account to an accepted order', async ({
   openPhone,
 }) => {

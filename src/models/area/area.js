@@ -12,6 +12,12 @@ export const localizeArea = area => ({
   name: formatAreaName(area.name),
 });
 
+/** The value of a multiple-choice field. The root alone is no choice, so ticking an area replaces it. */
+export const listChosenAreas = areas =>
+  areas.length === 1 && areas[0].name === ROOT_AREA_NAME
+    ? []
+    : areas.map(localizeArea);
+
 export const formatAreaNames = areas =>
   areas.map(({name}) => formatAreaName(name)).join(', ');
 

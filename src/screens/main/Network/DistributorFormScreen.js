@@ -9,7 +9,7 @@ import {
 } from '../../../components';
 import {MAX_NAME_LENGTH, MAX_PHONE_LENGTH} from '../../../constants/limits';
 import {useServerForm, useWorkspace, useWorkspaceStore} from '../../../hooks';
-import {localizeArea} from '../../../models/area/area';
+import {listChosenAreas} from '../../../models/area/area';
 import {DistributorStore} from '../../../models/distributor/distributor-store';
 import {listIds} from '../../../utils/collections';
 import {showToast} from '../../../utils/toasts';
@@ -25,7 +25,7 @@ const DistributorFormScreen = ({navigation, route}) => {
   const form = useServerForm({
     name,
     phone: phone ?? '',
-    areaIds: areas.map(localizeArea),
+    areaIds: listChosenAreas(areas),
   });
   const {control} = form;
 

@@ -9,7 +9,7 @@ import {
 } from '../../../components';
 import {MAX_NAME_LENGTH} from '../../../constants/limits';
 import {useServerForm, useWorkspace, useWorkspaceStore} from '../../../hooks';
-import {localizeArea} from '../../../models/area/area';
+import {listChosenAreas} from '../../../models/area/area';
 import {SchemeStore} from '../../../models/scheme/scheme-store';
 import {
   getSchemeStatus,
@@ -47,7 +47,7 @@ const SchemeFormScreen = ({navigation, route}) => {
     minQty: String(scheme.minQty),
     freeQty: String(scheme.freeQty ?? 1),
     productIds: scheme.products,
-    areaIds: scheme.areas.map(localizeArea),
+    areaIds: listChosenAreas(scheme.areas),
     startDate: scheme.startDate,
     endDate: scheme.endDate,
   });

@@ -3,7 +3,7 @@ import {buildPage} from '../../../../test/fake-server';
 import {pressButton} from '../../../../test/press-button';
 import {buildProduct, buildScheme} from '../../../../test/records';
 import {renderScreen} from '../../../../test/render-screen';
-import {ROOT_AREA} from '../../../../test/setup-records';
+import {ROOT_AREA, buildArea} from '../../../../test/setup-records';
 import SchemesScreen from './SchemesScreen';
 
 const openScheme = async () => {
@@ -14,7 +14,10 @@ const openScheme = async () => {
   });
   const context = await renderScreen(SchemesScreen, {
     role: 'admin',
-    routes: {'GET /schemes': buildPage([scheme])},
+    routes: {
+      'GET /schemes': buildPage([scheme]),
+      'GET /areas': buildPage([ROOT_AREA, buildArea()]),
+    },
   });
   await context.user.press(await screen.findByText('10% off'));
   return context;
@@ -51,4 +54,17 @@ test('a percentage above 100 is refused at its field', async () => {
   expect(
     screen.getByText('Enter a percentage above 0 and up to 100'),
   ).toBeOnTheScreen();
+});
+
+test('ticking an area replaces "All areas"', async () => {
+  const {user, server} = await openScheme();
+  await pressButton(user, 'Areas');
+  await user.press(await screen.findByText('North'));
+  await pressButton(user, 'Done');
+
+  await pressButton(user, 'Save');
+
+  expect(
+    server.listRequests('PATCH /schemes/scheme-1')[0].body.areaIds,
+  ).toEqual(['area-1']);
 });
