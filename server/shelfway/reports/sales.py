@@ -150,22 +150,25 @@ def list_distributor_rows(
 def list_salesperson_rows(
     session: Session, scope: ReportScope
 ) -> list[schemas.SalespersonSalesRow]:
-    user_id = case((Order.channel == OrderChannel.SALES, Order.placed_by)).label("user_id")
     sales = (
-        scope.select_orders(user_id, *ORDER_FIGURES)
-        .where(figures.IS_SALE)
-        .group_by("user_id")
+        scope.select_orders(Order.placed_by, *ORDER_FIGURES)
+        .where(Order.channel == OrderChannel.SALES, figures.IS_SALE)
+        .group_by(Order.placed_by)
         .subquery()
     )
-    rows = session.execute(
-        select(
-            User.id,
-            func.coalesce(User.name, RETAILER_ORDERS_NAME).label("name"),
-            sales.c.order_count,
-            sales.c.order_value,
-        ).outerjoin_from(sales, User, User.id == sales.c.user_id)
+    statement = select(User.id, User.name, sales.c.order_count, sales.c.order_value).join_from(
+        sales, User, User.id == sales.c.placed_by
     )
-    return sort_by_value([schemas.SalespersonSalesRow.model_validate(row) for row in rows])
+    rows = list(map(schemas.SalespersonSalesRow.model_validate, session.execute(statement)))
+    # Retailers placed the rest, and a subtraction is faster than grouping their orders.
+    totals = calculate_totals(session, scope)
+    retailer_row = schemas.SalespersonSalesRow(
+        id=None,
+        name=RETAILER_ORDERS_NAME,
+        order_count=totals.order_count - sum(row.order_count for row in rows),
+        order_value=totals.order_value - sum(row.order_value for row in rows),
+    )
+    return sort_by_value([row for row in (*rows, retailer_row) if row.order_count])
 
 
 def list_status_rows(session: Session, scope: ReportScope) -> list[schemas.OrderStatusRow]:
