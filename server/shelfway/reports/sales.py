@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from shelfway.auth.models import User
 from shelfway.catalog.models import Product
-from shelfway.core.queries import AnySelect, fetch_dicts
+from shelfway.core.queries import AnySelect, execute_core, fetch_dicts
 from shelfway.distributors.models import Distributor
 from shelfway.orders.models import Order, OrderChannel, OrderLine
 from shelfway.orders.states import OrderStatus
@@ -106,10 +106,11 @@ def list_product_rows(session: Session, scope: ReportScope) -> list[schemas.Prod
             .group_by(DailyProductSales.product_id)
         )
     sales = statement.having(qty > 0).subquery()
-    rows = session.execute(
+    rows = execute_core(
+        session,
         select(Product.id, Product.name, Product.sku, sales.c.qty, sales.c.order_value)
         .join_from(sales, Product, Product.id == sales.c.product_id)
-        .order_by(sales.c.order_value.desc(), Product.name_key)
+        .order_by(sales.c.order_value.desc(), Product.name_key),
     )
     return PRODUCT_ROWS_ADAPTER.validate_python(fetch_dicts(rows))
 
