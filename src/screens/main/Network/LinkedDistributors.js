@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
+  CallButton,
   ConfirmDialog,
   IconButton,
   ListCard,
@@ -10,7 +11,7 @@ import {
   Section,
   SelectSheet,
 } from '../../../components';
-import {useServices, useWorkspaceStore} from '../../../hooks';
+import {useWorkspaceStore} from '../../../hooks';
 import {DistributorStore} from '../../../models/distributor/distributor-store';
 import {RetailerStore} from '../../../models/retailer/retailer-store';
 import {runWithToast} from '../../../utils/toasts';
@@ -19,7 +20,6 @@ import {describeDistributor} from './party-rows';
 /** The distributors of `retailer`. With `isEditable`, they can be linked and unlinked. */
 export const LinkedDistributors = ({retailer, isEditable}) => {
   const {t} = useTranslation();
-  const {links} = useServices();
   const retailers = useWorkspaceStore(RetailerStore);
   const distributors = useWorkspaceStore(DistributorStore);
   const [isChoosing, setIsChoosing] = useState(false);
@@ -48,14 +48,7 @@ export const LinkedDistributors = ({retailer, isEditable}) => {
         onPress={() => setUnlinkTarget(distributor)}
       />
     ) : (
-      phone && (
-        <IconButton
-          icon="phone-outline"
-          tone="success"
-          label={t('common.call', {name})}
-          onPress={() => links.callPhone(phone)}
-        />
-      )
+      phone && <CallButton name={name} phone={phone} />
     );
   };
 

@@ -2,20 +2,19 @@ import {useTranslation} from 'react-i18next';
 import {
   Avatar,
   Badge,
+  CallButton,
   Card,
   Column,
   Divider,
-  IconButton,
   Row,
   Text,
 } from '../../../components';
-import {useServices, useWorkspace} from '../../../hooks';
+import {useWorkspace} from '../../../hooks';
 import {spacing} from '../../../theme';
 
 /** The name and status of a shop or distributor. `children` are its ValueRows. */
 export const PartyCard = ({party, tone, children}) => {
   const {t} = useTranslation();
-  const {links} = useServices();
   const {id, name, phone, active} = party;
   const isOwnOrg = useWorkspace().membership.orgId === id;
   return (
@@ -35,14 +34,7 @@ export const PartyCard = ({party, tone, children}) => {
             </Row>
           )}
         </Column>
-        {phone && !isOwnOrg && (
-          <IconButton
-            icon="phone-outline"
-            tone="success"
-            label={t('common.call', {name})}
-            onPress={() => links.callPhone(phone)}
-          />
-        )}
+        {phone && !isOwnOrg && <CallButton name={name} phone={phone} />}
       </Row>
       <Divider />
       {children}

@@ -1,29 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {Avatar, IconButton, ListCard, ListRow} from '../../../components';
-import {useServices, useWorkspace} from '../../../hooks';
+import {Avatar, CallButton, ListCard, ListRow} from '../../../components';
+import {useWorkspace} from '../../../hooks';
 import {findOpenDelivery} from '../../../models/order/order-history';
 
-const PartyRow = ({name, subtitle, phone, tone}) => {
-  const {t} = useTranslation();
-  const {links} = useServices();
-  return (
-    <ListRow
-      leading={<Avatar name={name} tone={tone} />}
-      title={name}
-      subtitle={subtitle}
-      action={
-        phone && (
-          <IconButton
-            icon="phone-outline"
-            tone="success"
-            label={t('common.call', {name})}
-            onPress={() => links.callPhone(phone)}
-          />
-        )
-      }
-    />
-  );
-};
+const PartyRow = ({name, subtitle, phone, tone}) => (
+  <ListRow
+    leading={<Avatar name={name} tone={tone} />}
+    title={name}
+    subtitle={subtitle}
+    action={phone && <CallButton name={name} phone={phone} />}
+  />
+);
 
 /** The parties of the order other than the user's own organization. */
 export const OrderPartiesCard = ({order}) => {
