@@ -24,9 +24,11 @@ from shelfway.tracking.router import router as tracking_router
 from shelfway.visits.router import router as visits_router
 
 ROUTERS = [
+    # Requests are matched in this order, so the busiest routers come first.
+    orders_router,
+    catalog_router,
     areas_router,
     auth_router,
-    catalog_router,
     companies_router,
     deliveries_router,
     distributors_router,
@@ -36,7 +38,6 @@ ROUTERS = [
     insights_router,
     memberships_router,
     notifications_router,
-    orders_router,
     photos_router,
     reports_router,
     retailers_router,

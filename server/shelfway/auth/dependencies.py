@@ -1,11 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Header
+from fastapi import Depends, Header, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from shelfway.auth.authentication import Caller, authenticate_caller
-from shelfway.core.dependencies import DatabaseDependency, SettingsDependency
 from shelfway.core.errors import UnauthenticatedError
 
 bearer_scheme = HTTPBearer(auto_error=False)
@@ -13,13 +12,16 @@ bearer_scheme = HTTPBearer(auto_error=False)
 
 async def get_caller(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-    database: DatabaseDependency,
-    settings: SettingsDependency,
+    request: Request,
     x_membership_id: Annotated[UUID | None, Header()] = None,
 ) -> Caller:
     if credentials is None:
         raise UnauthenticatedError()
-    return await authenticate_caller(database, settings, credentials.credentials, x_membership_id)
+    # Read directly, because every request pays for each further dependency.
+    state = request.app.state
+    return await authenticate_caller(
+        state.database, state.settings, credentials.credentials, x_membership_id
+    )
 
 
 CallerDependency = Annotated[Caller, Depends(get_caller)]

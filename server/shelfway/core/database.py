@@ -11,6 +11,8 @@ from sqlalchemy import Engine, Executable, Row, create_engine, event, func, make
 from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.orm import Session
 
+from shelfway.core.group_commit import GroupCommitter
+
 SQLITE_PRAGMAS = (
     "busy_timeout=15000",
     "journal_mode=WAL",
@@ -60,9 +62,9 @@ class Database:
             self.read_engine = create_postgresql_engine(url, "REPEATABLE READ")
             self._lookup_engine = create_postgresql_engine(url, "AUTOCOMMIT")
         # SQLite releases the interpreter lock for each row, so more threads only contend for it.
-        thread_count = 1 if self.is_sqlite else 4
-        self._write_executor = ThreadPoolExecutor(thread_count, "writer")
-        self._read_executor = ThreadPoolExecutor(thread_count, "reader")
+        self._read_executor = ThreadPoolExecutor(1 if self.is_sqlite else 4, "reader")
+        self._postgresql_write_executor = ThreadPoolExecutor(4, "writer")
+        self._sqlite_committer = GroupCommitter(self.begin_write)
 
     @contextmanager
     def begin_read(self) -> Iterator[Session]:
@@ -101,13 +103,15 @@ class Database:
     async def run_write(
         self, write: Callable[[Session], Value], *, partition_id: UUID | None = None
     ) -> Value:
-        """Queue `write` for a writer thread, so that waiting requests hold no thread."""
+        """Queue `write`, which can run twice and so may change nothing outside its session."""
 
         def run_transaction() -> Value:
             with self.begin_write(partition_id=partition_id) as session:
                 return write(session)
 
-        return await asyncio.wrap_future(self._write_executor.submit(run_transaction))
+        if self.is_sqlite:
+            return await asyncio.wrap_future(self._sqlite_committer.submit_write(write))
+        return await asyncio.wrap_future(self._postgresql_write_executor.submit(run_transaction))
 
     async def look_up_row(
         self, statement: Executable, parameters: Mapping[str, object]
@@ -123,7 +127,8 @@ class Database:
 
     def close(self) -> None:
         self._read_executor.shutdown()
-        self._write_executor.shutdown()
+        self._postgresql_write_executor.shutdown()
+        self._sqlite_committer.close()
         self._lookup_engine.dispose()
         self.read_engine.dispose()
         self.write_engine.dispose()

@@ -15,8 +15,10 @@ def parse_money(value: object) -> int:
 
 
 def format_money(minor_units: int) -> str:
-    whole, fraction = divmod(abs(minor_units), 100)
-    return f"{'-' if minor_units < 0 else ''}{whole}.{fraction:02d}"
+    if minor_units < 0:
+        return f"-{format_money(-minor_units)}"
+    digits = str(minor_units).zfill(3)
+    return f"{digits[:-2]}.{digits[-2:]}"
 
 
 def divide_half_up(numerator: int, denominator: int) -> int:

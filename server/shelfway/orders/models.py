@@ -13,6 +13,9 @@ from shelfway.orders.states import OrderStatus
 
 SCHEME_TERMS_ADAPTER = TypeAdapter(list[SchemeTerms])
 
+# An order line by column name, where an OrderLine object would be too slow.
+LineValues = dict[str, Any]
+
 
 class OrderChannel(StrEnum):
     RETAILER = "retailer"

@@ -2,6 +2,7 @@
 
 from collections import Counter
 from collections.abc import Collection
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Any, cast
 from uuid import UUID
@@ -25,7 +26,7 @@ from shelfway.memberships.models import ActiveMembership
 from shelfway.memberships.statements import ScopedStatement
 from shelfway.orders import errors
 from shelfway.orders.events import announce_new_order
-from shelfway.orders.models import Order, OrderChannel, OrderLine, OrderStatusChange
+from shelfway.orders.models import LineValues, Order, OrderChannel, OrderLine, OrderStatusChange
 from shelfway.orders.numbers import format_order_number
 from shelfway.orders.pricing import SchemeTerms, calculate_line_price
 from shelfway.orders.schemas import OrderCreate, OrderLineCreate
@@ -39,14 +40,10 @@ from shelfway.schemes.service import find_eligible_terms
 MAX_BOOKING_AGE = timedelta(hours=72)
 
 PricedProduct = Row[*tuple[Any, ...]]
-LineValues = dict[str, Any]
 
 # The statements below are built once, because placement is the server's hottest path.
 SELECT_REPLAYED_ID = select(Order.id).filter_by(
     membership_id=bindparam("membership_id"), client_id=bindparam("client_id")
-)
-SELECT_COMPANY_LINK = select(CompanyRetailer.area_id, CompanyRetailer.active).filter_by(
-    company_id=bindparam("company_id"), retailer_id=bindparam("retailer_id")
 )
 INCREMENT_ORDER_NUMBER = (
     update(Company)
@@ -57,6 +54,13 @@ INCREMENT_ORDER_NUMBER = (
 INSERT_ORDER = insert(Order)
 INSERT_LINES = insert(OrderLine)
 INSERT_STATUS_CHANGE = insert(OrderStatusChange)
+
+
+@dataclass(frozen=True)
+class PlacedOrder:
+    id: UUID
+    # With the columns that `read_order` would select.
+    lines: list[LineValues]
 
 
 @ScopedStatement
@@ -76,12 +80,34 @@ def select_distributor_link(membership: ActiveMembership) -> AnySelect:
 
 @ScopedStatement
 def select_ordered_products(membership: ActiveMembership) -> AnySelect:
+    """Select the products with the shop's link to their company, which is NULL at first."""
     statement = select_priced_products(membership, bindparam("distributor_id"))
-    names = ("id", "company_id", "name", "sku", "active", "price", "in_stock")
-    return statement.with_only_columns(
-        *(statement.selected_columns[name] for name in names),
-        CompanyDistributor.active.label("is_distributor_active"),
-    ).where(Product.id.in_(bindparam("product_ids")))
+    names = (
+        "id",
+        "company_id",
+        "name",
+        "sku",
+        "brand",
+        "unit",
+        "photo_url",
+        "active",
+        "price",
+        "in_stock",
+    )
+    return (
+        statement.with_only_columns(
+            *(statement.selected_columns[name] for name in names),
+            CompanyDistributor.active.label("is_distributor_active"),
+            CompanyRetailer.active.label("is_shop_active"),
+            CompanyRetailer.area_id,
+        )
+        .outerjoin(
+            CompanyRetailer,
+            (CompanyRetailer.company_id == Product.company_id)
+            & (CompanyRetailer.retailer_id == bindparam("retailer_id")),
+        )
+        .where(Product.id.in_(bindparam("product_ids")))
+    )
 
 
 def find_replayed_order_id(session: Session, membership_id: UUID, client_id: UUID) -> UUID | None:
@@ -89,14 +115,13 @@ def find_replayed_order_id(session: Session, membership_id: UUID, client_id: UUI
     return execute_core(session, SELECT_REPLAYED_ID, parameters).scalar()
 
 
-def place_order(session: Session, membership: ActiveMembership, body: OrderCreate) -> Order:
-    """Store the order and return a copy, without lines, that is not attached to `session`."""
+def place_order(session: Session, membership: ActiveMembership, body: OrderCreate) -> PlacedOrder:
     quantities = merge_quantities(body.lines)
     check_distributor_supplies(session, membership, body.distributor_id, body.retailer_id)
-    products = get_orderable_products(session, membership, body.distributor_id, quantities)
+    products = get_orderable_products(session, membership, body, quantities)
     company_id = get_single_company_id(products.values())
     number, time_zone = reserve_order_number(session, company_id)
-    area_id = get_or_link_area_id(session, body.retailer_id, company_id)
+    area_id = get_or_link_area_id(session, body.retailer_id, next(iter(products.values())))
 
     booked_at = resolve_booking_time(body.booked_at)
     order_date = get_local_date(booked_at, time_zone)
@@ -131,7 +156,9 @@ def place_order(session: Session, membership: ActiveMembership, body: OrderCreat
     insert_order(session, order, lines)
     add_order_to_summaries(session.connection(), order.id)
     announce_new_order(session, order)
-    return order
+    return PlacedOrder(
+        order.id, [add_details(line, products[line["product_id"]]) for line in lines]
+    )
 
 
 def merge_quantities(lines: list[OrderLineCreate]) -> Counter[UUID]:
@@ -162,11 +189,15 @@ def check_distributor_supplies(
 def get_orderable_products(
     session: Session,
     membership: ActiveMembership,
-    distributor_id: UUID,
+    body: OrderCreate,
     product_ids: Collection[UUID],
 ) -> dict[UUID, PricedProduct]:
     products = select_ordered_products.execute(
-        session, membership, distributor_id=distributor_id, product_ids=list(product_ids)
+        session,
+        membership,
+        distributor_id=body.distributor_id,
+        retailer_id=body.retailer_id,
+        product_ids=list(product_ids),
     ).all()
     if len(products) != len(product_ids):
         raise NotFoundError(field="lines")
@@ -195,17 +226,17 @@ def reserve_order_number(session: Session, company_id: UUID) -> tuple[str, str]:
     return format_order_number(sequence_number), time_zone
 
 
-def get_or_link_area_id(session: Session, retailer_id: UUID, company_id: UUID) -> UUID:
+def get_or_link_area_id(session: Session, retailer_id: UUID, product: PricedProduct) -> UUID:
     """Return the shop's area; its first order links it to the company, in the root area."""
-    parameters = {"company_id": company_id, "retailer_id": retailer_id}
-    link = execute_core(session, SELECT_COMPANY_LINK, parameters).first()
-    if link is None:
-        area_id = get_root_area_id(session, company_id)
-        link_to_company(session, session.get_one(Retailer, retailer_id), company_id, area_id)
+    if product.area_id is None:
+        area_id = get_root_area_id(session, product.company_id)
+        link_to_company(
+            session, session.get_one(Retailer, retailer_id), product.company_id, area_id
+        )
         return area_id
-    if not link.active:
+    if not product.is_shop_active:
         raise errors.RetailerInactiveError()
-    return cast(UUID, link.area_id)
+    return cast(UUID, product.area_id)
 
 
 def resolve_booking_time(booked_at: datetime | None) -> datetime:
@@ -228,6 +259,15 @@ def build_line(product: PricedProduct, qty: int, schemes: list[SchemeTerms]) -> 
         "net": price.net,
         "free_qty": price.free_qty,
     }
+
+
+def add_details(line: LineValues, product: PricedProduct) -> LineValues:
+    undelivered = dict.fromkeys(["delivered_qty", "delivered_free_qty", "delivered_net"])
+    return (
+        line
+        | undelivered
+        | {"brand": product.brand, "unit": product.unit, "photo_url": product.photo_url}
+    )
 
 
 def check_totals(order: Order, body: OrderCreate) -> None:

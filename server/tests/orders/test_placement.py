@@ -158,3 +158,14 @@ def test_simultaneous_sends_of_one_client_id_create_one_order(network):
 
     assert sorted(response.status_code for response in responses) == [200] * 15 + [201]
     assert len({response.json()["id"] for response in responses}) == 1
+
+
+def test_placement_reply_equals_the_stored_order(network):
+    network.add_scheme()
+    lines = [
+        {"productId": id_, "qty": 5} for id_ in (network.add_product()["id"], network.product_id)
+    ]
+
+    order = network.place_order(lines=lines, note="Before noon")
+
+    assert order == expect_json(network.retailer.get(f"/orders/{order['id']}"))
