@@ -19,7 +19,7 @@ from shelfway.core.queries import AnySelect, IdOrParameter, list_schema_columns
 from shelfway.distributors.models import CompanyDistributor
 from shelfway.distributors.service import check_distributor_visible
 from shelfway.memberships.models import ActiveMembership, Role
-from shelfway.memberships.statements import ScopedStatement
+from shelfway.memberships.statements import ScopedStatement, get_id_parameters
 from shelfway.retailers.models import CompanyRetailer
 
 
@@ -84,8 +84,9 @@ def list_prices(
         raise RequiredValueError(field="distributorId")
     distributor_id = query.distributor_id or membership.org_id
     check_distributor_visible(session, membership, distributor_id)
-    statement = select_price_list.bind(membership, distributor_id=distributor_id)
-    items, next_cursor = fetch_product_page(session, statement, query)
+    statement = select_price_list.get_statement(membership.role)
+    parameters = get_id_parameters(membership) | {"distributor_id": distributor_id}
+    items, next_cursor = fetch_product_page(session, statement, parameters, query)
     return Page[PriceListItemRead](items=items, next_cursor=next_cursor)
 
 

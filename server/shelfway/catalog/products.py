@@ -13,7 +13,7 @@ from shelfway.companies.service import select_visible_companies
 from shelfway.core.pagination import Page, PageQuery, fetch_dict_page
 from shelfway.core.queries import AnySelect, assign_attributes, get_one, list_schema_columns
 from shelfway.memberships.models import ActiveMembership, OrgType
-from shelfway.memberships.statements import ScopedStatement
+from shelfway.memberships.statements import ScopedStatement, get_id_parameters
 
 
 def select_visible_products(membership: ActiveMembership) -> Select[Product]:
@@ -42,17 +42,20 @@ def select_product_columns(membership: ActiveMembership) -> AnySelect:
 
 
 def fetch_product_page(
-    session: Session, statement: AnySelect, query: PageQuery
+    session: Session, statement: AnySelect, parameters: dict[str, Any], query: PageQuery
 ) -> tuple[list[dict[str, Any]], str | None]:
     if query.search:
         statement = statement.where(build_search_filter(query.search))
-    return fetch_dict_page(session, statement, query, [Product.name_key, Product.id])
+    return fetch_dict_page(session, statement, parameters, query, (Product.name_key, Product.id))
 
 
 def list_products(
     session: Session, membership: ActiveMembership, query: PageQuery
 ) -> Page[ProductRead]:
-    items, next_cursor = fetch_product_page(session, select_product_columns.bind(membership), query)
+    statement = select_product_columns.get_statement(membership.role)
+    items, next_cursor = fetch_product_page(
+        session, statement, get_id_parameters(membership), query
+    )
     return Page[ProductRead](items=items, next_cursor=next_cursor)
 
 

@@ -3,13 +3,14 @@
 import base64
 from collections.abc import Sequence
 from datetime import date, datetime
+from functools import lru_cache
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Query
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Row, Select, literal, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.core.errors import InvalidValueError
@@ -55,10 +56,10 @@ def fetch_page(
     descending: bool = False,
 ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
     """Return one page of rows and the next cursor. `sort_columns` must identify a row."""
-    statement = limit_to_page(statement, query, sort_columns, descending=descending).add_columns(
-        *(column.label(f"sort_{index}") for index, column in enumerate(sort_columns))
-    )
-    rows = session.execute(statement).all()
+    statement = limit_to_page(
+        statement, sort_columns, has_cursor=bool(query.cursor), descending=descending
+    ).add_columns(*(column.label(f"sort_{index}") for index, column in enumerate(sort_columns)))
+    rows = session.execute(statement, get_page_parameters(query, sort_columns)).all()
     if len(rows) <= query.limit:
         return rows, None
     return rows[: query.limit], encode_cursor(rows[query.limit - 1][-len(sort_columns) :])
@@ -67,14 +68,18 @@ def fetch_page(
 def fetch_dict_page(
     session: Session,
     statement: AnySelect,
+    parameters: dict[str, Any],
     query: PageQuery,
-    sort_columns: Sequence[QueryableAttribute[Any]],
+    sort_columns: tuple[QueryableAttribute[Any], ...],
     *,
     descending: bool = False,
 ) -> tuple[list[dict[str, Any]], str | None]:
     """Like `fetch_page` but without the ORM, for a statement that selects `sort_columns`."""
-    statement = limit_to_page(statement, query, sort_columns, descending=descending)
-    rows = fetch_dicts(execute_core(session, statement))
+    statement = limit_to_cached_page(
+        statement, sort_columns, has_cursor=bool(query.cursor), descending=descending
+    )
+    parameters = parameters | get_page_parameters(query, sort_columns)
+    rows = fetch_dicts(execute_core(session, statement, parameters))
     if len(rows) <= query.limit:
         return rows, None
     last_row = rows[query.limit - 1]
@@ -82,15 +87,30 @@ def fetch_dict_page(
 
 
 def limit_to_page(
-    statement: AnySelect, query: PageQuery, sort_columns: SortColumns, *, descending: bool
+    statement: AnySelect, sort_columns: SortColumns, *, has_cursor: bool, descending: bool
 ) -> AnySelect:
-    """Select the page and one more row, which shows whether another page follows."""
-    if query.cursor:
+    if has_cursor:
         sort_key = tuple_(*sort_columns)
-        boundary = tuple_(*decode_cursor(query.cursor, sort_columns))
+        boundary = tuple_(
+            *(
+                bindparam(f"cursor_{index}", type_=column.type)
+                for index, column in enumerate(sort_columns)
+            )
+        )
         statement = statement.where(sort_key < boundary if descending else sort_key > boundary)
     ordering = [column.desc() if descending else column for column in sort_columns]
-    return statement.order_by(*ordering).limit(query.limit + 1)
+    return statement.order_by(*ordering).limit(bindparam("page_limit", type_=Integer))
+
+
+# For a statement that is itself built once, so that an unfiltered page builds nothing.
+limit_to_cached_page = lru_cache(maxsize=64)(limit_to_page)
+
+
+def get_page_parameters(query: PageQuery, sort_columns: SortColumns) -> dict[str, Any]:
+    sort_values = decode_cursor(query.cursor, sort_columns) if query.cursor else []
+    cursor_parameters = {f"cursor_{index}": value for index, value in enumerate(sort_values)}
+    # One row past the page shows whether another page follows.
+    return cursor_parameters | {"page_limit": query.limit + 1}
 
 
 def fetch_named_page(
@@ -117,7 +137,7 @@ def decode_cursor(cursor: str, sort_columns: SortColumns) -> list[Any]:
     try:
         values = from_json(base64.urlsafe_b64decode(cursor))
         return [
-            literal(CURSOR_ADAPTERS[column.type.python_type].validate_python(value), column.type)
+            CURSOR_ADAPTERS[column.type.python_type].validate_python(value)
             for column, value in zip(sort_columns, values, strict=True)
         ]
     except (ValueError, TypeError):

@@ -20,17 +20,17 @@ class ScopedStatement:
     """
 
     def __init__(self, build_statement: Callable[[ActiveMembership], AnySelect]) -> None:
-        self._get_statement = cache(lambda role: build_statement(create_placeholder(role)))
+        self.get_statement = cache(lambda role: build_statement(create_placeholder(role)))
 
     def execute(
         self, session: Session, membership: ActiveMembership, **parameters: object
     ) -> AnyResult:
-        statement = self._get_statement(membership.role)
+        statement = self.get_statement(membership.role)
         return execute_core(session, statement, get_id_parameters(membership) | parameters)
 
     def bind(self, membership: ActiveMembership, **parameters: object) -> AnySelect:
         """Return the statement with its parameters set, for the caller to extend."""
-        statement = self._get_statement(membership.role)
+        statement = self.get_statement(membership.role)
         return statement.params(get_id_parameters(membership) | parameters)
 
 

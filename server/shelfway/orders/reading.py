@@ -13,7 +13,7 @@ from shelfway.core.queries import AnySelect, execute_core, fetch_dicts, list_sch
 from shelfway.deliveries.attempts import read_order_deliveries
 from shelfway.distributors.models import Distributor
 from shelfway.memberships.models import ActiveMembership, Role
-from shelfway.memberships.statements import ScopedStatement
+from shelfway.memberships.statements import ScopedStatement, get_id_parameters
 from shelfway.orders.filters import build_indexed_search_filter
 from shelfway.orders.models import LineValues, Order, OrderLine, OrderStatusChange
 from shelfway.orders.schemas import OrderLineRead, OrderQuery, OrderRead, OrderSummary
@@ -84,7 +84,7 @@ def add_allowed_actions(order: dict[str, Any], role: Role) -> None:
 def list_orders(
     session: Session, membership: ActiveMembership, query: OrderQuery
 ) -> Page[OrderSummary]:
-    statement = select_order_summaries.bind(membership)
+    statement = select_order_summaries.get_statement(membership.role)
     if query.status:
         statement = statement.where(Order.status.in_(query.status))
     for column, value in (
@@ -96,7 +96,9 @@ def list_orders(
             statement = statement.where(column == value)
     if query.search:
         statement = statement.where(build_indexed_search_filter(session, membership, query.search))
-    orders, next_cursor = fetch_dict_page(session, statement, query, [Order.id], descending=True)
+    orders, next_cursor = fetch_dict_page(
+        session, statement, get_id_parameters(membership), query, (Order.id,), descending=True
+    )
     for order in orders:
         add_allowed_actions(order, membership.role)
     return Page[OrderSummary](items=orders, next_cursor=next_cursor)
