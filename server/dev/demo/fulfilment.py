@@ -107,8 +107,8 @@ class DemoFulfilment:
             membership_id=van.id,
             created_at=dispatched_at,
         )
-        body = self.build_delivery(shop, order).model_copy(update={"delivered_at": delivered_at})
-        deliveries.apply_completion(order, delivery, body)
+        body = self.build_delivery(shop, order)
+        deliveries.apply_completion(order, delivery, body, delivered_at=delivered_at)
         self.session.add(delivery)
         order.delivery_user_id = van.user_id
         order.history += [

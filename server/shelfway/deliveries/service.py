@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from shelfway.core.clock import get_current_time
@@ -103,22 +103,35 @@ def get_open_delivery(session: Session, membership: ActiveMembership, order_id: 
     raise OrderStatusConflictError()
 
 
-def resolve_finish_time(delivery: Delivery, reported_at: datetime | None) -> datetime:
-    """Trust the phone's clock only between the assignment and now."""
+def resolve_finish_time(
+    session: Session, delivery: Delivery, reported_at: datetime | None
+) -> datetime:
+    """Accept `reported_at` only between the executive's first assignment of the order and now.
+
+    An outcome that is resent after the order was assigned back predates `delivery`.
+    """
+    first_assigned_at = session.execute(
+        select(func.min(Delivery.created_at)).filter_by(
+            order_id=delivery.order_id, membership_id=delivery.membership_id
+        )
+    ).scalar_one()
     now = get_current_time()
-    return reported_at if reported_at and delivery.created_at <= reported_at <= now else now
+    return reported_at if reported_at and first_assigned_at <= reported_at <= now else now
 
 
 def complete_delivery(
     session: Session, membership: ActiveMembership, body: DeliveryCreate
 ) -> Delivery:
     delivery = get_open_delivery(session, membership, body.order_id)
+    delivered_at = resolve_finish_time(session, delivery, body.delivered_at)
     with perform_action(session, membership, body.order_id, OrderAction.DELIVER) as order:
-        apply_completion(order, delivery, body)
+        apply_completion(order, delivery, body, delivered_at=delivered_at)
     return delivery
 
 
-def apply_completion(order: Order, delivery: Delivery, body: DeliveryCreate) -> None:
+def apply_completion(
+    order: Order, delivery: Delivery, body: DeliveryCreate, *, delivered_at: datetime
+) -> None:
     record_delivered_lines(order, body.lines)
     is_short = any(
         (line.delivered_qty, line.delivered_free_qty) != (line.qty, line.free_qty)
@@ -130,7 +143,6 @@ def apply_completion(order: Order, delivery: Delivery, body: DeliveryCreate) -> 
     order.delivered_qty = sum(line.delivered_qty or 0 for line in order.lines)
     order.delivered_net = sum(line.delivered_net or 0 for line in order.lines)
 
-    delivered_at = resolve_finish_time(delivery, body.delivered_at)
     delivery.set_status(DeliveryStatus.DELIVERED, delivered_at)
     delivery.client_id = body.client_id
     delivery.lat, delivery.lng = body.lat, body.lng
@@ -170,9 +182,10 @@ def record_failed_attempt(
 ) -> Delivery:
     """End the assignment. The order stays dispatched and waits for a new one."""
     delivery = get_open_delivery(session, membership, body.order_id)
+    attempted_at = resolve_finish_time(session, delivery, body.attempted_at)
     with perform_action(session, membership, body.order_id, OrderAction.DELIVER) as order:
         order.delivery_user_id = None
-        delivery.set_status(DeliveryStatus.FAILED, resolve_finish_time(delivery, body.attempted_at))
+        delivery.set_status(DeliveryStatus.FAILED, attempted_at)
         delivery.client_id = body.client_id
         delivery.failure_reason = body.reason
     return delivery

@@ -168,6 +168,18 @@ def test_offline_completion_keeps_its_time(executive, order):
     assert datetime.fromisoformat(delivery["deliveredAt"]) == delivered_at
 
 
+def test_completion_resent_after_a_reassignment_keeps_its_time(network, executive, order):
+    delivered_at = datetime.fromisoformat(order["createdAt"]) + timedelta(hours=1)
+    body = build_delivery(order, deliveredAt=delivered_at.isoformat())
+    post_assignment(network, order, add_executive(network))
+
+    with time_machine.travel(delivered_at + timedelta(hours=3)):
+        post_assignment(network, order, executive)
+        delivery = executive.create("/deliveries", body)
+
+    assert datetime.fromisoformat(delivery["deliveredAt"]) == delivered_at
+
+
 @pytest.mark.parametrize("delivered_at", ["2001-01-01T00:00:00Z", "2199-01-01T00:00:00Z"])
 def test_impossible_time_is_replaced_by_the_time_of_receipt(executive, order, delivered_at):
     received_at = datetime.fromisoformat(order["createdAt"]).replace(microsecond=0) + timedelta(
