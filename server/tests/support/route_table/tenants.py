@@ -1,12 +1,13 @@
 from dataclasses import dataclass
 
 from tests.support.actors import Actor
+from tests.support.deliveries import send_out_order
 from tests.support.network import Network
 
 
 @dataclass(frozen=True)
 class Tenant(Network):
-    """A network with a member of every role. The sales executive's route has the shop."""
+    """A network with a member of every role. The shop is on a route and a delivery run."""
 
     sales: Actor
     scout: Actor
@@ -17,8 +18,9 @@ class Tenant(Network):
 def create_tenant(network):
     api, admin = network.api, network.admin
     sales = api.add_member(admin, "sales")
-    # The first order links a shop that another company created.
-    network.place_order()
+    delivery = api.add_member(network.distributor, "delivery")
+    # Also links a shop that another company created.
+    send_out_order(network, delivery)
     route = {
         "name": "Market Road",
         "salesUserId": sales.user_id,
@@ -29,6 +31,6 @@ def create_tenant(network):
         **vars(network),
         sales=sales,
         scout=api.add_member(admin, "scout"),
-        delivery=api.add_member(network.distributor, "delivery"),
+        delivery=delivery,
         route_id=admin.create("/routes", route)["id"],
     )
