@@ -1,6 +1,5 @@
 import {ScrollView, View} from 'react-native';
 import {createStyles, sizes, spacing} from '../../theme';
-import {Row} from '../Stack/Stack';
 import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
 
@@ -37,9 +36,9 @@ export const Chips = ({options, value, onChange, wrap}) => {
     />
   ));
   return wrap ? (
-    <Row wrap gap={0} role="radiogroup" style={styles.wrapped}>
+    <View role="radiogroup" style={styles.wrapped}>
       {chips}
-    </Row>
+    </View>
   ) : (
     <ScrollView
       horizontal
@@ -67,7 +66,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.surface,
   },
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},
-  wrapped: {columnGap: spacing.inner},
+  wrapped: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.inner},
   // Reaches the edges of the padded screen or card around it.
   scroller: {
     flexGrow: 0,
