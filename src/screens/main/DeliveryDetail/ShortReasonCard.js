@@ -3,6 +3,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, Chips, Field, Input} from '../../../components';
 import {MAX_REASON_LENGTH} from '../../../constants/limits';
+import {useIsNarrow} from '../../../hooks';
 
 /**
  * The form's `shortReason`, which is required for as long as this card is mounted. Chips take no
@@ -10,6 +11,7 @@ import {MAX_REASON_LENGTH} from '../../../constants/limits';
  */
 export const ShortReasonCard = ({control, onReveal}) => {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
   const {field, fieldState} = useController({
     control,
     name: 'shortReason',
@@ -34,6 +36,7 @@ export const ShortReasonCard = ({control, onReveal}) => {
     <Card title={t('delivery.whyShort')}>
       <Field error={fieldState.error?.message}>
         <Chips
+          wrap={isNarrow}
           options={reasons.map(reason => ({value: reason, label: reason}))}
           value={isTyping ? other : field.value}
           onChange={choose}

@@ -5,6 +5,7 @@ import {
   Badge,
   EmptyState,
   Header,
+  Notice,
   OrderCard,
   PagedListView,
   Screen,
@@ -35,15 +36,15 @@ const DeliveryHistoryScreen = observer(({navigation}) => {
         details={[
           delivery.orderNumber,
           formatDateTime(delivery.statusChangedAt),
-          failureReason,
-        ].filter(Boolean)}
+        ]}
         badge={<Badge {...describeOutcome(delivery)} />}
         onPress={
           isDelivered
             ? () => navigation.navigate('OrderDetail', {orderId})
             : undefined
-        }
-      />
+        }>
+        {failureReason && <Notice tone="warning" text={failureReason} />}
+      </OrderCard>
     );
   };
 

@@ -76,6 +76,8 @@ export const OrderProgressCard = ({order}) => {
   const changedAt =
     findDeliveryProof(order)?.deliveredAt ?? order.history.at(-1).at;
   const lastDelivery = order.deliveries.at(-1);
+  const reachedCount =
+    status === 'nothing_delivered' ? STEPS.length - 1 : order.history.length;
   return (
     <Card>
       <Row gap={spacing.gap}>
@@ -102,7 +104,7 @@ export const OrderProgressCard = ({order}) => {
           })}
         />
       )}
-      {!isVoid(order) && <Timeline reachedCount={order.history.length} />}
+      {!isVoid(order) && <Timeline reachedCount={reachedCount} />}
     </Card>
   );
 };
