@@ -50,6 +50,13 @@ export const buildStop = overrides => ({
   ...overrides,
 });
 
+/** The form values that `DeliveryRunStore.completeDelivery` takes for a whole delivery. */
+export const buildProof = () => ({
+  entries: {},
+  receivedBy: 'Shop owner',
+  position: {lat: 12.9716, lng: 77.5946},
+});
+
 export const buildOverview = overrides => ({
   unassignedCount: 0,
   failedCount: 0,

@@ -138,7 +138,8 @@ test('an offline delivery of a reassigned order fails and keeps its proof', asyn
   await van.expectText('Delivery not sent');
 
   await scenario.assignTo(scenario.executive);
-  await van.press('Sync status');
+  await van.restart();
+  await van.press(/Lakshmi Stores.*Not sent/);
   await van.press('Try again');
   await van.expectText('Everything is sent');
   expect((await scenario.getOrder()).deliveries).toMatchObject([

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {TEST_LOGINS} from '../../dev/test-logins';
 import {addMember, getDemoActor} from '../support/api';
 import {test} from '../support/fixtures';
@@ -119,6 +120,13 @@ test('a delivery that was reassigned meanwhile', async ({openPhone}) => {
   await photographState(phone, 'delivery-confirmation-failed');
   await phone.press('Sync status');
   await photographScreen(phone, 'sync-status-delivery');
+  await phone.press('Back');
+  await phone.expectText('Not sent');
+  await photographScreen(phone, 'my-deliveries-not-sent');
+  await phone.press(/^Notifications/);
+  await pressFirst(phone, /SF-000001/);
+  await phone.expectText('No longer your delivery');
+  await photographScreen(phone, 'order-detail-unassigned');
 });
 
 test('orders of a company', async ({openPhone}) => {
@@ -128,6 +136,42 @@ test('orders of a company', async ({openPhone}) => {
   await phone.openTab('Menu');
   await phone.press(/^Orders$/);
   await photographScreen(phone, 'admin-orders');
+});
+
+test('finished orders of a shop', async ({openPhone}) => {
+  const network = await createNetwork();
+  const {distributor} = network;
+  const product = await network.addProduct();
+  const executive = await addMember(distributor, 'delivery');
+  const rejected = await network.placeOrder(product);
+  await distributor.post(`/orders/${rejected.id}/reject`, {
+    reason: 'Payment is overdue',
+  });
+  const refused = await network.placeOrder(product);
+  await distributor.post(`/orders/${refused.id}/accept`);
+  await distributor.post(`/orders/${refused.id}/dispatch`);
+  await distributor.post(`/orders/${refused.id}/assign`, {
+    deliveryUserId: executive.userId,
+  });
+  await executive.post('/deliveries', {
+    clientId: randomUUID(),
+    orderId: refused.id,
+    lines: [{productId: product.id, deliveredQty: 0}],
+    shortReason: 'Refused',
+    receivedBy: 'Shop owner',
+    lat: 12.9716,
+    lng: 77.5946,
+  });
+
+  const phone = await openPhone(network.retailer);
+  await phone.openTab('My orders');
+  await phone.press(/SF-000001/);
+  await phone.expectText('Payment is overdue');
+  await photographState(phone, 'order-detail-rejected');
+  await phone.press('Back');
+  await phone.press(/SF-000002/);
+  await phone.expectText('Delivered 0 of 5');
+  await photographState(phone, 'order-detail-nothing-delivered');
 });
 
 test('empty delivery screens', async ({openPhone}) => {

@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import {getErrorMessage} from '../../utils/errors';
 import {formatAmount} from '../../utils/format-number';
 import {STATUS_TONES, getDisplayStatus} from '../order/order';
+import {hasSyncError} from './delivery';
 
 /** Such as "3 out · 2 waiting". */
 export const describeLoad = ({outCount, assignedCount}) =>
@@ -14,7 +15,11 @@ export const describeLoad = ({outCount, assignedCount}) =>
     .join(' · ') || i18next.t('assignment.noStops');
 
 /** The `{text, tone}` of a delivered or failed delivery. */
-export const describeOutcome = ({status, orderStatus, deliveredQty}) => {
+export const describeOutcome = stop => {
+  const {status, orderStatus, deliveredQty} = stop;
+  if (hasSyncError(stop)) {
+    return {text: i18next.t('delivery.notSent'), tone: 'danger'};
+  }
   if (status === 'failed') {
     return {text: i18next.t('delivery.notDelivered'), tone: 'danger'};
   }
@@ -30,14 +35,14 @@ export const describeQueueItem = ({type, payload, summary}) => {
   const details =
     type === 'delivery'
       ? [
-          formatAmount(summary.outcome.deliveredNet, summary.currency),
+          formatAmount(summary.outcome.deliveredNet, summary.stop.currency),
           i18next.t('delivery.receivedByName', {name: payload.receivedBy}),
         ]
       : [payload.reason];
-  return [summary.orderNumber, ...details].join(' · ');
+  return [summary.stop.orderNumber, ...details].join(' · ');
 };
 
-export const describeQueueError = ({error}) =>
+export const describeQueueError = ({type, error}) =>
   error.status === 409
-    ? `${getErrorMessage(error)}\n${i18next.t('delivery.conflict')}`
+    ? `${getErrorMessage(error)}\n${i18next.t(`delivery.conflicts.${type}`)}`
     : getErrorMessage(error);

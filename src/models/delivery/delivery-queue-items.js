@@ -3,7 +3,7 @@ import {
   recordFailedAttempt,
   startRun,
 } from '../../services/api/deliveries';
-import {canStart, isOpen} from './delivery';
+import {canStart, findCurrentStop, isOpen} from './delivery';
 
 const TOPICS = ['order'];
 
@@ -26,14 +26,25 @@ export const deliveryItemTypes = {
   },
 };
 
-/** Returns `stop` as it will be once the server has `item`. */
-export const applyQueueItem = (stop, {type, payload, summary}) => {
-  if (type === 'runStart') {
-    return payload.deliveryIds.includes(stop.id) && canStart(stop)
+const applyRunStart = (stops, {payload}) =>
+  stops.map(stop =>
+    payload.deliveryIds.includes(stop.id) && canStart(stop)
       ? {...stop, status: 'out'}
-      : stop;
-  }
-  return summary.deliveryId === stop.id && isOpen(stop)
-    ? {...stop, ...summary.outcome}
-    : stop;
+      : stop,
+  );
+
+const applyOutcome = (stops, item) => {
+  const {stop: recordedStop, outcome} = item.summary;
+  // The server omits a reassigned stop, which must stay visible until `item` leaves the queue.
+  const stop = findCurrentStop(stops, recordedStop) ?? recordedStop;
+  return [
+    ...stops.filter(({id}) => id !== stop.id),
+    {...stop, ...(isOpen(stop) && outcome), queuedItem: item},
+  ];
 };
+
+/** Returns `stops`, unsorted, as they will be once the server has `item`. */
+export const applyQueueItem = (stops, item) =>
+  item.type === 'runStart'
+    ? applyRunStart(stops, item)
+    : applyOutcome(stops, item);

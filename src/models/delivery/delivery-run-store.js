@@ -15,6 +15,11 @@ const TOPICS = ['order'];
 
 const getSortPosition = stop => stop.position ?? Number.MAX_SAFE_INTEGER;
 
+const isListedToday = stop =>
+  isOpen(stop) ||
+  Boolean(stop.queuedItem) ||
+  isToday(parseISO(stop.statusChangedAt));
+
 /** A delivery executive's stops for today, with the writes that are still on the phone. */
 export class DeliveryRunStore {
   #workspace;
@@ -50,20 +55,14 @@ export class DeliveryRunStore {
 
   /** In run order. A stop has its `number`, and the `queuedItem` of an outcome not yet sent. */
   get stops() {
-    return (this.resource.data ?? [])
-      .map(stop => this.queuedItems.reduce(applyQueueItem, stop))
-      .filter(stop => isOpen(stop) || isToday(parseISO(stop.statusChangedAt)))
+    return this.queuedItems
+      .reduce(applyQueueItem, this.resource.data ?? [])
+      .filter(isListedToday)
       .sort(
         (a, b) =>
           getSortPosition(a) - getSortPosition(b) || (a.id < b.id ? -1 : 1),
       )
-      .map((stop, index) => ({
-        ...stop,
-        number: index + 1,
-        queuedItem: this.queuedItems.find(
-          item => item.summary?.deliveryId === stop.id,
-        ),
-      }));
+      .map((stop, index) => ({...stop, number: index + 1}));
   }
 
   get openStops() {
@@ -201,12 +200,11 @@ export class DeliveryRunStore {
   }
 
   #buildItem(type, stop, {payload, ...summary}) {
-    const {id: deliveryId, orderId, orderNumber, retailerName, currency} = stop;
     return {
       type,
       clientId: this.#workspace.services.generateId(),
-      payload: {...payload, orderId},
-      summary: {deliveryId, orderNumber, retailerName, currency, ...summary},
+      payload: {...payload, orderId: stop.orderId},
+      summary: {...summary, stop: {...stop, lines: []}},
     };
   }
 
@@ -216,7 +214,9 @@ export class DeliveryRunStore {
     const sentItems = items.filter(item => sentRecords.has(item.clientId));
     if (sentItems.length > 0 && this.resource.data) {
       this.resource.setData(
-        this.resource.data.map(stop => sentItems.reduce(applyQueueItem, stop)),
+        sentItems
+          .reduce(applyQueueItem, this.resource.data)
+          .map(stop => ({...stop, queuedItem: undefined})),
       );
     }
   }

@@ -2,15 +2,9 @@ import {
   createTestStores,
   restartStores,
 } from '../../../test/create-test-stores';
-import {buildStop} from '../../../test/delivery-records';
+import {buildProof, buildStop} from '../../../test/delivery-records';
 import {buildPage, buildRefusal} from '../../../test/fake-server';
 import {DeliveryRunStore} from './delivery-run-store';
-
-const PROOF = {
-  entries: {},
-  receivedBy: 'Shop owner',
-  position: {lat: 12.9716, lng: 77.5946},
-};
 
 const openRun = async (stops = [buildStop()], routes = {}) => {
   const context = await createTestStores({
@@ -60,7 +54,7 @@ test('the run ends with its last stop', async () => {
 test('a stop completed offline is still delivered after a restart', async () => {
   const {store, services} = await openRun();
   services.network.setConnected(false);
-  await store.completeDelivery(store.stops[0], PROOF);
+  await store.completeDelivery(store.stops[0], buildProof());
 
   const {session} = await restartStores(services);
   const restartedStore = session.account.workspace.getStore(DeliveryRunStore);
@@ -76,7 +70,7 @@ test('a sent stop stays delivered when the next load fails', async () => {
   server.routes['GET /deliveries/stops'] = () =>
     Promise.reject(buildRefusal(503, 'server_unavailable'));
 
-  await store.completeDelivery(store.stops[0], PROOF);
+  await store.completeDelivery(store.stops[0], buildProof());
   await account.syncQueue.flush();
 
   expect(store.stops[0]).toMatchObject({
@@ -103,4 +97,70 @@ test('reordering keeps the orders of one shop together', async () => {
   expect(server.listRequests('PUT /deliveries/sequence')[0].body).toEqual({
     deliveryIds: ['delivery-1', 'delivery-0', 'delivery-2'],
   });
+});
+
+describe('after a completion has failed with 409', () => {
+  const openConflictedRun = async listedStops => {
+    const context = await openRun([buildStop({status: 'out'})], {
+      'POST /deliveries': () =>
+        Promise.reject(buildRefusal(409, 'order_status_changed')),
+    });
+    const {store, server, account} = context;
+    const item = await store.completeDelivery(store.stops[0], buildProof());
+    await account.syncQueue.flush();
+    server.routes['GET /deliveries/stops'] = buildPage(listedStops);
+    await store.resource.load();
+    return {...context, item};
+  };
+
+  test('the stop stays listed although the server omits it', async () => {
+    const {store} = await openConflictedRun([]);
+
+    expect(store.stops).toMatchObject([
+      {retailerName: 'Lakshmi Stores', queuedItem: {error: {status: 409}}},
+    ]);
+  });
+
+  test('the run is not out while an outdated list still has the stop', async () => {
+    const {store} = await openConflictedRun([buildStop({status: 'out'})]);
+
+    expect(store.isOut).toBe(false);
+  });
+
+  test('the run stays out for its other stops', async () => {
+    const {store} = await openConflictedRun([
+      buildStop({id: 'delivery-2', orderId: 'order-2', status: 'out'}),
+    ]);
+
+    expect(store.isOut).toBe(true);
+  });
+
+  test('an order that is assigned back is not offered for a second delivery', async () => {
+    const {store} = await openConflictedRun([buildStop({id: 'delivery-2'})]);
+
+    expect(store.stops).toMatchObject([
+      {id: 'delivery-2', status: 'delivered'},
+    ]);
+  });
+
+  test('discarding the completion removes the reassigned stop', async () => {
+    const {store, account, item} = await openConflictedRun([]);
+
+    await account.syncQueue.discard(item.clientId);
+
+    expect(store.stops).toEqual([]);
+  });
+});
+
+test('an unacknowledged failed attempt leaves the next assignment open', async () => {
+  const {store, services} = await openRun();
+  services.network.setConnected(false);
+  await store.recordFailedAttempt(store.stops[0], 'Shop closed');
+
+  store.resource.setData([
+    buildStop({status: 'failed'}),
+    buildStop({id: 'delivery-2'}),
+  ]);
+
+  expect(store.openStops).toMatchObject([{id: 'delivery-2'}]);
 });

@@ -1,4 +1,3 @@
-// Delivered quantities. The server has the same rules; test/vectors/delivery.json holds both.
 import {parseMoney, prorateHalfUp} from '../../utils/money';
 
 export const isOpen = ({status}) => status === 'assigned' || status === 'out';
@@ -6,9 +5,18 @@ export const isOpen = ({status}) => status === 'assigned' || status === 'out';
 export const canStart = ({status, orderStatus}) =>
   status === 'assigned' && orderStatus === 'dispatched';
 
+/** Whether the stop's queued outcome has failed, and waits for a retry or a discard. */
+export const hasSyncError = stop => Boolean(stop.queuedItem?.error);
+
+/** Finds a stop in a newer list. An order that is assigned back has a stop with a new `id`. */
+export const findCurrentStop = (stops, {id, orderId}) =>
+  stops.find(stop => stop.id === id) ??
+  stops.find(stop => stop.orderId === orderId && isOpen(stop));
+
 /**
- * Returns what handing over `qty` units of a stop's `line` comes to. `freeQty` lowers the free
- * units; without it, they are those that `qty` earns.
+ * Returns the free units and net for `qty` units of a stop's `line`. `freeQty` lowers the free
+ * units; without it, they are those that `qty` earns. The server has the same rules, and both
+ * are tested against test/vectors/delivery.json.
  */
 export const calculateDeliveredLine = (line, {qty, freeQty = Infinity}) => {
   const {scheme} = line;

@@ -41,12 +41,12 @@ export const DeliveryConfirmation = observer(({item}) => {
         title={t(`deliveryConfirmation.${item.type}.${outcome}`)}
         message={
           error
-            ? describeQueueError({error})
+            ? describeQueueError({type: item.type, error})
             : t(`deliveryConfirmation.${outcome}Message`)
         }>
         <ListCard>
           <ListRow
-            title={item.summary.retailerName}
+            title={item.summary.stop.retailerName}
             subtitle={describeQueueItem(item)}>
             {!error && (
               <Row style={styles.outcome}>

@@ -12,6 +12,7 @@ import {
 import {useWorkspaceStore} from '../../../hooks';
 import {
   calculateDeliveredLine,
+  findCurrentStop,
   isOpen,
 } from '../../../models/delivery/delivery';
 import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
@@ -24,11 +25,11 @@ import {DeliveryLineRow} from './DeliveryLineRow';
 const DeliveryDetailScreen = observer(({route}) => {
   const {t} = useTranslation();
   const store = useWorkspaceStore(DeliveryRunStore);
-  const currentStop = store.stops.find(
-    ({id}) => id === route.params.deliveryId,
-  );
   // A reassignment removes the stop from the store, and must not erase what was entered.
-  const [stop, setStop] = useState(currentStop);
+  const [stop, setStop] = useState(() =>
+    store.stops.find(({id}) => id === route.params.deliveryId),
+  );
+  const currentStop = findCurrentStop(store.stops, stop);
   if (currentStop && isOpen(currentStop) && currentStop !== stop) {
     setStop(currentStop);
   }

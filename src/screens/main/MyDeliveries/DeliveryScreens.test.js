@@ -1,8 +1,13 @@
 import {act, screen} from '@testing-library/react-native';
-import {buildStop, buildStopLine} from '../../../../test/delivery-records';
+import {
+  buildProof,
+  buildStop,
+  buildStopLine,
+} from '../../../../test/delivery-records';
 import {buildPage, buildRefusal} from '../../../../test/fake-server';
 import {buildOrder} from '../../../../test/records';
 import {renderScreen} from '../../../../test/render-screen';
+import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
 import OrderDetailScreen from '../OrderDetail/OrderDetailScreen';
 import DeliveryHistoryScreen from './DeliveryHistoryScreen';
 import MyDeliveriesScreen from './MyDeliveriesScreen';
@@ -108,6 +113,39 @@ test('a conflict says that the proof is kept', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('a stop whose completion has failed', () => {
+  const renderConflictedRun = async () => {
+    const {workspace, account} = await renderRun(buildStop(), {
+      'POST /deliveries': () =>
+        Promise.reject(buildRefusal(409, 'order_status_changed')),
+    });
+    await screen.findByText('Lakshmi Stores');
+    const store = workspace.getStore(DeliveryRunStore);
+    await act(async () => {
+      await store.completeDelivery(store.stops[0], buildProof());
+      await account.syncQueue.flush();
+    });
+  };
+
+  test('is marked as not sent', async () => {
+    await renderConflictedRun();
+
+    expect(screen.getByText('Not sent')).toBeOnTheScreen();
+  });
+
+  test('is not counted as delivered', async () => {
+    await renderConflictedRun();
+
+    expect(screen.getByText('0 of 1')).toBeOnTheScreen();
+  });
+
+  test('keeps the run from being reported as finished', async () => {
+    await renderConflictedRun();
+
+    expect(screen.queryByText("All of today's stops are done")).toBeNull();
+  });
+});
+
 test('"Not delivered" records a failed attempt with its reason', async () => {
   const route = 'POST /deliveries/failed-attempts';
   const {user, server} = await openFilledForm(buildStop(), {
@@ -151,6 +189,30 @@ test('a reassignment keeps what was entered and says so', async () => {
     await screen.findByText(/no longer assigned to you/),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Received by')).toHaveDisplayValue('Shop owner');
+});
+
+test('the reassignment notice goes when the order is assigned back', async () => {
+  const {server, workspace} = await openFilledForm();
+  server.routes['GET /deliveries/stops'] = buildPage([
+    buildStop({id: 'delivery-2'}),
+  ]);
+
+  await act(() => workspace.getStore(DeliveryRunStore).resource.load());
+
+  expect(screen.queryByText(/no longer assigned to you/)).toBeNull();
+});
+
+test('the order detail explains the 404 of a reassigned order', async () => {
+  await renderScreen(OrderDetailScreen, {
+    role: 'delivery',
+    params: {orderId: 'order-1'},
+    routes: {
+      'GET /orders/order-1': () =>
+        Promise.reject(buildRefusal(404, 'not_found')),
+    },
+  });
+
+  expect(await screen.findByText('No longer your delivery')).toBeOnTheScreen();
 });
 
 test('the order detail leads to the stop', async () => {

@@ -13,6 +13,7 @@ import {
   TrackingNotice,
 } from '../../../components';
 import {useServices, useWorkspaceStore} from '../../../hooks';
+import {hasSyncError} from '../../../models/delivery/delivery';
 import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
 import {runWithToast} from '../../../utils/toasts';
 import {NextStopCard} from './NextStopCard';
@@ -29,7 +30,7 @@ const RunHeader = observer(() => {
       <TrackingNotice />
       <RunMap stops={stops} nextStop={nextStop} />
       {nextStop && <NextStopCard stop={nextStop} isOut={store.isOut} />}
-      {store.openStops.length === 0 && (
+      {store.openStops.length === 0 && !stops.some(hasSyncError) && (
         <Notice tone="success" text={t('delivery.runFinished')} />
       )}
       <OptimizeOrderControl

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {HeroCard, HeroFigure, ProgressBar, Row} from '../../../components';
 import {useServices} from '../../../hooks';
-import {isOpen} from '../../../models/delivery/delivery';
+import {hasSyncError, isOpen} from '../../../models/delivery/delivery';
 import {describeOutcome} from '../../../models/delivery/delivery-labels';
 import {radii, useColors} from '../../../theme';
 import {formatNumber} from '../../../utils/format-number';
@@ -11,29 +11,31 @@ import {formatNumber} from '../../../utils/format-number';
 export const RunProgressCard = ({stops}) => {
   const {t} = useTranslation();
   const countStops = status =>
-    stops.filter(stop => stop.status === status).length;
-  const openCount = stops.filter(isOpen).length;
+    stops.filter(stop => stop.status === status && !hasSyncError(stop)).length;
+  const deliveredCount = countStops('delivered');
+  const failedCount = countStops('failed');
+  const remainingCount = stops.length - deliveredCount - failedCount;
   return (
     <HeroCard>
       <Row spread wrap>
         <HeroFigure
           label={t('orderStatus.delivered')}
           value={t('delivery.progress', {
-            done: countStops('delivered'),
+            done: deliveredCount,
             total: stops.length,
           })}
         />
         <HeroFigure
           label={t('delivery.remaining')}
-          value={formatNumber(openCount)}
+          value={formatNumber(remainingCount)}
         />
         <HeroFigure
           label={t('delivery.notDelivered')}
-          value={formatNumber(countStops('failed'))}
+          value={formatNumber(failedCount)}
         />
       </Row>
       <ProgressBar
-        progress={1 - openCount / stops.length}
+        progress={1 - remainingCount / stops.length}
         tone="onHero"
         trackColor="heroTrack"
       />

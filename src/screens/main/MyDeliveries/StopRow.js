@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Badge, IconTile, ListRow} from '../../../components';
-import {isOpen} from '../../../models/delivery/delivery';
+import {hasSyncError, isOpen} from '../../../models/delivery/delivery';
 import {describeOutcome} from '../../../models/delivery/delivery-labels';
 import {formatTime} from '../../../utils/dates';
 import {formatAmount} from '../../../utils/format-number';
@@ -20,17 +20,14 @@ const getDestination = stop => {
 
 const StopBadge = ({stop}) => {
   const {t} = useTranslation();
-  if (stop.queuedItem?.error) {
-    return <Badge tone="danger" text={t('sync.failed')} />;
-  }
   if (isOpen(stop)) {
     return <Badge text={t('delivery.notDispatched')} />;
   }
+  const queueIcon = hasSyncError(stop)
+    ? 'alert-circle-outline'
+    : 'clock-outline';
   return (
-    <Badge
-      {...describeOutcome(stop)}
-      icon={stop.queuedItem && 'clock-outline'}
-    />
+    <Badge {...describeOutcome(stop)} icon={stop.queuedItem && queueIcon} />
   );
 };
 

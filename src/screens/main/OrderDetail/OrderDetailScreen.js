@@ -27,6 +27,7 @@ import {OrderHistoryCard} from './OrderHistoryCard';
 import {OrderLineRow} from './OrderLineRow';
 import {OrderPartiesCard} from './OrderPartiesCard';
 import {OrderProgressCard} from './OrderProgressCard';
+import {UnassignedOrderState} from './UnassignedOrderState';
 
 const OrderDetailScreen = observer(({navigation, route}) => {
   const {t} = useTranslation();
@@ -35,7 +36,11 @@ const OrderDetailScreen = observer(({navigation, route}) => {
   const resource = useMemo(() => store.createDetail(orderId), [store, orderId]);
   const order = resource.data;
   const proof = order && findDeliveryProof(order);
-  const isBuyer = canOrderAgain(useWorkspace().membership);
+  const {membership} = useWorkspace();
+  const isBuyer = canOrderAgain(membership);
+  if (membership.role === 'delivery' && resource.error?.status === 404) {
+    return <UnassignedOrderState resource={resource} />;
+  }
 
   return (
     <Screen

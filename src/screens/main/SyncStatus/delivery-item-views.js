@@ -11,7 +11,7 @@ const createOutcomeView = icon => ({
   describeError: describeQueueError,
   describe: item => ({
     title: i18next.t(`delivery.queueTitles.${item.type}`, {
-      name: item.summary.retailerName,
+      name: item.summary.stop.retailerName,
     }),
     subtitle: describeQueueItem(item),
     children: item.error && item.summary.photoPath && (
