@@ -95,8 +95,9 @@ def read_retailers(
             company_ids=[link.company_id for link in company_links[retailer.id]],
             distributor_ids=[link.distributor_id for link in distributor_links[retailer.id]],
             active=True,
-            created_by=retailer.created_by,
         )
+        if retailer.created_by_org_id in (*result.company_ids, *result.distributor_ids):
+            result.created_by = retailer.created_by
         if membership.org_type is OrgType.COMPANY:
             [link] = company_links[retailer.id]
             result.area_id, result.area_name = link.area_id, area_names[link.area_id]

@@ -62,4 +62,5 @@ class RetailerRead(ApiModel):
     distributor_ids: list[UUID]
     company_ids: list[UUID]
     active: bool
-    created_by: UUID
+    # Null when the caller may not see the organization that created the shop.
+    created_by: UUID | None = None

@@ -10,10 +10,10 @@ from shelfway.companies.models import Company
 from shelfway.companies.service import select_visible_companies
 from shelfway.core.errors import ForbiddenError
 from shelfway.core.queries import assign_attributes, check_ids_visible, get_changed_values
-from shelfway.distributors.models import Distributor
+from shelfway.distributors.models import CompanyDistributor, Distributor
 from shelfway.distributors.service import select_visible_distributors
 from shelfway.memberships.models import ActiveMembership, OrgType, Role
-from shelfway.retailers.errors import SharedRetailerError
+from shelfway.retailers.errors import SharedLinkError, SharedRetailerError
 from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Retailer
 from shelfway.retailers.schemas import RetailerCreate, RetailerUpdate
 from shelfway.retailers.scope import get_retailer, is_sole_supplier
@@ -87,11 +87,29 @@ def replace_distributor_links(
     ).all()
     for link in links:
         if link.distributor_id not in distributor_ids:
+            if is_used_by_another_company(session, membership, link):
+                raise SharedLinkError()
             session.delete(link)
     session.add_all(
         DistributorRetailer(distributor_id=distributor_id, retailer_id=retailer_id)
         for distributor_id in distributor_ids - {link.distributor_id for link in links}
     )
+
+
+def is_used_by_another_company(
+    session: Session, membership: ActiveMembership, link: DistributorRetailer
+) -> bool:
+    """Return whether deleting `link` would block the shop's orders of another company."""
+    other_company_ids = (
+        select(CompanyRetailer.company_id)
+        .join(CompanyDistributor, CompanyDistributor.company_id == CompanyRetailer.company_id)
+        .where(
+            CompanyRetailer.retailer_id == link.retailer_id,
+            CompanyRetailer.company_id != membership.org_id,
+            CompanyDistributor.distributor_id == link.distributor_id,
+        )
+    )
+    return session.scalar(other_company_ids) is not None
 
 
 def update_retailer(

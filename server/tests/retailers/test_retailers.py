@@ -59,6 +59,34 @@ def test_update_keeps_links_to_distributors_outside_the_scope(network):
     assert set(expect_json(network.retailer.get(path))["distributorIds"]) == distributor_ids
 
 
+def test_company_cannot_unlink_a_distributor_that_another_company_uses(network):
+    competitor = network.add_competitor()
+    competitor.place_order()
+
+    response = competitor.admin.patch(
+        f"/retailers/{network.retailer.org_id}", {"distributorIds": []}
+    )
+
+    assert expect_json(response, 403)["code"] == "shared_link"
+
+
+def test_only_company_of_a_shop_can_unlink_a_shared_distributor(network):
+    network.add_competitor()
+
+    response = network.admin.patch(f"/retailers/{network.retailer.org_id}", {"distributorIds": []})
+
+    assert expect_json(response)["distributorIds"] == []
+
+
+def test_shared_shop_shows_its_creator_only_to_the_creating_company(network):
+    competitor = network.add_competitor()
+    competitor.place_order()
+
+    shops = network.admin.list_items("/retailers") + competitor.admin.list_items("/retailers")
+
+    assert [shop["createdBy"] for shop in shops] == [network.admin.user_id, None]
+
+
 def test_shop_created_by_a_distributor_is_linked_to_its_only_company(network):
     shop = network.distributor.create("/retailers", build_retailer())
 
