@@ -56,6 +56,12 @@ def constrain_text(*, min_length: int = 1, max_length: int) -> StringConstraints
     )
 
 
+def refuse_negative_price(value: object) -> object:
+    if str(value).startswith("-"):
+        raise errors.PriceNotPositiveError()
+    return value
+
+
 def check_price_range(price: int) -> int:
     if price == 0:
         raise errors.PriceNotPositiveError()
@@ -104,5 +110,7 @@ MoneyInput = Annotated[
     report_errors_as(errors.InvalidAmountError),
     WithJsonSchema({"type": "string", "pattern": MONEY_PATTERN}),
 ]
-PriceInput = Annotated[MoneyInput, AfterValidator(check_price_range)]
+PriceInput = Annotated[
+    MoneyInput, BeforeValidator(refuse_negative_price), AfterValidator(check_price_range)
+]
 Money = Annotated[int, PlainSerializer(format_money, return_type=str, when_used="json")]

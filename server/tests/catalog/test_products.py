@@ -20,6 +20,7 @@ def test_another_company_can_use_the_same_sku(network):
     [
         ("0", "Price must be greater than 0"),
         ("10000000", "Price can be at most 9,999,999.99"),
+        ("-5", "Price must be greater than 0"),
         ("1.234", "Enter an amount such as 120 or 120.50"),
     ],
 )
