@@ -1,10 +1,12 @@
 from pathlib import Path
 from typing import Literal
 
+import phonenumbers
 from pydantic import HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_JWT_SECRET_BYTES = 32
+DATABASE_URL_PREFIXES = ("sqlite:///", "postgresql+psycopg://", "postgresql://")
 
 
 class StorageSettings(BaseSettings):
@@ -15,6 +17,21 @@ class StorageSettings(BaseSettings):
     database_url: str = "sqlite:///shelfway.db"
     upload_directory: Path = Path("uploads")
     default_phone_region: str = "IN"
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, url: str) -> str:
+        if not url.startswith(DATABASE_URL_PREFIXES):
+            # The value is not quoted, because it can hold a password.
+            raise ValueError(f"must start with {' or '.join(DATABASE_URL_PREFIXES)}")
+        return url
+
+    @field_validator("default_phone_region")
+    @classmethod
+    def check_phone_region(cls, region: str) -> str:
+        if region not in phonenumbers.SUPPORTED_REGIONS:
+            raise ValueError(f"must be an upper-case ISO 3166 code such as IN, got {region!r}")
+        return region
 
 
 class Settings(StorageSettings):

@@ -15,6 +15,19 @@ def test_serve_refuses_a_31_byte_secret_without_printing_it(run_command):
     assert exit_info.value.code == "JWT_SECRET: Value error, must be at least 32 bytes, got 31"
 
 
+@pytest.mark.parametrize(
+    ("name", "value", "expected_message"),
+    [
+        ("DATABASE_URL", "shelfway.db", "must start with sqlite:///"),
+        ("DATABASE_URL", "sqlite:///missing/shelfway.db", "unable to open database file"),
+        ("DEFAULT_PHONE_REGION", "India", "ISO 3166 code"),
+    ],
+)
+def test_unusable_setting_is_named(run_command, name, value, expected_message):
+    with pytest.raises(SystemExit, match=f"{name}: .*{expected_message}"):
+        run_command("migrate", **{name: value})
+
+
 def test_create_company_makes_its_admin_a_member(run_command, app, api):
     run_command(
         *("create-company", *COMPANY_ARGUMENTS, "--time-zone", "Asia/Kolkata"),
