@@ -2,6 +2,8 @@ from alembic.script import ScriptDirectory
 from sqlalchemy import MetaData, create_engine, func, insert, select
 
 from shelfway.migrations.runner import create_alembic_config, migrate_database
+from tests.support.route_table.records import Records
+from tests.support.route_table.tenants import create_tenant
 
 
 def list_revisions(database_url):
@@ -31,9 +33,14 @@ def copy_tables(source, target, copied_names):
                 target.execute(insert(table), rows)
 
 
+def create_records(network):
+    records = Records(create_tenant(network), "admin")
+    for name in ("scheme_id", "visit_id", "workday_client_id", "survey_id", "photo_id"):
+        getattr(records, name)
+
+
 def test_each_migration_keeps_the_rows_of_the_earlier_tables(create_database, database, network):
-    network.add_scheme()
-    network.advance_order(network.place_order(), "accept", "dispatch")
+    create_records(network)
     database_url = create_database()
     engine = create_engine(database_url)
     copied_names = set()

@@ -26,7 +26,9 @@ def create_http_client(server):
     return httpx.Client(
         base_url=server.url,
         timeout=REQUEST_TIMEOUT_SECONDS,
-        limits=httpx.Limits(max_connections=None, max_keepalive_connections=0),
+        # httpcore's pool can close an idle connection that another thread has just taken.
+        headers={"Connection": "close"},
+        limits=httpx.Limits(max_connections=None),
         trust_env=False,
     )
 
