@@ -4,10 +4,10 @@ from collections import Counter
 from dataclasses import dataclass
 from datetime import date, timedelta
 from itertools import pairwise
-from statistics import median_high
+
+from shelfway.orders.intervals import RECENT_ORDER_DATE_COUNT, calculate_interval_days
 
 MIN_ORDER_DATE_COUNT = 4
-RECENT_ORDER_DATE_COUNT = 9
 OVERDUE_INTERVAL_FACTOR = 2
 
 # The value ordered on each date, oldest first.
@@ -30,9 +30,9 @@ def count_intervals(history: OrderHistory) -> Counter[tuple[date, date]]:
 def estimate_reorder(history: OrderHistory) -> ReorderEstimate:
     """A shop is overdue once more than twice its median interval has passed with no order."""
     dates = list(history)[-RECENT_ORDER_DATE_COUNT:]
-    if len(dates) < MIN_ORDER_DATE_COUNT:
+    interval_days = calculate_interval_days(dates)
+    if interval_days is None or len(dates) < MIN_ORDER_DATE_COUNT:
         return ReorderEstimate(last_order_date=dates[-1])
-    interval_days = median_high((later - earlier).days for earlier, later in pairwise(dates))
     total_value = sum(history[order_date] for order_date in dates)
     return ReorderEstimate(
         last_order_date=dates[-1],

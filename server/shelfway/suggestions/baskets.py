@@ -4,10 +4,10 @@ from collections import Counter
 from collections.abc import Container, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
-from itertools import pairwise
 from statistics import median_low
 from uuid import UUID
 
+from shelfway.orders.intervals import calculate_interval_days
 from shelfway.suggestions.ranking import rank_products
 from shelfway.suggestions.schemas import OrderingHabits, ReasonCode, Suggestion
 
@@ -111,8 +111,3 @@ def describe_habits(history: Sequence[PastOrder]) -> OrderingHabits | None:
         currency=currency,
         interval_days=calculate_interval_days(order.order_date for order in history),
     )
-
-
-def calculate_interval_days(dates: Iterable[date]) -> int | None:
-    gaps = [(later - earlier).days for earlier, later in pairwise(sorted(set(dates)))]
-    return median_low(gaps[-RECENT_ORDER_COUNT:]) if gaps else None
