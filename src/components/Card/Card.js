@@ -1,11 +1,11 @@
-import {Children, Fragment} from 'react';
+import {Children, Fragment, memo} from 'react';
 import {View} from 'react-native';
 import {createStyles, radii, shadows, spacing} from '../../theme';
 import {Row} from '../Stack/Stack';
 import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
 
-export const Divider = () => <View style={useStyles().divider} />;
+export const Divider = memo(() => <View style={useStyles().divider} />);
 
 /** A padded surface. `accessory` sits opposite the `title`. */
 export const Card = ({

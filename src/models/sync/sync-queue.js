@@ -211,6 +211,9 @@ export class SyncQueue {
       item.serverErrorCount + (error.status === 500 ? 1 : 0);
     const hasFailed =
       !isTransient(error) || serverErrorCount >= MAX_SERVER_ERROR_COUNT;
+    if (!hasFailed && serverErrorCount === item.serverErrorCount) {
+      return false;
+    }
     const {status, code, params, serverMessage} = error;
     const updatedItem = {
       ...item,

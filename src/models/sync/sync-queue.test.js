@@ -87,6 +87,15 @@ test.each([0, 401, 429, 502])(
   },
 );
 
+test('a network error does not store the item again', async () => {
+  const {storage, enqueueAndFlush} = createQueue({errors: {a: NETWORK_ERROR}});
+  jest.spyOn(storage, 'setMany');
+
+  await enqueueAndFlush(buildItem('a'));
+
+  expect(storage.setMany).toHaveBeenCalledTimes(1);
+});
+
 test('retries after a delay', async () => {
   const {sent, errors, enqueueAndFlush} = createQueue({
     errors: {a: NETWORK_ERROR},

@@ -1,4 +1,11 @@
-import {action, computed, makeObservable, observableRef, reaction} from 'mobx';
+import {
+  action,
+  compareShallow,
+  computed,
+  makeObservable,
+  observableRef,
+  reaction,
+} from 'mobx';
 
 const CACHE_NAME = 'writeJournal';
 
@@ -18,8 +25,9 @@ export class WriteJournal {
     this.#types = types;
     makeObservable(this, {
       retainedItems: observableRef,
-      queuedItems: computed,
-      items: computed,
+      // Sending an item leaves `items` equal, so a sync recomputes and renders nothing.
+      queuedItems: computed({equals: compareShallow}),
+      items: computed({equals: compareShallow}),
       retain: action,
     });
     this.#disposeReaction = reaction(
@@ -62,8 +70,10 @@ export class WriteJournal {
   }
 
   retain(items) {
-    this.retainedItems = items;
-    this.#workspace.cache.write(CACHE_NAME, this.items);
+    if (!compareShallow(items, this.retainedItems)) {
+      this.retainedItems = items;
+      this.#workspace.cache.write(CACHE_NAME, this.items);
+    }
   }
 
   dispose() {

@@ -1,3 +1,4 @@
+import {computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {
@@ -19,7 +20,11 @@ import {ITEM_VIEWS} from './item-views';
 
 const WaitingItemRow = observer(({item}) => {
   const {t} = useTranslation();
-  const isSending = useAccount().syncQueue.sendingClientId === item.clientId;
+  const {syncQueue} = useAccount();
+  // Observing `sendingClientId` directly would render every row for each item sent.
+  const isSending = computed(
+    () => syncQueue.sendingClientId === item.clientId,
+  ).get();
   const view = ITEM_VIEWS[item.type];
   return (
     <ListRow
