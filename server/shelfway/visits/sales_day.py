@@ -18,7 +18,7 @@ from shelfway.visits.order_history import group_recent_orders
 from shelfway.visits.reading import read_day_records
 from shelfway.visits.schemas import SalesDay, SalesDayOrder, SalesDayRoute, SalesRetailer
 
-# Keeps the response below the 2 MB that the phone can store under one key.
+# Keeps the response, which the phone downloads and parses whole, below 2 MB.
 MAX_RETAILER_COUNT = 1500
 
 
@@ -29,11 +29,13 @@ def read_sales_day(session: Session, membership: ActiveMembership) -> SalesDay:
         select_visible_routes(membership).order_by(SalesRoute.name_key, SalesRoute.id)
     ).all()
     orders = session.scalars(select_visible_orders(membership).filter_by(order_date=today))
+    day_records = read_day_records(session, membership, membership.id, today)
     stop_ids = {retailer_id for route in routes for retailer_id in route.retailer_ids}
-    retailers = list_active_retailers(session, membership, stop_ids)
+    visited_ids = {visit.retailer_id for visit in day_records.visits}
+    retailers = list_active_retailers(session, membership, stop_ids | visited_ids)
     cached_retailers = read_retailers(session, membership, retailers[:MAX_RETAILER_COUNT])
     return SalesDay(
-        **dict(read_day_records(session, membership, membership.id, today)),
+        **dict(day_records),
         work_date=today,
         orders=list(map(SalesDayOrder.model_validate, orders)),
         routes=list(map(SalesDayRoute.model_validate, routes)),
@@ -43,13 +45,13 @@ def read_sales_day(session: Session, membership: ActiveMembership) -> SalesDay:
 
 
 def list_active_retailers(
-    session: Session, membership: ActiveMembership, stop_ids: set[UUID]
+    session: Session, membership: ActiveMembership, priority_ids: set[UUID]
 ) -> Sequence[Retailer]:
-    """List the route stops first, and one shop past the limit if there is one."""
+    """List `priority_ids` first, and one shop past the limit if there is one."""
     return session.scalars(
         select_visible_retailers(membership)
         .where(CompanyRetailer.active)
-        .order_by(Retailer.id.not_in(stop_ids), Retailer.name_key, Retailer.id)
+        .order_by(Retailer.id.not_in(priority_ids), Retailer.name_key, Retailer.id)
         .limit(MAX_RETAILER_COUNT + 1)
     ).all()
 

@@ -47,6 +47,17 @@ def test_retailer_limit_keeps_the_route_stops(team, monkeypatch):
     assert day["hasMoreRetailers"] is True
 
 
+def test_retailer_limit_keeps_the_shops_visited_today(team, monkeypatch):
+    monkeypatch.setattr(sales_day, "MAX_RETAILER_COUNT", 2)
+    team.network.admin.create("/retailers", build_retailer(name="Annapurna Mart"))
+    retailer = team.network.admin.create("/retailers", build_retailer(name="Zenith Mart"))
+    team.check_in(retailerId=retailer["id"])
+
+    names = [retailer["name"] for retailer in get_day(team)["retailers"]]
+
+    assert names == ["Lakshmi Stores", "Zenith Mart"]
+
+
 def test_retailer_lists_its_last_three_orders(team, clock):
     for qty in (1, 2, 3, 4):
         team.sales.create("/orders", team.network.build_order(qty=qty))

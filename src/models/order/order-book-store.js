@@ -44,7 +44,11 @@ export class OrderBookStore {
   }
 
   cancelOrder(orderId) {
-    return this.#applyChange(ordersApi.cancelOrder, orderId);
+    // A sales executive's day is too large to reload for every 'order' change.
+    return this.#workspace.applyChange(
+      [...TOPICS, 'orderCancellation'],
+      ordersApi.cancelOrder(this.#workspace.api, orderId),
+    );
   }
 
   dispatchOrder(orderId) {

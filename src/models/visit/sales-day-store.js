@@ -33,7 +33,7 @@ export class SalesDayStore {
     this.today = getLocalDate(workspace.membership.timeZone);
     this.resource = new Resource(workspace, {
       cacheName: 'salesDay',
-      topics: ['route', 'retailer'],
+      topics: ['route', 'retailer', 'orderCancellation'],
       fetchData: () => this.#fetchDay(),
     });
     makeObservable(this, {
@@ -96,7 +96,7 @@ export class SalesDayStore {
     if (!openVisit) {
       return this.stops.find(stop => stop.status === 'pending');
     }
-    const retailer = this.retailersById.get(openVisit.retailerId) ?? {
+    const retailer = openVisit.retailer ?? {
       id: openVisit.retailerId,
       name: openVisit.retailerName,
     };

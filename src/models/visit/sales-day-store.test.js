@@ -1,3 +1,4 @@
+import {reaction} from 'mobx';
 import {buildRefusal} from '../../../test/fake-server';
 import {
   buildSalesDay,
@@ -9,6 +10,7 @@ import {
   openSalesDay,
   restartSalesDay,
 } from '../../../test/open-sales-day';
+import {OrderBookStore} from '../order/order-book-store';
 import {getVisitFlag} from './visit';
 
 const retailer = buildSalesRetailer();
@@ -70,6 +72,56 @@ test('a visit that the server also lists counts once', async () => {
   await context.day.resource.load();
 
   expect(context.day.records.visits).toMatchObject([{id: 'visit-1'}]);
+});
+
+test("sending the queue does not recompute the day's stops", async () => {
+  const context = await openSalesDay();
+  context.services.network.setConnected(false);
+  await visitShop(context);
+  context.server.routes['GET /sales-day'] = () => new Promise(() => {});
+  const handleChange = jest.fn();
+  const dispose = reaction(() => context.day.stops, handleChange);
+
+  context.services.network.setConnected(true);
+  await context.syncQueue.flush();
+  dispose();
+
+  expect(context.syncQueue.items).toEqual([]);
+  expect(handleChange).not.toHaveBeenCalled();
+});
+
+test('a cancelled order leaves the booked value', async () => {
+  const order = {
+    clientId: 'client-1',
+    retailerId: retailer.id,
+    status: 'submitted',
+    bookedAt: '2027-01-04T04:00:00Z',
+    net: '120.00',
+  };
+  const {stores, server, day} = await openSalesDay({orders: [order]});
+  server.routes['POST /orders/order-1/cancel'] = {};
+  server.routes['GET /sales-day'] = buildSalesDay({
+    orders: [{...order, status: 'cancelled'}],
+  });
+
+  await stores.session.account.workspace
+    .getStore(OrderBookStore)
+    .cancelOrder('order-1');
+  await advanceMinutes(0);
+
+  expect(day.bookedValue).toBe(0);
+});
+
+test('an open visit to an unsaved shop keeps its distributors after a restart', async () => {
+  const context = await openSalesDay();
+  context.services.network.setConnected(false);
+  await context.visits.checkIn(
+    buildSalesRetailer({id: 'retailer-2', distributorIds: ['distributor-2']}),
+  );
+
+  const {day} = await restartSalesDay(context);
+
+  expect(day.currentStop.retailer.distributorIds).toEqual(['distributor-2']);
 });
 
 test('a discarded visit leaves the stop pending', async () => {

@@ -105,6 +105,8 @@ export class VisitStore {
         locationMocked: position.mocked,
       },
       summary: {
+        // A shop found by the server's search is not among the saved ones.
+        retailer,
         retailerName: retailer.name,
         distanceM: hasPin(retailer)
           ? calculateDistanceM(position, retailer)

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import i18next from 'i18next';
+import {compareStructural} from 'mobx';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, IconTile, ListRow} from '../../../components';
 import {useWorkspace} from '../../../hooks';
@@ -33,7 +35,9 @@ export const describeStop = (
       return `${formatCurrency(value, currency)} · ${formatTime(orders.at(-1).bookedAt)}`;
     }
     case 'visited':
-      return describeOutcome(visit);
+      return visit.outcome === 'ordered'
+        ? i18next.t('route.orderVoid')
+        : describeOutcome(visit);
     case 'skipped':
       return skip.reason;
     default:
@@ -56,8 +60,11 @@ export const StopBadge = ({status}) => {
   return <Badge text={t(`stopStatus.${status}`)} tone={STOP_TONES[status]} />;
 };
 
-/** A shop with today's status. A shop off the route has no number, and is never "pending". */
-export const StopRow = ({stop}) => {
+/**
+ * A shop with today's status. A shop off the route has no number, and is never "pending".
+ * Each write rebuilds every `stop`, so the props are compared by value.
+ */
+export const StopRow = memo(({stop}) => {
   // Renders `describeStop` again when the language changes.
   useTranslation();
   const navigation = useNavigation();
@@ -72,4 +79,4 @@ export const StopRow = ({stop}) => {
       onPress={() => navigation.navigate('Visit', {retailer: stop.retailer})}
     />
   );
-};
+}, compareStructural);

@@ -6,6 +6,7 @@ import {
   Header,
   List,
   NoResults,
+  Notice,
   PagedListView,
   Screen,
   SearchField,
@@ -22,23 +23,48 @@ const RetailerRow = observer(({retailer}) => (
 
 const renderRetailer = retailer => <RetailerRow retailer={retailer} />;
 
-const ServerRetailers = ({day}) => {
+const SavedResults = observer(({day, query, onClear}) => {
+  const retailers = day.searchRetailers(query);
+  return retailers.length > 0 ? (
+    <List
+      isGrouped
+      items={retailers}
+      scrollResetKey={query}
+      renderItem={renderRetailer}
+      onRefresh={day.resource.load}
+    />
+  ) : (
+    <NoResults query={query.trim()} onClear={onClear} />
+  );
+});
+
+/** For more shops than the phone saves. With no signal, the same text searches the saved ones. */
+const ServerRetailers = observer(({day}) => {
   const {t} = useTranslation();
+  const {isOnline} = useStores().connectivity;
   const list = useMemo(() => day.createRetailerList(), [day]);
   return (
     <>
       <Toolbar>
         <SearchField list={list} placeholder={t('salesRetailers.search')} />
+        {!isOnline && <Notice text={t('salesRetailers.savedOnly')} />}
       </Toolbar>
-      <PagedListView isGrouped list={list} renderItem={renderRetailer} />
+      {isOnline ? (
+        <PagedListView isGrouped list={list} renderItem={renderRetailer} />
+      ) : (
+        <SavedResults
+          day={day}
+          query={list.searchText}
+          onClear={() => list.setSearchText('')}
+        />
+      )}
     </>
   );
-};
+});
 
 const SavedRetailers = observer(({day}) => {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const retailers = day.searchRetailers(query);
   if (day.retailersById.size === 0) {
     return (
       <EmptyState
@@ -58,17 +84,7 @@ const SavedRetailers = observer(({day}) => {
           onChangeText={setQuery}
         />
       </Toolbar>
-      {retailers.length > 0 ? (
-        <List
-          isGrouped
-          items={retailers}
-          scrollResetKey={query}
-          renderItem={renderRetailer}
-          onRefresh={day.resource.load}
-        />
-      ) : (
-        <NoResults query={query.trim()} onClear={() => setQuery('')} />
-      )}
+      <SavedResults day={day} query={query} onClear={() => setQuery('')} />
     </>
   );
 });
@@ -76,11 +92,10 @@ const SavedRetailers = observer(({day}) => {
 const SalesRetailersScreen = observer(() => {
   const {t} = useTranslation();
   const day = useWorkspaceStore(SalesDayStore);
-  const {isOnline} = useStores().connectivity;
   return (
     <Screen header={<Header title={t('tabs.SalesRetailersTab')} />}>
       <SalesDayView resource={day.resource}>
-        {day.resource.data?.hasMoreRetailers && isOnline ? (
+        {day.resource.data?.hasMoreRetailers ? (
           <ServerRetailers day={day} />
         ) : (
           <SavedRetailers day={day} />
