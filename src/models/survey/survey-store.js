@@ -22,20 +22,28 @@ export class SurveyStore {
     return this.#workspace
       .listQueuedItems('survey')
       .filter(item => !listedClientIds.has(item.clientId))
-      .map(({clientId, payload, error}) => ({
-        ...payload,
-        clientId,
-        syncState: error ? 'failed' : 'waiting',
-      }))
+      .map(({clientId, payload}) => ({...payload, clientId}))
       .reverse();
   }
 
-  isConverted({clientId, convertedRetailerId}) {
-    return (
-      Boolean(convertedRetailerId) ||
-      this.#workspace
-        .listQueuedItems('conversion')
-        .some(item => item.payload.surveyClientId === clientId)
-    );
+  isConverted(survey) {
+    return Boolean(survey.convertedRetailerId ?? this.#findConversion(survey));
+  }
+
+  /** Returns 'failed' or 'waiting' while the survey or its conversion is queued; otherwise null. */
+  getSyncState(survey) {
+    const {syncQueue} = this.#workspace.account;
+    const item =
+      syncQueue.findItem(survey.clientId) ?? this.#findConversion(survey);
+    if (!item) {
+      return null;
+    }
+    return item.error ? 'failed' : 'waiting';
+  }
+
+  #findConversion({clientId}) {
+    return this.#workspace
+      .listQueuedItems('conversion')
+      .find(item => item.payload.surveyClientId === clientId);
   }
 }

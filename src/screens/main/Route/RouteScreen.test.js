@@ -1,8 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 import i18next from 'i18next';
+import {buildPage, buildRefusal} from '../../../../test/fake-server';
 import {
+  buildSalesDay,
   buildSalesRetailer,
   buildSalesRoutes,
+  buildVisit,
 } from '../../../../test/field-records';
 import {renderScreen} from '../../../../test/render-screen';
 import SalesRetailersScreen from '../SalesRetailers/SalesRetailersScreen';
@@ -15,6 +18,10 @@ const renderSalesScreen = (salesDay, ScreenComponent = RouteScreen) =>
     role: 'sales',
     routes: buildSalesRoutes(salesDay),
   });
+
+const refuseWith = (status, code) => () => {
+  throw buildRefusal(status, code);
+};
 
 // An open sheet precedes the footer in the tree.
 const press = async (user, name, role = 'button') =>
@@ -83,6 +90,17 @@ test('a skipped stop shows its status', async () => {
   expect(await screen.findByText('Skipped')).toBeOnTheScreen();
 });
 
+test('a visited stop whose order is void says so', async () => {
+  const visit = buildVisit({
+    checkInAt: new Date().toISOString(),
+    outcome: 'ordered',
+  });
+
+  await renderSalesScreen({visits: [visit]});
+
+  expect(screen.getByText('Order cancelled or refused')).toBeOnTheScreen();
+});
+
 test('a started day shows that tracking is on', async () => {
   const {user} = await renderSalesScreen();
 
@@ -95,6 +113,79 @@ test('a day with no route has its own state', async () => {
   await renderSalesScreen({routes: []});
 
   expect(await screen.findByText('No route today')).toBeOnTheScreen();
+});
+
+test('a failed load shows the route after "Try again"', async () => {
+  const {user, server} = await renderScreen(RouteScreen, {
+    role: 'sales',
+    routes: {
+      ...buildSalesRoutes(),
+      'GET /sales-day': refuseWith(500, 'internal_error'),
+    },
+  });
+  server.routes['GET /sales-day'] = buildSalesDay();
+
+  await press(user, 'Try again');
+
+  expect(await screen.findByText('0 of 1')).toBeOnTheScreen();
+});
+
+describe('a visit that the server refuses with 404', () => {
+  const resendOffRoute = async () => {
+    const context = await renderSalesScreen();
+    context.server.routes['POST /visits'] = refuseWith(404, 'not_found');
+    await press(context.user, 'Check in');
+    await press(context.user, /needs your attention/);
+    await press(context.user, 'Send as an off-route visit');
+    return context;
+  };
+
+  test('is resent without its route', async () => {
+    const {server} = await resendOffRoute();
+
+    const [first, second] = server.listRequests('POST /visits');
+    expect(second.body).toEqual({...first.body, routeId: null});
+  });
+
+  test('names the shop as the cause when the resend is refused too', async () => {
+    await resendOffRoute();
+
+    expect(screen.getByText(/This shop is no longer yours/)).toBeOnTheScreen();
+  });
+});
+
+describe('with more shops than the phone saves', () => {
+  const searchRetailers = async text => {
+    const unsavedRetailer = buildSalesRetailer({
+      id: 'retailer-2',
+      name: 'Zenith Mart',
+    });
+    const context = await renderScreen(SalesRetailersScreen, {
+      role: 'sales',
+      routes: {
+        ...buildSalesRoutes({hasMoreRetailers: true}),
+        'GET /sales-day/retailers': ({params}) =>
+          buildPage(params.search === 'zenith' ? [unsavedRetailer] : []),
+      },
+    });
+    await context.user.paste(screen.getByRole('searchbox'), text);
+    return context;
+  };
+
+  test('the search asks the server', async () => {
+    await searchRetailers('zenith');
+
+    expect(await screen.findByText('Zenith Mart')).toBeOnTheScreen();
+  });
+
+  test('the search text survives a lost signal', async () => {
+    const {services} = await searchRetailers('zenith');
+    await screen.findByText('Zenith Mart');
+
+    await act(async () => services.network.setConnected(false));
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('zenith');
+  });
 });
 
 test('the retailer search matches the phone', async () => {

@@ -24,7 +24,9 @@ import {formatDay} from '../../../utils/dates';
 const SurveyRow = observer(({survey}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isConverted = useWorkspaceStore(SurveyStore).isConverted(survey);
+  const surveys = useWorkspaceStore(SurveyStore);
+  const syncState = surveys.getSyncState(survey);
+  const isConverted = syncState !== 'failed' && surveys.isConverted(survey);
   const badges = {
     failed: <Badge tone="danger" text={t('sync.failed')} />,
     waiting: <Badge icon="clock-outline" text={t('sync.waiting')} />,
@@ -45,9 +47,9 @@ const SurveyRow = observer(({survey}) => {
         t('surveys.brandCount', {count: survey.brandsPresent.length}),
         formatDay(survey.surveyedAt),
       ].join(' · ')}
-      trailing={badges[survey.syncState ?? (isConverted && 'converted')]}
+      trailing={badges[syncState ?? (isConverted && 'converted')]}
       onPress={() =>
-        survey.syncState === 'failed'
+        syncState === 'failed'
           ? navigation.navigate('SyncStatus')
           : navigation.navigate('SurveyDetail', {survey})
       }

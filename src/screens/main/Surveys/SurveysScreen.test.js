@@ -88,3 +88,23 @@ test('a refused survey is edited and resent under its clientId', async () => {
   const [first, second] = server.listRequests('POST /surveys');
   expect(second.body).toEqual({...first.body, shopName: 'Lotus Bazaar'});
 });
+
+test('a refused conversion is edited and resent for the same survey', async () => {
+  const {user, server} = await renderScoutScreen();
+  server.routes['POST /surveys/conversions'] = () => {
+    throw buildRefusal(422, 'invalid_value');
+  };
+  await user.press(await screen.findByText('Green Basket'));
+  await user.press(screen.getByRole('button', {name: 'Add as a retailer'}));
+  await user.paste(screen.getByLabelText("Owner's name"), 'Shop Owner');
+  await user.paste(screen.getByLabelText('Phone'), '9845011111');
+  await user.press(screen.getByRole('button', {name: 'Add retailer'}));
+
+  await user.press(await screen.findByText('Failed'));
+  await user.press(screen.getByRole('button', {name: 'Edit and resend'}));
+  await user.paste(screen.getByLabelText('Phone'), '9845022222');
+  await user.press(screen.getByRole('button', {name: 'Add retailer'}));
+
+  const [first, second] = server.listRequests('POST /surveys/conversions');
+  expect(second.body).toEqual({...first.body, phone: '9845022222'});
+});

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import {formatDateTime} from '../../../utils/dates';
+import {getErrorMessage} from '../../../utils/errors';
 
 const buildView = (icon, getTitle, options) => ({
   icon,
@@ -17,6 +18,16 @@ const buildStopView = (icon, titleKey, options) =>
     options,
   );
 
+/** Returns a `describeError` that explains a 404 with `getText(item)`. */
+const describeNotFoundWith = getText => item =>
+  item.error.status === 404 ? getText(item) : getErrorMessage(item.error);
+
+const describeStopError = describeNotFoundWith(({payload}) =>
+  payload.routeId
+    ? i18next.t('fieldSync.routeNotFound')
+    : i18next.t('fieldSync.shopNotFound'),
+);
+
 /** A route that was deleted or reassigned while the phone was offline must not cost the visit. */
 const getOffRouteConfirmation = ({error, payload}) =>
   error.status === 404 && payload.routeId
@@ -29,12 +40,18 @@ const getOffRouteConfirmation = ({error, payload}) =>
 const retailerView = buildView(
   'store-plus-outline',
   ({summary}) => i18next.t('fieldSync.retailer', {name: summary.shop.name}),
-  {editRoute: 'NewRetailer'},
+  {
+    editRoute: 'NewRetailer',
+    describeError: describeNotFoundWith(() =>
+      i18next.t('fieldSync.choiceNotFound'),
+    ),
+  },
 );
 
 /** @type {Record<string, import('./item-views').ItemView>} */
 export const FIELD_ITEM_VIEWS = {
   visit: buildStopView('map-marker-outline', 'fieldSync.visit', {
+    describeError: describeStopError,
     getConfirmation: getOffRouteConfirmation,
   }),
   checkOut: buildStopView('map-marker-check-outline', 'fieldSync.checkOut'),
@@ -42,7 +59,9 @@ export const FIELD_ITEM_VIEWS = {
     'map-marker-plus-outline',
     'fieldSync.retailerPin',
   ),
-  skip: buildStopView('debug-step-over', 'fieldSync.skip'),
+  skip: buildStopView('debug-step-over', 'fieldSync.skip', {
+    describeError: describeStopError,
+  }),
   workday: buildView('play-circle-outline', () =>
     i18next.t('fieldSync.workday'),
   ),
