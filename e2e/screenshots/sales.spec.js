@@ -1,5 +1,6 @@
 import {TEST_LOGINS} from '../../dev/test-logins';
 import {addMember, createAdmin, getDemoActor} from '../support/api';
+import {createSalesNetwork} from '../support/field';
 import {test} from '../support/fixtures';
 import {photographScreen, photographState} from '../support/photograph';
 
@@ -49,4 +50,31 @@ test('a day with no route', async ({openPhone}) => {
   await photographScreen(phone, 'route-empty');
   await phone.openTab('Retailers');
   await photographState(phone, 'sales-retailers-empty');
+});
+
+test('a route that is loading, then fails', async ({openPhone}) => {
+  const {sales} = await createSalesNetwork();
+  const phone = await openPhone();
+  const heldRoute = new Promise(resolve =>
+    phone.page.route('**/sales-day', resolve),
+  );
+  await phone.signIn(sales);
+  await photographState(phone, 'route-loading');
+  await phone.page.route('**/sales-day', route => route.fulfill({status: 502}));
+  await (await heldRoute).fulfill({status: 502});
+  await phone.expectText('Try again');
+  await photographState(phone, 'route-error');
+});
+
+test('a visit whose route was deleted', async ({openPhone}) => {
+  const {admin, sales} = await createSalesNetwork();
+  const phone = await openPhone(sales);
+  await phone.expectText('Next');
+  const [route] = await admin.listItems('/routes');
+  await phone.setConnected(false);
+  await admin.delete(`/routes/${route.id}`);
+  await phone.press('Check in');
+  await phone.setConnected(true);
+  await phone.press(/needs your attention/);
+  await photographScreen(phone, 'visit-refused');
 });

@@ -13,6 +13,7 @@ import {
   HeroFigure,
   IconButton,
   List,
+  Notice,
   ResourceView,
   Row,
   Screen,
@@ -99,15 +100,13 @@ const DayActivity = ({day, role, onRefresh}) => {
     label: number,
     color: colors[tone],
   }));
-  const lastPositionPins = day.pings
-    .slice(-1)
-    .map(({lat, lng}) => ({
-      id: 'lastPosition',
-      lat,
-      lng,
-      title: t('team.lastPosition'),
-      color: colors.primary,
-    }));
+  const lastPositionPins = day.pings.slice(-1).map(({lat, lng}) => ({
+    id: 'lastPosition',
+    lat,
+    lng,
+    title: t('team.lastPosition'),
+    color: colors.primary,
+  }));
   const isSales = role === 'sales';
   return (
     <List
@@ -143,6 +142,7 @@ const DayActivity = ({day, role, onRefresh}) => {
               style={styles.map}
             />
           )}
+          {entries.length === 0 && <Notice text={t('team.noStops')} />}
         </Column>
       }
     />
