@@ -37,6 +37,12 @@ class EmptyFileError(DomainError):
     field = "file"
 
 
+class NoColumnsError(DomainError):
+    code = "import_no_columns"
+    message = "This file has no columns. Separate them with commas, semicolons or tabs"
+    field = "file"
+
+
 class UnknownSheetError(DomainError):
     code = "import_unknown_sheet"
     message = "The workbook has no sheet named {name}"
@@ -83,6 +89,11 @@ class FormulaError(DomainError):
 class InvalidFlagError(DomainError):
     code = "import_invalid_flag"
     message = "Enter yes or no"
+
+
+class InvalidPackError(DomainError):
+    code = "import_invalid_pack"
+    message = "Enter a whole number such as 1000, or a size with its unit such as 1.5 kg"
 
 
 class TotalRowError(DomainError):

@@ -11,10 +11,9 @@ from shelfway.imports import errors
 from shelfway.imports.columns import ChosenHeaders, HeaderRow, find_header_row
 from shelfway.imports.fields import ImportField
 from shelfway.imports.schemas import ColumnRead, FileLayout
-from shelfway.imports.sheets import Cell, NumberedRow, read_sheets
+from shelfway.imports.sheets import MAX_ROW_COUNT, Cell, NumberedRow, read_sheets
 from shelfway.imports.values import find_decimal_separator, format_cell, parse_price
 
-MAX_ROW_COUNT = 50_000
 MAX_QUOTED_LENGTH = 60
 EXAMPLE_ROW_COUNT = 200
 TOTAL_LABELS = {"total", "totals", "grand total", "subtotal", "sub total", "कुल"}

@@ -1,6 +1,7 @@
 """Reads CSV and XLSX files as rows of cells. The parser libraries load on first use."""
 
 import csv
+import fnmatch
 import io
 import re
 import zipfile
@@ -16,6 +17,7 @@ from shelfway.imports import errors
 
 MAX_IMPORT_BYTES = 10 * 1024 * 1024
 MAX_UNPACKED_BYTES = 80 * 1024 * 1024
+MAX_ROW_COUNT = 50_000
 MAX_SHEET_COUNT = 50
 MAX_COLUMN_COUNT = 100
 # Longer than any valid value, so a truncated one is still refused.
@@ -23,6 +25,7 @@ MAX_CELL_LENGTH = 500
 # The height of an Excel sheet. Empty rows count towards it.
 MAX_SHEET_ROW_COUNT = 1_048_576
 ZIP_SIGNATURE = b"PK\x03\x04"
+CELL_VALUE_TAG = re.compile(rb"<v>[^<]|<is>")
 TEXT_ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "cp1252"]
 DELIMITERS = [",", ";", "\t", "|"]
 DIALECT_SAMPLE_LENGTH = 10_000
@@ -59,28 +62,33 @@ def is_blank(cell: Cell) -> bool:
 def read_sheets(content: bytes) -> list[Sheet]:
     if content.startswith(ZIP_SIGNATURE):
         return read_workbook(content)
-    return [read_csv(content)]
-
-
-def read_csv(content: bytes) -> Sheet:
-    import chardet
-    import clevercsv
-
-    detection = chardet.detect(
-        content, include_encodings=TEXT_ENCODINGS, max_bytes=MAX_IMPORT_BYTES
-    )
-    if detection["encoding"] is None:
-        raise errors.UnreadableFileError()
-    try:
-        # clevercsv raises an error on the NUL character.
-        text = content.decode(detection["encoding"]).replace("\0", "")
-    except UnicodeDecodeError:
-        raise errors.UnreadableFileError() from None
+    text = decode_text(content)
     if not text.strip():
         raise errors.EmptyFileError()
-    dialect = clevercsv.Detector().detect(text[:DIALECT_SAMPLE_LENGTH], delimiters=DELIMITERS)
-    delimiter = (dialect and dialect.delimiter) or ","
-    return Sheet(None, partial(read_csv_cells, text, delimiter))
+    return [Sheet(None, partial(read_csv_cells, text, detect_delimiter(text)))]
+
+
+def decode_text(content: bytes) -> str:
+    import chardet
+
+    result = chardet.detect(content, include_encodings=TEXT_ENCODINGS, max_bytes=MAX_IMPORT_BYTES)
+    if result["encoding"] is None:
+        raise errors.UnreadableFileError()
+    try:
+        return content.decode(result["encoding"])
+    except UnicodeDecodeError:
+        raise errors.UnreadableFileError() from None
+
+
+def detect_delimiter(text: str) -> str:
+    import clevercsv
+
+    # clevercsv raises an error on the NUL character.
+    sample = text[:DIALECT_SAMPLE_LENGTH].replace("\0", "")
+    dialect = clevercsv.Detector().detect(sample, delimiters=DELIMITERS)
+    if dialect is None or not dialect.delimiter:
+        raise errors.NoColumnsError()
+    return dialect.delimiter
 
 
 def read_csv_cells(text: str, delimiter: str) -> Iterator[list[Cell]]:
@@ -98,7 +106,9 @@ def read_workbook(content: bytes) -> list[Sheet]:
     import openpyxl
 
     try:
-        check_unpacked_size(content)
+        with zipfile.ZipFile(io.BytesIO(content)) as archive:
+            check_unpacked_size(archive)
+            check_row_counts(archive)
         workbook = openpyxl.load_workbook(
             io.BytesIO(content), read_only=True, data_only=True, keep_links=False
         )
@@ -107,18 +117,27 @@ def read_workbook(content: bytes) -> list[Sheet]:
     # openpyxl has no base class for the errors that a damaged workbook causes.
     except Exception:
         raise errors.UnreadableFileError() from None
-    return [
+    sheets = [
         Sheet(worksheet.title, partial(read_worksheet_cells, worksheet))
         for worksheet in workbook.worksheets[:MAX_SHEET_COUNT]
         if worksheet.sheet_state == "visible"
     ]
+    return [sheet for sheet in sheets if any(sheet.read_rows())]
 
 
-def check_unpacked_size(content: bytes) -> None:
+def check_unpacked_size(archive: zipfile.ZipFile) -> None:
     # zipfile reads no more of an entry than its declared size.
-    with zipfile.ZipFile(io.BytesIO(content)) as archive:
-        if sum(entry.file_size for entry in archive.infolist()) > MAX_UNPACKED_BYTES:
-            raise errors.WorkbookTooLargeError()
+    if sum(entry.file_size for entry in archive.infolist()) > MAX_UNPACKED_BYTES:
+        raise errors.WorkbookTooLargeError()
+
+
+def check_row_counts(archive: zipfile.ZipFile) -> None:
+    """Refuse a sheet with too many filled rows, which openpyxl needs seconds to count."""
+    for path in fnmatch.filter(archive.namelist(), "xl/worksheets/*.xml"):
+        rows = archive.read(path).split(b"</row>")
+        # One of the rows is the header.
+        if sum(1 for row in rows if CELL_VALUE_TAG.search(row)) > MAX_ROW_COUNT + 1:
+            raise errors.TooManyRowsError()
 
 
 def read_worksheet_cells(worksheet: Any) -> Iterator[list[Cell]]:  # noqa: ANN401

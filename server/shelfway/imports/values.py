@@ -10,7 +10,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from shelfway.core import schemas
 from shelfway.core.error_handlers import convert_validation_error
-from shelfway.core.errors import InvalidAmountError, InvalidValueError, PriceNotPositiveError
+from shelfway.core.errors import InvalidAmountError, PriceNotPositiveError
 from shelfway.imports import errors
 from shelfway.imports.sheets import Cell
 
@@ -135,12 +135,12 @@ def format_degrees(cell: Cell) -> str:
 def parse_pack(cell: Cell) -> object:
     """Return a number of units per case, or a description such as "5 kg" or "10*10" as text."""
     text = parse_numeric_text(cell)
-    if not re.fullmatch(r"[-+]?[0-9][0-9.,]*", text):
+    if not re.fullmatch(r"[-+]?[0-9][0-9., ]*", text):
         return validate_value(LABEL_ADAPTER, text)
-    count = re.fullmatch(r"([0-9]{1,9}|[0-9]{1,3},[0-9]{3})(?:[.,]00?)?", text)
+    count = re.fullmatch(r"([0-9]{1,9}|[0-9]{1,3}[, ][0-9]{3})(?:[.,]00?)?", text)
     if count is None:
-        raise InvalidValueError()
-    return validate_value(QUANTITY_ADAPTER, int(count[1].replace(",", "")))
+        raise errors.InvalidPackError()
+    return validate_value(QUANTITY_ADAPTER, int(re.sub("[, ]", "", count[1])))
 
 
 def remove_currency(text: str) -> str:

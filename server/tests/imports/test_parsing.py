@@ -4,7 +4,7 @@ from datetime import date
 
 import pytest
 
-from shelfway.imports import errors
+from shelfway.imports import errors, sheets
 from shelfway.imports.fields import PRODUCT_FIELDS, RETAILER_FIELDS
 from shelfway.imports.parsing import ParseOptions, parse_file
 from tests.support.spreadsheets import build_workbook, encode_workbook
@@ -99,6 +99,20 @@ def test_chosen_decimal_separator_resolves_an_ambiguous_price():
     assert parse_prices("1.250", decimal_separator=".").rows[0].values["basePrice"] == 1_25
 
 
+@pytest.mark.parametrize("text", ["1000", "1,000", "1 000", "1\u00a0000", "1000.00"])
+def test_pack_size_is_read_as_a_number(text):
+    file = parse_content(f"Name;Price;Pack size\nTea;98;{text}\n")
+
+    assert file.rows[0].values["packSize"] == 1000
+
+
+@pytest.mark.parametrize("text", ["1.000", "1.5"])
+def test_pack_size_that_can_be_a_fraction_refuses_its_row(text):
+    file = parse_content(f"Name;Price;Pack size\nTea;98;{text}\n")
+
+    assert list_refusals(file) == [(2, "import_invalid_pack")]
+
+
 def test_unquoted_comma_refuses_its_row():
     file = parse_content("Name,Price\nTea,98\nOil,1,200\nSalt,20\n")
 
@@ -125,9 +139,42 @@ def test_empty_file_is_refused():
         parse_content(b"")
 
 
+def test_text_without_a_delimiter_is_refused():
+    with pytest.raises(errors.NoColumnsError):
+        parse_content("Name\nTea\nOil\n")
+
+
 def test_file_over_the_row_limit_is_refused():
     with pytest.raises(errors.TooManyRowsError):
         parse_content("Name,Price\n" + "Tea,98\n" * 50_001)
+
+
+def encode_sheet_rows(row_xml, row_count):
+    output = io.BytesIO()
+    with zipfile.ZipFile(output, "w") as archive:
+        archive.writestr("xl/worksheets/sheet1.xml", row_xml * row_count)
+    return output.getvalue()
+
+
+@pytest.mark.parametrize("cell_xml", ["<v>98</v>", "<is><t>Tea</t></is>"])
+def test_workbook_over_the_row_limit_is_refused_before_it_is_loaded(cell_xml):
+    with pytest.raises(errors.TooManyRowsError):
+        parse_content(encode_sheet_rows(f"<row><c>{cell_xml}</c></row>", 50_002))
+
+
+def test_workbook_at_the_row_limit_is_read(monkeypatch):
+    monkeypatch.setattr(sheets, "MAX_ROW_COUNT", 2)
+    workbook = build_workbook([["Name", "Price"], ["Tea", 98], ["Oil", 120]])
+
+    assert len(parse_content(encode_workbook(workbook)).rows) == 2
+
+
+def test_formatted_empty_row_does_not_count_towards_the_row_limit(monkeypatch):
+    monkeypatch.setattr(sheets, "MAX_ROW_COUNT", 1)
+    workbook = build_workbook([["Name", "Price"], ["Tea", 98]])
+    workbook.active["B3"].number_format = "0.00"
+
+    assert len(parse_content(encode_workbook(workbook)).rows) == 1
 
 
 def test_workbook_that_is_huge_once_unpacked_is_refused():
@@ -144,6 +191,13 @@ def test_sheet_with_the_known_headers_is_chosen():
     workbook.create_sheet("Notes", 0).append(["Prices include tax"])
 
     assert parse_content(encode_workbook(workbook)).layout.sheet_name == "Products"
+
+
+def test_empty_sheet_is_not_listed():
+    workbook = build_workbook([["Name", "Price"], ["Tea", 98]])
+    workbook.create_sheet("Sheet2")
+
+    assert parse_content(encode_workbook(workbook)).layout.sheet_names == ["Products"]
 
 
 def test_number_format_keeps_the_leading_zeros_of_a_sku():
