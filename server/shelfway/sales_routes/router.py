@@ -52,7 +52,7 @@ def create_route(
 async def optimize_route(
     body: RouteOptimization, membership: PlannerMembership, database: DatabaseDependency
 ) -> OptimizedRoute:
-    """Suggest a shorter order of the stops. Nothing is saved."""
+    """Suggest a shorter closed tour from the first pinned shop. Shops without a pin go last."""
 
     def read_pins() -> optimization.StopPins:
         with database.begin_read() as session:

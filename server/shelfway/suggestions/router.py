@@ -6,8 +6,13 @@ from fastapi import APIRouter, Query
 from shelfway.core.dependencies import DatabaseDependency
 from shelfway.core.pagination import Page
 from shelfway.memberships.dependencies import TradingMembership
-from shelfway.suggestions.schemas import SuggestedOrder, SuggestedOrderQuery, Suggestion
-from shelfway.suggestions.service import suggest_orders
+from shelfway.suggestions.schemas import (
+    SuggestedOrder,
+    SuggestedOrderQuery,
+    Suggestion,
+    SuggestionQuery,
+)
+from shelfway.suggestions.service import list_suggestions, suggest_orders
 
 router = APIRouter(tags=["suggestions"])
 
@@ -15,13 +20,12 @@ router = APIRouter(tags=["suggestions"])
 @router.get("/retailers/{retailer_id}/suggested-order")
 def get_suggested_order(
     retailer_id: UUID,
-    distributor_id: Annotated[UUID, Query(alias="distributorId")],
+    query: Annotated[SuggestionQuery, Query()],
     membership: TradingMembership,
     database: DatabaseDependency,
 ) -> Page[Suggestion]:
     with database.begin_read() as session:
-        [order] = suggest_orders(session, membership, distributor_id, [retailer_id])
-    return Page(items=order.items)
+        return list_suggestions(session, membership, retailer_id, query)
 
 
 @router.post("/suggested-orders/query")

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
+from shelfway.core.pagination import PageQuery
 from shelfway.core.schemas import ApiModel, Money, remove_duplicates
 
 MAX_RETAILER_COUNT = 200
@@ -27,6 +28,10 @@ class Suggestion(ApiModel):
     purchase_count: int = 0
     recent_order_count: int = 0
     last_order_date: date | None = None
+
+
+class SuggestionQuery(PageQuery):
+    distributor_id: UUID
 
 
 class OrderingHabits(ApiModel):

@@ -3,8 +3,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from shelfway.catalog.models import Product
 from shelfway.catalog.price_lists import select_products_on_sale
+from shelfway.catalog.products import build_search_filter
 from shelfway.core.clock import get_current_time
+from shelfway.core.errors import InvalidValueError
+from shelfway.core.pagination import Page
 from shelfway.core.queries import check_ids_visible, group_rows
 from shelfway.distributors.service import get_distributor
 from shelfway.memberships.models import ActiveMembership
@@ -12,7 +16,29 @@ from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Reta
 from shelfway.retailers.scope import select_visible_retailers
 from shelfway.suggestions import baskets
 from shelfway.suggestions.history import load_histories, load_popularity
-from shelfway.suggestions.schemas import SuggestedOrder
+from shelfway.suggestions.schemas import SuggestedOrder, Suggestion, SuggestionQuery
+
+
+def list_suggestions(
+    session: Session, membership: ActiveMembership, retailer_id: UUID, query: SuggestionQuery
+) -> Page[Suggestion]:
+    """Return one page of a shop's suggested order. A cursor is the page's first product id."""
+    [order] = suggest_orders(session, membership, query.distributor_id, [retailer_id])
+    items = filter_by_search(session, order.items, query.search) if query.search else order.items
+    cursors = [str(item.product_id) for item in items]
+    if query.cursor and query.cursor not in cursors:
+        raise InvalidValueError(field="cursor")
+    start = cursors.index(query.cursor) if query.cursor else 0
+    end = start + query.limit
+    return Page(items=items[start:end], next_cursor=cursors[end] if end < len(items) else None)
+
+
+def filter_by_search(session: Session, items: list[Suggestion], search: str) -> list[Suggestion]:
+    statement = select(Product.id).where(
+        Product.id.in_([item.product_id for item in items]), build_search_filter(search)
+    )
+    matching_ids = set(session.scalars(statement))
+    return [item for item in items if item.product_id in matching_ids]
 
 
 def suggest_orders(

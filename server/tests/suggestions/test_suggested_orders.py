@@ -96,6 +96,42 @@ def test_shop_cannot_read_the_suggestions_of_another_shop(network):
     assert response.status_code == 404
 
 
+def order_oil_and_tea(network):
+    tea_id = network.add_product(name="Assam Tea")["id"]
+    lines = [{"productId": product_id, "qty": 1} for product_id in (network.product_id, tea_id)]
+    network.place_order(lines=lines)
+    return network.product_id, tea_id
+
+
+def get_page(network, **params):
+    path = f"/retailers/{network.retailer.org_id}/suggested-order"
+    return network.retailer.get(path, params={"distributorId": network.distributor.org_id} | params)
+
+
+def list_product_ids(page):
+    return [item["productId"] for item in page["items"]]
+
+
+def test_cursor_continues_after_the_limit(network):
+    oil_id, tea_id = order_oil_and_tea(network)
+
+    first_page = expect_json(get_page(network, limit=1))
+    second_page = expect_json(get_page(network, limit=1, cursor=first_page["nextCursor"]))
+
+    assert (list_product_ids(first_page), list_product_ids(second_page)) == ([oil_id], [tea_id])
+    assert second_page["nextCursor"] is None
+
+
+def test_unknown_cursor_returns_422(network):
+    assert get_page(network, cursor="unknown").status_code == 422
+
+
+def test_search_keeps_the_matching_products(network):
+    _, tea_id = order_oil_and_tea(network)
+
+    assert list_product_ids(expect_json(get_page(network, search="assam"))) == [tea_id]
+
+
 def query_habits(network, actor, retailer_ids):
     body = {"distributorId": network.distributor.org_id, "retailerIds": retailer_ids}
     orders = expect_json(actor.post("/suggested-orders/query", body))["items"]
