@@ -6,6 +6,8 @@ import {formatCurrency, formatNumber} from '../../../utils/format-number';
 import {CartProductRow} from '../Shop/CartProductRow';
 
 export const CartLine = observer(({cart, product, onEditQuantity}) => {
+  // Renders the badge again when the language changes.
+  useTranslation();
   const {currency} = product.company;
   const line = cart.priceProduct(product, cart.getQty(product.id));
   const {qty, net} = line;
