@@ -48,4 +48,12 @@ test('import', async ({openPhone}) => {
   await (await heldRoute).continue();
   await phone.expectText('Import complete');
   await photographScreen(phone, 'import-done');
+
+  await phone.page.unroute('**/imports/products');
+  await phone.press('Done');
+  await phone.press('Import products');
+  await chooseCsvFile(phone, LINES.slice(1, 2));
+  await phone.press('Preview');
+  await phone.expectText('Nothing to import');
+  await photographScreen(phone, 'import-preview-empty');
 });

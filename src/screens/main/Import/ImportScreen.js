@@ -22,13 +22,13 @@ const STEP_VIEWS = {
 };
 
 const describeMainButton = (t, flow, navigation) => {
+  const fileButton = {
+    icon: 'file-upload-outline',
+    onPress: () => runWithToast(() => flow.chooseFile()),
+  };
   switch (flow.step) {
     case 'file':
-      return {
-        icon: 'file-upload-outline',
-        title: t('imports.chooseFile'),
-        onPress: () => runWithToast(() => flow.chooseFile()),
-      };
+      return {...fileButton, title: t('imports.chooseFile')};
     case 'columns':
       return {title: t('imports.preview'), onPress: () => flow.showPreview()};
     case 'preview':
@@ -40,7 +40,7 @@ const describeMainButton = (t, flow, navigation) => {
             }),
             onPress: () => flow.importRows(),
           }
-        : {title: t('imports.nothingToImport'), disabled: true};
+        : {...fileButton, title: t('imports.chooseAnotherFile')};
     default:
       return {title: t('common.done'), onPress: () => navigation.goBack()};
   }

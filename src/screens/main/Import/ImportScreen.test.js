@@ -91,6 +91,58 @@ test('a required field without a column blocks the preview', async () => {
   ).toBeOnTheScreen();
 });
 
+const NO_CHANGES = {createdCount: 0, errorCount: 0, rows: [], errors: []};
+
+test.each([
+  [0, 'This file has no rows below its headers'],
+  [2, '2 rows are already up to date'],
+])(
+  'a preview without changes and with %i unchanged rows says why',
+  async (unchangedCount, expectedText) => {
+    const {user} = await chooseFile(
+      buildResult({...NO_CHANGES, unchangedCount}),
+    );
+
+    await press(user, 'Preview');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+test('a preview without changes leads to another file', async () => {
+  const {user, services} = await chooseFile(buildResult(NO_CHANGES));
+  await press(user, 'Preview');
+  services.documentPicker.setNextFile({name: 'next.csv', content: 'Item,Cost'});
+
+  await press(user, 'Choose another file');
+
+  expect(await screen.findByText('next.csv')).toBeOnTheScreen();
+});
+
+test('choosing a sheet reads that sheet', async () => {
+  const {user, server} = await chooseFile(
+    buildResult({sheetNames: ['North', 'South'], sheetName: 'North'}),
+  );
+
+  await press(user, 'South', 'radio');
+
+  await screen.findByText('Which column holds what?');
+  expect(server.listRequests(ROUTE)[1].body.get('sheetName')).toBe('South');
+});
+
+test('the template has the columns of the import', async () => {
+  const {user, services} = await renderScreen(ImportScreen, {
+    role: 'distributor',
+    params: {kind: 'prices'},
+  });
+
+  await press(user, /Share a template/);
+
+  expect(services.sharing.state.shared[0].content).toBe(
+    '\uFEFFSKU,Name,Price,In stock\r\n',
+  );
+});
+
 test('a file over 10 MB is not sent', async () => {
   const {server} = await chooseFile(
     buildResult(),

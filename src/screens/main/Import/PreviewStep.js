@@ -1,7 +1,15 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Chips, List, Notice, Text, ValueRow} from '../../../components';
+import {
+  Card,
+  Chips,
+  EmptyState,
+  List,
+  Notice,
+  Text,
+  ValueRow,
+} from '../../../components';
 import {formatAreaName} from '../../../models/area/area';
 import {formatCategory} from '../../../models/retailer/category';
 import {formatNumber} from '../../../utils/format-number';
@@ -23,6 +31,9 @@ const describeDefault = (t, field, value) => {
       return value;
   }
 };
+
+const describeUnchanged = (t, count) =>
+  t('imports.unchanged', {count, total: formatNumber(count)});
 
 const DefaultsCard = ({defaults}) => {
   const {t} = useTranslation();
@@ -72,13 +83,7 @@ const PreviewHeader = observer(({flow, outcome, onChange}) => {
     <>
       <OutcomeTabs result={result} value={outcome} onChange={onChange} />
       {unchangedCount > 0 && (
-        <Notice
-          tone="success"
-          text={t('imports.unchanged', {
-            count: unchangedCount,
-            total: formatNumber(unchangedCount),
-          })}
-        />
+        <Notice tone="success" text={describeUnchanged(t, unchangedCount)} />
       )}
       {(isAmbiguous || decimalSeparator) && <SeparatorCard flow={flow} />}
       {outcome === 'create' && defaults.length > 0 && (
@@ -91,7 +96,24 @@ const PreviewHeader = observer(({flow, outcome, onChange}) => {
   );
 });
 
-export const PreviewStep = observer(({flow}) => {
+const NothingToImport = ({unchangedCount}) => {
+  const {t} = useTranslation();
+  const isUpToDate = unchangedCount > 0;
+  return (
+    <EmptyState
+      icon={isUpToDate ? 'check-bold' : 'file-table-outline'}
+      tone="success"
+      title={t('imports.nothingToImport')}
+      message={
+        isUpToDate
+          ? describeUnchanged(t, unchangedCount)
+          : t('imports.onlyHeaders')
+      }
+    />
+  );
+};
+
+const RowList = observer(({flow}) => {
   const {t} = useTranslation();
   const {rows, errors} = flow.result;
   const counts = countOutcomes(flow.result);
@@ -136,5 +158,15 @@ export const PreviewStep = observer(({flow}) => {
         )
       }
     />
+  );
+});
+
+export const PreviewStep = observer(({flow}) => {
+  const {errorCount, unchangedCount} = flow.result;
+  // A chosen separator can be wrong, so its card stays on screen.
+  return flow.changeCount + errorCount > 0 || flow.decimalSeparator ? (
+    <RowList flow={flow} />
+  ) : (
+    <NothingToImport unchangedCount={unchangedCount} />
   );
 });
