@@ -144,10 +144,12 @@ def delete_account(
 def confirm_identity(
     database: Database, caller: Caller, current_password: str | None, address: str
 ) -> None:
-    """Require the current password, unless there is none or a code has just proved the contact."""
+    """Verify `current_password`, which can be None if a code has just proved the contact."""
     with database.begin_write() as session:
         password_hash = session.get_one(User, caller.user_id).password_hash
-        if password_hash is None or service.can_reset_password(session, caller.auth_session_id):
+        if password_hash is None:
+            return
+        if current_password is None and service.can_reset_password(session, caller.auth_session_id):
             return
         service.record_sign_in_attempt(session, identifier=str(caller.user_id), address=address)
     if not passwords.verify_password(current_password or "", password_hash):

@@ -77,6 +77,14 @@ def test_deletion_needs_the_current_password(api):
     assert user.post("/me/deletion", {"currentPassword": "wrong"}).status_code == 422
 
 
+def test_wrong_password_refuses_deletion_after_a_code_sign_in(api):
+    first_session = api.sign_in()
+    first_session.patch("/me", {"password": PASSWORD})
+    user = api.sign_in(first_session.identifier)
+
+    assert user.post("/me/deletion", {"currentPassword": "wrong"}).status_code == 422
+
+
 def test_deletion_ends_the_session(network):
     network.retailer.post("/me/deletion", {})
 
