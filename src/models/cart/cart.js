@@ -1,6 +1,7 @@
 import {
   action,
   computed,
+  computedStruct,
   makeObservable,
   observable,
   observableShallow,
@@ -18,10 +19,18 @@ export class Cart {
 
   #workspace;
   #cacheName;
+  #clock;
 
   constructor(
     workspace,
-    {retailer, distributor, catalogResource, cacheName, replacedClientId},
+    {
+      retailer,
+      distributor,
+      catalogResource,
+      clock,
+      cacheName,
+      replacedClientId,
+    },
   ) {
     Object.assign(this, {
       retailer,
@@ -31,10 +40,11 @@ export class Cart {
     });
     this.#workspace = workspace;
     this.#cacheName = cacheName;
+    this.#clock = clock;
     makeObservable(this, {
       lines: observableShallow,
       note: observable,
-      datesByCompanyId: computed,
+      datesByCompanyId: computedStruct,
       orders: computed,
       totals: computed,
       unavailableLines: computed,
@@ -54,7 +64,7 @@ export class Cart {
     return new Map(
       this.catalog.companies.map(({id, timeZone}) => [
         id,
-        getLocalDate(timeZone),
+        getLocalDate(timeZone, this.#clock.now),
       ]),
     );
   }

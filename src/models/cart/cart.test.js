@@ -1,3 +1,4 @@
+import {autorun} from 'mobx';
 import {createTestStores} from '../../../test/create-test-stores';
 import {
   buildCompany,
@@ -7,6 +8,8 @@ import {
   buildShopRoutes,
 } from '../../../test/records';
 import {ShopStore} from '../shop/shop-store';
+
+jest.useFakeTimers();
 
 const createCart = async (
   catalog,
@@ -63,6 +66,20 @@ test.each([
   );
 
   expect(cart.totals[0].net).toBe(600_00);
+});
+
+test('an open cart drops a scheme that ends at midnight', async () => {
+  jest.setSystemTime(new Date('2027-01-31T23:59:00+05:30'));
+  const {cart} = await createCart({
+    schemes: [buildScheme({endDate: '2027-01-31'})],
+  });
+  const shownNets = [];
+  const stopObserving = autorun(() => shownNets.push(cart.totals[0].net));
+
+  await jest.advanceTimersByTimeAsync(120_000);
+  stopObserving();
+
+  expect(shownNets).toEqual([540_00, 600_00]);
 });
 
 test('an out-of-stock product prevents ordering', async () => {

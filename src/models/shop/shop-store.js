@@ -3,6 +3,7 @@ import {action, makeObservable, observable, reaction, runInAction} from 'mobx';
 import {listDistributors} from '../../services/api/distributors';
 import {memoize} from '../../utils/collections';
 import {Cart} from '../cart/cart';
+import {Clock} from '../data/clock';
 import {fetchAllPages} from '../data/paged-list';
 import {Resource} from '../data/resource';
 import {CatalogResource} from './catalog-resource';
@@ -17,11 +18,13 @@ export class ShopStore {
   distributorIdsByRetailerId = new Map();
 
   #workspace;
+  #clock;
   #carts = new Map();
   #disposers;
 
   constructor(workspace) {
     this.#workspace = workspace;
+    this.#clock = new Clock(workspace.changes);
     this.distributors = new Resource(workspace, {
       cacheName: 'distributors',
       topics: ['distributor'],
@@ -42,7 +45,7 @@ export class ShopStore {
           entry &&
           runInAction(() => this.distributorIdsByRetailerId.merge(entry.value)),
       );
-    this.#disposers = [this.distributors.watch()];
+    this.#disposers = [this.distributors.watch(), () => this.#clock.dispose()];
     if (workspace.membership.role === 'retailer') {
       this.#disposers.push(
         reaction(
@@ -134,6 +137,10 @@ export class ShopStore {
 
   #createCart(options) {
     const catalogResource = this.getCatalogResource(options.distributor.id);
-    return new Cart(this.#workspace, {...options, catalogResource});
+    return new Cart(this.#workspace, {
+      ...options,
+      catalogResource,
+      clock: this.#clock,
+    });
   }
 }
