@@ -1,9 +1,9 @@
 import {createOrder} from '../../services/api/orders';
+import {sendPayloadWith} from '../sync/send-payload';
 
 /** @type {import('../sync/item-types').ItemType} */
 export const orderItemType = {
-  send: (api, item) =>
-    createOrder(api, {...item.payload, clientId: item.clientId}),
+  send: sendPayloadWith(createOrder),
   topics: ['order'],
 };
 

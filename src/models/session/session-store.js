@@ -107,11 +107,9 @@ export class SessionStore {
   }
 
   async #forgetAccount(account) {
-    const {storage, notifications} = this.#root.services;
     await this.#closeAccount(account, {hasExpired: false});
-    await clearAllCaches(storage);
+    await clearAllCaches(this.#root.services.storage);
     await Image.clearDiskCache();
-    await notifications.cancelAll();
     if (account.lock.isEnabled) {
       await account.lock.disable();
     }
@@ -150,11 +148,11 @@ export class SessionStore {
   }
 
   async #closeAccount(account, {hasExpired}) {
-    const {storage, tokenStorage} = this.#root.services;
+    const {storage, tokenStorage, notifications} = this.#root.services;
     account.dispose();
     runInAction(() => Object.assign(this, {account: null, hasExpired}));
     await tokenStorage.clearToken();
     await storage.removeItem(ACCOUNT_KEY);
-    await this.#root.services.notifications.cancelAll();
+    await notifications.cancelAll();
   }
 }
