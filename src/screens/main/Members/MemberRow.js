@@ -1,16 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {Avatar, Badge, ListRow} from '../../../components';
+import {useAccount} from '../../../hooks';
 
 const STATUS_TONES = {invited: 'warning', disabled: 'muted'};
 
 export const MemberRow = ({member, onManage}) => {
   const {t} = useTranslation();
   const {name, identifier, role, status, allowedActions} = member;
+  const isOwn = member.userId === useAccount().user.id;
   const tone = STATUS_TONES[status];
   return (
     <ListRow
       leading={<Avatar name={name} tone={tone} />}
-      title={name || identifier}
+      title={isOwn ? t('members.ownName', {name}) : name || identifier}
       subtitle={[t(`roles.${role}`), name && identifier]
         .filter(Boolean)
         .join(' · ')}

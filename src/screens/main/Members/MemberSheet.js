@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Notice, Sheet, Text} from '../../../components';
-import {useWorkspaceStore} from '../../../hooks';
+import {useWorkspace, useWorkspaceStore} from '../../../hooks';
 import {MemberStore} from '../../../models/member/member-store';
 import {getErrorMessage} from '../../../utils/errors';
 import {showToast} from '../../../utils/toasts';
@@ -17,6 +17,7 @@ const ACTION_VARIANTS = {
 export const MemberSheet = ({member, onClose}) => {
   const {t} = useTranslation();
   const store = useWorkspaceStore(MemberStore);
+  const isOwn = member.id === useWorkspace().membership.id;
   const [error, setError] = useState(null);
 
   const performAction = async action => {
@@ -28,7 +29,7 @@ export const MemberSheet = ({member, onClose}) => {
   return (
     <Sheet isOpen title={member.name || member.identifier} onClose={onClose}>
       <Text>
-        {t(`members.explanations.${member.status}`, {
+        {t(`members.explanations.${isOwn ? 'own' : member.status}`, {
           role: t(`roles.${member.role}`),
         })}
       </Text>

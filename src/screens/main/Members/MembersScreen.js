@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react-lite';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -19,7 +20,7 @@ import {MemberSheet} from './MemberSheet';
 const FILTERS = {all: {}, invited: {status: ['invited']}};
 
 /** The admin's Users and the distributor's Staff. */
-const MembersScreen = ({navigation, route}) => {
+const MembersScreen = observer(({navigation, route}) => {
   const {t} = useTranslation();
   const {orgName} = useWorkspace().membership;
   const store = useWorkspaceStore(MemberStore);
@@ -65,7 +66,9 @@ const MembersScreen = ({navigation, route}) => {
           </EmptyState>
         }
       />
-      <AddButton label={t('members.invite')} onPress={openInvite} />
+      {!list.isEmpty && (
+        <AddButton label={t('members.invite')} onPress={openInvite} />
+      )}
       {managedMember && (
         <MemberSheet
           member={managedMember}
@@ -74,6 +77,6 @@ const MembersScreen = ({navigation, route}) => {
       )}
     </Screen>
   );
-};
+});
 
 export default MembersScreen;
