@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   Badge,
   Button,
@@ -58,10 +58,11 @@ export const CartProductRow = ({
         title={name}
         subtitle={subtitle}
         subtitleColor={subtitleColor}
-        action={control}>
+        action={!isNarrow && control}>
         <Row wrap gap={6} style={styles.amount}>
           <Text variant="rowTitle">{amount}</Text>
           {badgeText && <Badge tone="success" text={badgeText} />}
+          {isNarrow && <View style={styles.inlineControl}>{control}</View>}
         </Row>
       </ListRow>
       <SchemePrompt cart={cart} product={product} qty={qty} />
@@ -69,4 +70,8 @@ export const CartProductRow = ({
   );
 };
 
-const styles = StyleSheet.create({amount: {minHeight: 24, rowGap: 2}});
+const styles = StyleSheet.create({
+  amount: {minHeight: 24, rowGap: 2},
+  // Beside the name, the control would leave it a few letters on a narrow screen.
+  inlineControl: {marginLeft: 'auto'},
+});
