@@ -3,6 +3,7 @@ export * from './AreaField/AreaField';
 export * from './Avatar/Avatar';
 export * from './Badge/Badge';
 export * from './Button/Button';
+export * from './Button/SubmitButton';
 export * from './CallButton/CallButton';
 export * from './Card/Card';
 export * from './ChangeBadge/ChangeBadge';

@@ -1,6 +1,7 @@
 export * from './use-bottom-inset';
 export * from './use-cart';
 export * from './use-is-narrow';
+export * from './use-is-short';
 export * from './use-location-action';
 export * from './use-photo-capture';
 export * from './use-queue-outcome';

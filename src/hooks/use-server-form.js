@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {getErrorMessage} from '../utils/errors';
 
@@ -7,6 +8,7 @@ import {getErrorMessage} from '../utils/errors';
  */
 export const useServerForm = defaultValues => {
   const form = useForm({defaultValues});
+  const pendingSubmissionRef = useRef(null);
 
   const showError = error => {
     const fieldNames = Object.keys(error.fields ?? {}).filter(
@@ -24,14 +26,20 @@ export const useServerForm = defaultValues => {
     }
   };
 
-  const submitWith = save =>
-    form.handleSubmit(async values => {
+  const submitWith = save => {
+    const submit = form.handleSubmit(async values => {
       try {
         await save(values);
       } catch (error) {
         showError(error);
       }
     });
+    // The return key and the button share one submission, so that no request is sent twice.
+    return () =>
+      (pendingSubmissionRef.current ??= submit().finally(
+        () => (pendingSubmissionRef.current = null),
+      ));
+  };
 
   return {...form, submitWith};
 };

@@ -13,7 +13,10 @@ const CONTENT_COLORS = {
   link: 'primary',
 };
 
-/** While the promise that `onPress` returns is pending, shows a spinner and ignores taps. */
+/**
+ * While the promise that `onPress` returns is pending, shows a spinner and ignores taps.
+ * `isLoading` shows the spinner for work that was started elsewhere.
+ */
 export const Button = ({
   title,
   label = title,
@@ -21,27 +24,29 @@ export const Button = ({
   variant = 'primary',
   compact,
   grow,
+  isLoading = false,
   onPress,
   style,
   ...props
 }) => {
   const styles = useStyles();
   const colors = useColors();
-  const [isBusy, setIsBusy] = useState(false);
+  const [isPending, setIsPending] = useState(false);
   // State alone would admit a second tap before the next render.
-  const isBusyRef = useRef(false);
+  const isPendingRef = useRef(false);
+  const isBusy = isPending || isLoading;
   const color = CONTENT_COLORS[variant];
 
   const handlePress = async () => {
-    const result = isBusyRef.current ? null : onPress();
+    const result = isPendingRef.current ? null : onPress();
     if (result?.then) {
-      isBusyRef.current = true;
-      setIsBusy(true);
+      isPendingRef.current = true;
+      setIsPending(true);
       try {
         await result;
       } finally {
-        isBusyRef.current = false;
-        setIsBusy(false);
+        isPendingRef.current = false;
+        setIsPending(false);
       }
     }
   };

@@ -5,6 +5,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {useServerForm} from '../../hooks';
 import {runWithToast} from '../../utils/toasts';
 import {Button} from '../Button/Button';
+import {SubmitButton} from '../Button/SubmitButton';
 import {Field, FieldBox} from '../Field/Field';
 import {FormError} from '../Field/FormError';
 import {Row} from '../Stack/Stack';
@@ -93,9 +94,9 @@ export const CodeEntry = ({onSubmit, onResend}) => {
         </View>
       </Field>
       <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         title={t('account.verify')}
-        disabled={form.formState.isSubmitting}
         onPress={submit}
       />
       <ResendButton onResend={onResend} />

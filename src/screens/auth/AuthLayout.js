@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   Column,
   Header,
@@ -7,17 +7,13 @@ import {
   ScreenContent,
   Text,
 } from '../../components';
-
-// On a shorter screen, the illustration would push the first field under the keyboard.
-const MIN_ILLUSTRATED_HEIGHT = 720;
+import {useIsShort} from '../../hooks';
 
 /** A step of signing in: an illustration, a title and one sentence above the controls. */
 export const AuthLayout = ({icon, title, message, children}) => (
   <Screen header={<Header title="" />}>
     <ScreenContent style={styles.content}>
-      {useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT && (
-        <Illustration icon={icon} />
-      )}
+      {!useIsShort() && <Illustration icon={icon} />}
       <Column gap={8}>
         <Text variant="figure" role="heading" align="center">
           {title}

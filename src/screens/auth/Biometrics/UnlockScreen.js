@@ -9,6 +9,7 @@ import {
   PasswordField,
   Screen,
   SignOutButton,
+  SubmitButton,
 } from '../../../components';
 import {useAccount, useServerForm, useStores} from '../../../hooks';
 import {AuthLayout} from '../AuthLayout';
@@ -43,7 +44,11 @@ const PasswordUnlock = observer(() => {
         onSubmitEditing={submit}
       />
       <FormError control={form.control} />
-      <Button title={t('biometrics.unlock')} onPress={submit} />
+      <SubmitButton
+        control={form.control}
+        title={t('biometrics.unlock')}
+        onPress={submit}
+      />
       {canPromptAgain && (
         <Button
           variant="secondary"

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
   FormError,
   NewPasswordField,
   SignOutButton,
+  SubmitButton,
   TextField,
   linkToNextField,
 } from '../../../components';
@@ -20,7 +20,17 @@ const CompleteAccountScreen = () => {
   const {user} = useAccount();
   const [isNew] = useState(user.name === '');
   const form = useServerForm({name: user.name, password: ''});
-  const submit = form.submitWith(values => session.completeAccount(values));
+  const submit = form.submitWith(async values => {
+    try {
+      await session.completeAccount(values);
+    } catch (error) {
+      // Ten minutes after the code, the server requires the password that the user has forgotten.
+      if (error.code !== 'wrong_current_password') {
+        throw error;
+      }
+      form.setError('root', {message: t('account.resetExpired')});
+    }
+  });
 
   return (
     <AuthLayout
@@ -48,7 +58,11 @@ const CompleteAccountScreen = () => {
         onSubmitEditing={submit}
       />
       <FormError control={form.control} />
-      <Button title={t('account.continue')} onPress={submit} />
+      <SubmitButton
+        control={form.control}
+        title={t('account.continue')}
+        onPress={submit}
+      />
       <SignOutButton variant="link" />
     </AuthLayout>
   );

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button, FormError, IdentifierField} from '../../../components';
+import {FormError, IdentifierField, SubmitButton} from '../../../components';
 import {useServerForm, useStores} from '../../../hooks';
 import {AuthLayout} from '../AuthLayout';
 
@@ -31,7 +31,11 @@ const RequestCodeScreen = ({navigation, route}) => {
         onSubmitEditing={submit}
       />
       <FormError control={form.control} />
-      <Button title={t('signIn.sendCode')} onPress={submit} />
+      <SubmitButton
+        control={form.control}
+        title={t('signIn.sendCode')}
+        onPress={submit}
+      />
     </AuthLayout>
   );
 };

@@ -14,15 +14,17 @@ import {
   Screen,
   ScreenContent,
   Segments,
+  SubmitButton,
   Text,
   linkToNextField,
 } from '../../../components';
-import {useServerForm, useStores} from '../../../hooks';
+import {useIsShort, useServerForm, useStores} from '../../../hooks';
 import {LANGUAGE_NAMES} from '../../../models/language/language-store';
 
 const SignInScreen = observer(({navigation}) => {
   const {t, i18n} = useTranslation();
   const {session, language} = useStores();
+  const isShort = useIsShort();
   const [method, setMethod] = useState('password');
   const form = useServerForm({identifier: '', password: ''});
   const usesPassword = method === 'password';
@@ -53,7 +55,7 @@ const SignInScreen = observer(({navigation}) => {
           style={styles.trailingLink}
         />
         <Column gap={10} style={styles.brand}>
-          <Logo />
+          {!isShort && <Logo />}
           <Text variant="display" role="heading">
             Shelfway
           </Text>
@@ -92,7 +94,8 @@ const SignInScreen = observer(({navigation}) => {
           </>
         )}
         <FormError control={form.control} />
-        <Button
+        <SubmitButton
+          control={form.control}
           title={usesPassword ? t('signIn.action') : t('signIn.sendCode')}
           onPress={submit}
         />

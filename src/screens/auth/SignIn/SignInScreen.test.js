@@ -49,3 +49,29 @@ test('a new code can be requested after 30 seconds', async () => {
     screen.getByRole('button', {name: 'Send a new code'}),
   ).toBeOnTheScreen();
 });
+
+const submitWithReturnKey = async () => {
+  const context = await renderScreen(SignInScreen, {
+    routes: {'POST /auth/login': () => new Promise(() => {})},
+  });
+  const {user} = context;
+  await user.paste(screen.getByLabelText('Email or phone'), 'user@example.com');
+  await user.type(screen.getAllByLabelText('Password').at(-1), 'password', {
+    submitEditing: true,
+  });
+  return context;
+};
+
+test('the return key shows the button as busy', async () => {
+  await submitWithReturnKey();
+
+  expect(screen.getByRole('button', {name: 'Sign in'})).toBeBusy();
+});
+
+test('a tap after the return key sends no second request', async () => {
+  const {user, server} = await submitWithReturnKey();
+
+  await user.press(screen.getByRole('button', {name: 'Sign in'}));
+
+  expect(server.listRequests('POST /auth/login')).toHaveLength(1);
+});

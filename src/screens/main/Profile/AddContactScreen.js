@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
   CodeEntry,
   FormError,
   IdentifierField,
+  SubmitButton,
 } from '../../../components';
 import {useAccount, useServerForm, useStores} from '../../../hooks';
 import {showToast} from '../../../utils/toasts';
@@ -56,7 +56,11 @@ const AddContactScreen = ({navigation, route}) => {
         {...FIELD_PROPS[kind]}
       />
       <FormError control={form.control} />
-      <Button title={t('signIn.sendCode')} onPress={requestCode} />
+      <SubmitButton
+        control={form.control}
+        title={t('signIn.sendCode')}
+        onPress={requestCode}
+      />
     </AuthLayout>
   );
 };

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button, FormError, Sheet, TextField} from '../../../components';
+import {FormError, Sheet, SubmitButton, TextField} from '../../../components';
 import {MAX_NAME_LENGTH} from '../../../constants/limits';
 import {useAccount, useServerForm} from '../../../hooks';
 import {requiredRules} from '../../../utils/validation';
@@ -27,7 +27,11 @@ export const NameSheet = ({onClose}) => {
         onSubmitEditing={submit}
       />
       <FormError control={form.control} />
-      <Button title={t('common.save')} onPress={submit} />
+      <SubmitButton
+        control={form.control}
+        title={t('common.save')}
+        onPress={submit}
+      />
     </Sheet>
   );
 };
