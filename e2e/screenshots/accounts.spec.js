@@ -72,6 +72,8 @@ test('users', async ({openPhone}) => {
   await phone.press(/^Sunfield Scout/);
   await photographState(phone, 'member-sheet');
   await phone.press('Close');
+  await phone.openTab('Pending invites');
+  await photographScreen(phone, 'users-pending');
   await phone.press('Invite a user');
   await photographScreen(phone, 'invite');
 });

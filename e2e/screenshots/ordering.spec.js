@@ -6,6 +6,8 @@ import {photographScreen, photographState} from '../support/photograph';
 
 test('sign-in, workspaces and menu', async ({openPhone}) => {
   const phone = await openPhone();
+  await phone.press('Sign in');
+  await photographState(phone, 'sign-in-invalid');
   await phone.fill({
     'Email or phone': TEST_LOGINS['Two workspaces'],
     Password: TEST_PASSWORD,
@@ -109,4 +111,8 @@ test('offline orders', async ({openPhone}) => {
   await phone.setConnected(true);
   await phone.expectText('Failed');
   await photographScreen(phone, 'sync-status-failed');
+  await network.admin.patch(`/products/${product.id}`, {active: false});
+  await phone.press('Edit and resend');
+  await phone.expectText('No longer sold');
+  await photographScreen(phone, 'edit-queued-order');
 });
