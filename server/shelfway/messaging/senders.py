@@ -4,6 +4,7 @@ from typing import Protocol
 
 import aiosmtplib
 import httpx
+import structlog
 from pydantic import SecretStr
 
 from shelfway.core.settings import Settings
@@ -11,6 +12,8 @@ from shelfway.messaging.errors import MessageNotSentError
 
 # Below the app's 15 s request timeout, so that the user reads the real cause.
 SEND_TIMEOUT_SECONDS = 10
+
+logger = structlog.get_logger()
 
 
 class MailSender(Protocol):
@@ -48,6 +51,7 @@ class SmtpMailSender:
                 timeout=SEND_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
+            logger.warning("mail_not_sent", error_type=type(error).__name__)
             raise MessageNotSentError() from error
 
 
@@ -64,6 +68,7 @@ class HttpGatewaySmsSender:
                 )
             response.raise_for_status()
         except httpx.HTTPError as error:
+            logger.warning("sms_not_sent", error_type=type(error).__name__)
             raise MessageNotSentError() from error
 
 

@@ -65,6 +65,13 @@ def test_exception_is_logged_with_its_type_and_without_its_message(server, datab
     assert "quoted-in-the-message" not in server.log_path.read_text()
 
 
+def test_failed_mail_is_logged_with_its_error_type(server, client):
+    response = client.post("/auth/otp", json={"identifier": generate_email()})
+
+    mail_entry, _request_entry = wait_for_log_entries(server, response, 2)
+    assert (mail_entry["event"], mail_entry["error_type"]) == ("mail_not_sent", "SMTPConnectError")
+
+
 def test_rate_limit_counts_the_address_that_a_local_proxy_forwards(client, database):
     with database.begin_write() as session:
         FAILURES_PER_ADDRESS.record_attempt(session, "192.0.2.1")
