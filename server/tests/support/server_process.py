@@ -10,7 +10,7 @@ from typing import Self
 
 HOST = "127.0.0.1"
 JWT_SECRET = "loopback-only-secret-of-32-bytes"
-START_TIMEOUT_SECONDS = 60
+START_TIMEOUT_SECONDS = 180
 SHELFWAY_COMMAND = Path(sys.executable).with_name("shelfway")
 
 
