@@ -2,7 +2,11 @@ import {createTestStores} from '../../../test/create-test-stores';
 import {buildRefusal} from '../../../test/fake-server';
 import {buildPhotoItem} from './photo-queue-item';
 
-const RECORD_ITEM = {type: 'order', clientId: 'record-1', payload: {}};
+const RECORD_ITEM = {
+  type: 'order',
+  clientId: 'record-1',
+  payload: {bookedAt: '2027-01-04T04:30:00Z'},
+};
 
 /** Queues a record and its photo with no signal. */
 const queueRecordWithPhoto = async routes => {
