@@ -73,6 +73,7 @@ def select_price_list(membership: ActiveMembership) -> AnySelect:
             Product.id.label("product_id"),
             CompanyDistributor.distributor_id,
             Company.currency,
+            PriceListItem.price.is_not(None).label("is_overridden"),
         )
     )
 

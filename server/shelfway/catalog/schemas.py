@@ -55,6 +55,8 @@ class PriceListItemRead(ProductRead):
     distributor_id: UUID
     currency: str
     price: Money
+    # An override stays when the base price changes, even if the two are equal now.
+    is_overridden: bool
     in_stock: bool
 
 

@@ -20,6 +20,18 @@ def test_stock_change_keeps_the_price(network):
     assert expect_json(network.distributor.put(path, {"inStock": False}))["price"] == "110.00"
 
 
+def test_price_equal_to_the_base_price_is_an_override(network):
+    response = network.distributor.put(f"/price-list/{network.product_id}", {"price": "120"})
+
+    assert expect_json(response)["isOverridden"] is True
+
+
+def test_stock_change_is_not_a_price_override(network):
+    response = network.distributor.put(f"/price-list/{network.product_id}", {"inStock": False})
+
+    assert expect_json(response)["isOverridden"] is False
+
+
 def test_admin_sees_only_own_products_of_a_shared_distributor(network):
     network.add_competitor()
 

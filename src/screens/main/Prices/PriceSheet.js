@@ -19,7 +19,7 @@ export const PriceSheet = ({item, onClose}) => {
   const store = useWorkspaceStore(PriceListStore);
   const {productId, name, price, basePrice, currency, inStock} = item;
   const form = useServerForm({
-    price: price === basePrice ? '' : price,
+    price: item.isOverridden ? price : '',
     inStock,
   });
   const submit = form.submitWith(async values => {

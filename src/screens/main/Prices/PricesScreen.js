@@ -20,7 +20,6 @@ import {PriceSheet} from './PriceSheet';
 const PriceRow = ({item, onPress}) => {
   const {t} = useTranslation();
   const {name, sku, brand, price, basePrice, currency, inStock} = item;
-  const isOverridden = price !== basePrice;
   return (
     <ListRow
       leading={<ProductThumbnail product={item} size={48} />}
@@ -28,10 +27,12 @@ const PriceRow = ({item, onPress}) => {
       subtitle={`${sku} · ${brand}`}
       trailing={
         <Column gap={2} style={styles.prices}>
-          <Text variant="rowTitle" color={isOverridden ? 'primary' : 'title'}>
+          <Text
+            variant="rowTitle"
+            color={item.isOverridden ? 'primary' : 'title'}>
             {formatAmount(price, currency)}
           </Text>
-          {isOverridden && (
+          {price !== basePrice && (
             <Text variant="caption" style={styles.basePrice}>
               {formatAmount(basePrice, currency)}
             </Text>
