@@ -9,6 +9,7 @@ import {ListRow} from '../ListRow/ListRow';
 import {PagedListView} from '../PagedListView/PagedListView';
 import {Toolbar} from '../Screen/Screen';
 import {SearchField} from '../SearchField/SearchField';
+import {Segments} from '../Segments/Segments';
 import {Sheet} from '../Sheet/Sheet';
 
 const ICONS = {
@@ -69,7 +70,8 @@ const LocalChoices = ({items, emptyState, renderItem}) => {
 /**
  * Chooses among records with an `id` and a `name`; mount it to open it. They come from `items`,
  * or from the PagedList that `createList` returns. `value` is a record or null, and with
- * `isMultiple` an array. `describeItem` returns the ListRow props of a record.
+ * `isMultiple` an array. `describeItem` returns the ListRow props of a record. A second tab lists
+ * the chosen records of a PagedList, which can be on a later page or deleted.
  */
 export const SelectSheet = ({
   title,
@@ -88,6 +90,10 @@ export const SelectSheet = ({
     isMultiple ? value.map(({id}) => id) : [value?.id],
   );
 
+  // Fixed when the tab opens, so that an unticked record can be ticked again.
+  const [reviewedItems, setReviewedItems] = useState(null);
+  const localItems = reviewedItems ?? items;
+
   const choose = item => {
     if (isMultiple) {
       onChange(
@@ -104,7 +110,7 @@ export const SelectSheet = ({
     const isSelected = selectedIds.has(item.id);
     return (
       <ListRow
-        {...describeItem(item)}
+        {...(reviewedItems ? describeByName(item) : describeItem(item))}
         role={role}
         aria-checked={isSelected}
         trailing={
@@ -122,8 +128,10 @@ export const SelectSheet = ({
     emptyState: (
       <EmptyState
         icon="playlist-plus"
-        title={t('common.nothingToChoose')}
-        message={emptyMessage}
+        title={t(
+          reviewedItems ? 'common.nothingChosen' : 'common.nothingToChoose',
+        )}
+        message={reviewedItems ? undefined : emptyMessage}
       />
     ),
   };
@@ -137,8 +145,23 @@ export const SelectSheet = ({
       footer={
         isMultiple && <Button title={t('common.done')} onPress={onClose} />
       }>
-      {items ? (
-        <LocalChoices items={items} {...listProps} />
+      {isMultiple && createList && (
+        <Toolbar>
+          <Segments
+            options={[
+              {value: 'all', label: t('common.all')},
+              {
+                value: 'chosen',
+                label: t('common.selectedCount', {count: value.length}),
+              },
+            ]}
+            value={reviewedItems ? 'chosen' : 'all'}
+            onChange={tab => setReviewedItems(tab === 'chosen' ? value : null)}
+          />
+        </Toolbar>
+      )}
+      {localItems ? (
+        <LocalChoices items={localItems} {...listProps} />
       ) : (
         <ServerChoices createList={createList} {...listProps} />
       )}

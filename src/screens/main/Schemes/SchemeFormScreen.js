@@ -5,11 +5,14 @@ import {
   Card,
   DateField,
   FormScreen,
+  ProductThumbnail,
+  SelectField,
   TextField,
 } from '../../../components';
 import {MAX_NAME_LENGTH} from '../../../constants/limits';
 import {useServerForm, useWorkspace, useWorkspaceStore} from '../../../hooks';
 import {listChosenAreas} from '../../../models/area/area';
+import {ProductCatalogStore} from '../../../models/product/product-catalog-store';
 import {SchemeStore} from '../../../models/scheme/scheme-store';
 import {
   getSchemeStatus,
@@ -18,7 +21,6 @@ import {
 import {listIds} from '../../../utils/collections';
 import {getLocalDate} from '../../../utils/dates';
 import {showToast} from '../../../utils/toasts';
-import {SchemeProductsField} from './SchemeProductsField';
 import {SchemeTermsCard} from './SchemeTermsCard';
 
 const DEFAULT_DURATION_DAYS = 30;
@@ -35,10 +37,17 @@ const buildNewScheme = timeZone => ({
   endDate: getLocalDate(timeZone, addDays(new Date(), DEFAULT_DURATION_DAYS)),
 });
 
+const describeProduct = product => ({
+  leading: <ProductThumbnail product={product} size={40} />,
+  title: product.name,
+  subtitle: `${product.sku} · ${product.brand}`,
+});
+
 const SchemeFormScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {timeZone} = useWorkspace().membership;
   const store = useWorkspaceStore(SchemeStore);
+  const catalog = useWorkspaceStore(ProductCatalogStore);
   const scheme = route.params?.scheme ?? buildNewScheme(timeZone);
   const form = useServerForm({
     name: scheme.name,
@@ -84,7 +93,19 @@ const SchemeFormScreen = ({navigation, route}) => {
       onSaved={showInList}>
       <SchemeTermsCard control={control} />
       <Card>
-        <SchemeProductsField control={control} />
+        <SelectField
+          isMultiple
+          control={control}
+          name="productIds"
+          rules={{
+            validate: ({length}) =>
+              length > 0 || t('errors.no_scheme_products'),
+          }}
+          label={t('schemes.products')}
+          emptyMessage={t('schemes.noProducts')}
+          createList={() => catalog.createList()}
+          describeItem={describeProduct}
+        />
         <AreaField isMultiple control={control} name="areaIds" />
       </Card>
       <Card>

@@ -1,22 +1,23 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {buildPage} from '../../../../test/fake-server';
+import {buildPage, buildRefusal} from '../../../../test/fake-server';
 import {pressButton} from '../../../../test/press-button';
 import {buildProduct, buildScheme} from '../../../../test/records';
 import {renderScreen} from '../../../../test/render-screen';
 import {ROOT_AREA, buildArea} from '../../../../test/setup-records';
 import SchemesScreen from './SchemesScreen';
 
-const openScheme = async () => {
+const openScheme = async ({areas = [ROOT_AREA], routes} = {}) => {
   const scheme = buildScheme({
     name: '',
     products: [buildProduct()],
-    areas: [ROOT_AREA],
+    areas,
   });
   const context = await renderScreen(SchemesScreen, {
     role: 'admin',
     routes: {
       'GET /schemes': buildPage([scheme]),
       'GET /areas': buildPage([ROOT_AREA, buildArea()]),
+      ...routes,
     },
   });
   await context.user.press(await screen.findByText('10% off'));
@@ -67,4 +68,37 @@ test('ticking an area replaces "All areas"', async () => {
   expect(
     server.listRequests('PATCH /schemes/scheme-1')[0].body.areaIds,
   ).toEqual(['area-1']);
+});
+
+describe('an area that was deleted while the form was open', () => {
+  const areas = [buildArea({id: 'area-2', name: 'South'})];
+
+  test('is refused at its field', async () => {
+    const refusal = buildRefusal(404, 'not_found', {
+      fields: {areaIds: 'This record was not found'},
+      fieldErrors: {areaIds: {code: 'not_found'}},
+    });
+    const {user} = await openScheme({
+      areas,
+      routes: {'PATCH /schemes/scheme-1': () => Promise.reject(refusal)},
+    });
+
+    await pressButton(user, 'Save');
+
+    expect(screen.getByText('This record was not found')).toBeOnTheScreen();
+  });
+
+  test('can be unticked', async () => {
+    const {user, server} = await openScheme({areas});
+    await pressButton(user, 'Areas: South');
+
+    await user.press(screen.getByRole('tab', {name: '1 chosen'}));
+    await user.press(await screen.findByRole('checkbox', {name: /South/}));
+    await pressButton(user, 'Done');
+    await pressButton(user, 'Save');
+
+    expect(
+      server.listRequests('PATCH /schemes/scheme-1')[0].body.areaIds,
+    ).toEqual([]);
+  });
 });
