@@ -38,6 +38,13 @@ export const LinkedDistributors = ({retailer, isEditable}) => {
       t('retailers.unlinked', {name}),
     );
 
+  const describeChoice = distributor => ({
+    ...describeDistributor(distributor),
+    ...(retailer.distributorIds.includes(distributor.id) && {
+      subtitle: t('retailers.alreadyLinked'),
+      disabled: true,
+    }),
+  });
   const renderAction = distributor => {
     const {name, phone} = distributor;
     return isEditable ? (
@@ -80,7 +87,7 @@ export const LinkedDistributors = ({retailer, isEditable}) => {
           title={t('retailers.link')}
           emptyMessage={t('distributors.noneToChoose')}
           createList={() => distributors.createList()}
-          describeItem={describeDistributor}
+          describeItem={describeChoice}
           value={null}
           onChange={link}
           onClose={() => setIsChoosing(false)}
