@@ -12,6 +12,12 @@ test('first run', async ({openPhone}) => {
   const phone = await openPhone(admin);
   await phone.expectText('1 of 4');
   await photographScreen(phone, 'setup-checklist');
+  await phone.press(/^Add a product/);
+  await phone.press('Take a product photo');
+  await phone.getControl('button', 'Retake').waitFor();
+  await photographState(phone, 'product-photo');
+  await phone.press('Back');
+  await phone.press('Discard');
   await phone.openTab('Network');
   await phone.openTab('Retailers');
   await phone.expectText('Add your first retailer');
@@ -53,6 +59,10 @@ test('network', async ({openPhone}) => {
   await phone.fill({'Search by shop, owner or phone': 'Lakshmi Stores'});
   await phone.press(/^Lakshmi Stores/);
   await photographScreen(phone, 'retailer-detail');
+  await phone.press('Link a distributor');
+  await phone.expectText('Already linked');
+  await photographState(phone, 'retailer-link');
+  await phone.press('Close');
   await phone.press(/^Shop location/);
   await photographScreen(phone, 'retailer-pin');
 });
@@ -71,6 +81,8 @@ test('schemes', async ({openPhone}) => {
   await photographState(phone, 'scheme-form-free-units');
   await phone.press(/^Products/);
   await photographScreen(phone, 'scheme-products');
+  await phone.openTab(/chosen$/);
+  await photographState(phone, 'scheme-products-chosen');
 });
 
 test('areas and routes', async ({openPhone}) => {

@@ -28,7 +28,7 @@ export const ConfirmDialog = ({
   return (
     <Overlay justify="center" onClose={onClose}>
       <Column style={styles.dialog}>
-        <Text variant="figure" role="heading">
+        <Text variant="figure" role="heading" numberOfLines={4}>
           {title}
         </Text>
         <Text style={styles.message}>{message}</Text>

@@ -42,7 +42,7 @@ const RouteCard = ({salesRoute, onPress}) => {
         />
       </Row>
       <Divider />
-      <Row gap={spacing.card}>
+      <Row wrap>
         <IconText icon="account-outline" text={salesUserName} />
         <IconText icon="map-marker-outline" text={formatAreaName(areaName)} />
       </Row>

@@ -51,10 +51,10 @@ export const SchemeCard = ({scheme, status, onPress}) => {
             </Text>
           )}
         </Column>
-        <Badge text={terms} tone={TONES[status]} />
       </Row>
       <Divider />
-      <Row gap={spacing.card}>
+      <Row wrap>
+        <Badge text={terms} tone={TONES[status]} />
         <IconText
           icon="calendar-outline"
           text={`${formatDate(startDate)} – ${formatDate(endDate)}`}
