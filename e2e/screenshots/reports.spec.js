@@ -54,6 +54,20 @@ test('reports of a distributor', async ({openPhone}) => {
   await photographState(phone, 'reports-distributor');
   await phone.press(/^Sales by product/);
   await photographScreen(phone, 'report-distributor');
+  await phone.press('Back');
+  await phone.press(/^Market coverage/);
+  await photographScreen(phone, 'report-distributor-coverage');
+});
+
+test('loading states', async ({openPhone}) => {
+  const phone = await openPhone(await getDemoAdmin());
+  // A handler that neither fulfills nor continues leaves the request pending.
+  await phone.page.route(/\/(dashboard\?|reports\/)/, () => {});
+  await phone.openTab('Today');
+  await photographState(phone, 'dashboard-loading');
+  await phone.openTab('Reports');
+  await phone.press(/^Sales by product/);
+  await photographState(phone, 'report-loading');
 });
 
 test('report and insight states', async ({openPhone}) => {

@@ -2,7 +2,8 @@ import {test as baseTest, expect} from '@playwright/test';
 import {Phone} from './phone';
 
 // The browser logs each refused request and closed socket; the app handles those.
-// Victory passes the phone's accessibilityHint to SVG elements, which the DOM does not know.
+// victory-native's primitives always pass accessibilityHint to SVG elements, and React DOM
+// reports that prop as unknown.
 const IGNORED_ERROR_PATTERN =
   /Failed to load resource|WebSocket connection|accessibilityHint accessibilityhint/;
 

@@ -11,11 +11,13 @@ import {createStyles, radii, spacing} from '../../theme';
 import {Card} from '../Card/Card';
 import {Column, Row} from '../Stack/Stack';
 
-/**
- * Pulsing placeholders in the shape of cards. `hasTile` adds the square that leads a row, and
- * `heights` gives each card its own height.
- */
-export const Skeleton = ({heights, count = heights?.length ?? 6, hasTile}) => {
+/** A placeholder for a line of text, or with a larger `height` for a figure or a chart. */
+export const SkeletonBar = ({width = '100%', height = 14}) => (
+  <View style={[useStyles().bar, {width, height}]} />
+);
+
+/** Makes `children`, which are placeholders, pulse and announces them as loading. */
+export const SkeletonGroup = ({children}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const opacity = useSharedValue(1);
@@ -31,21 +33,31 @@ export const Skeleton = ({heights, count = heights?.length ?? 6, hasTile}) => {
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.list, pulseStyle]}>
+      {children}
+    </Animated.View>
+  );
+};
+
+/** Placeholders in the shape of cards. `hasTile` adds the square that leads a row. */
+export const Skeleton = ({count = 6, hasTile}) => {
+  const styles = useStyles();
+  return (
+    <SkeletonGroup>
       {Array.from({length: count}, (_, index) => (
-        <Card key={index} style={{height: heights?.[index]}}>
+        <Card key={index}>
           <Row gap={spacing.gap}>
             {hasTile && <View style={styles.tile} />}
             <Column grow>
               <Row spread>
-                <View style={[styles.bar, styles.titleBar]} />
-                <View style={[styles.bar, styles.valueBar]} />
+                <SkeletonBar width="45%" />
+                <SkeletonBar width="20%" />
               </Row>
-              <View style={[styles.bar, styles.captionBar]} />
+              <SkeletonBar width="65%" height={12} />
             </Column>
           </Row>
         </Card>
       ))}
-    </Animated.View>
+    </SkeletonGroup>
   );
 };
 
@@ -63,8 +75,5 @@ const useStyles = createStyles(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.mutedTint,
   },
-  bar: {height: 14, borderRadius: 7, backgroundColor: colors.mutedTint},
-  titleBar: {width: '45%'},
-  valueBar: {width: '20%'},
-  captionBar: {width: '65%', height: 12},
+  bar: {borderRadius: 7, backgroundColor: colors.mutedTint},
 }));

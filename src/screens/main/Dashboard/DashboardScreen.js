@@ -10,7 +10,6 @@ import {
   SalesChart,
   Screen,
   ScreenContent,
-  Skeleton,
   Text,
   Toolbar,
 } from '../../../components';
@@ -18,10 +17,9 @@ import {useWatch, useWorkspaceStore} from '../../../hooks';
 import {DEFAULT_PERIOD} from '../../../models/report/period';
 import {ReportStore} from '../../../models/report/report-store';
 import {AttentionCard} from './AttentionCard';
+import {DashboardSkeleton} from './DashboardSkeleton';
 import {DashboardTiles} from './DashboardTiles';
 import {SetupChecklist} from './SetupChecklist';
-
-const SKELETON_HEIGHTS = [144, 80, 176, 128];
 
 const DashboardScreen = ({navigation}) => {
   const {t} = useTranslation();
@@ -77,9 +75,7 @@ const DashboardScreen = ({navigation}) => {
           hasCustomRange={false}
         />
       </Toolbar>
-      <ResourceView
-        resource={resource}
-        skeleton={<Skeleton heights={SKELETON_HEIGHTS} />}>
+      <ResourceView resource={resource} skeleton={<DashboardSkeleton />}>
         {renderDashboard}
       </ResourceView>
     </Screen>

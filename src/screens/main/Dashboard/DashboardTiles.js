@@ -20,6 +20,7 @@ import {
   formatPercent,
 } from '../../../utils/format-figures';
 import {formatNumber} from '../../../utils/format-number';
+import {tileStyles} from './tile-styles';
 
 const describeTile = (title, value, change) =>
   [`${title}: ${value}`, change?.label].filter(Boolean).join(', ');
@@ -50,7 +51,7 @@ const ValueTile = ({dashboard, preset, onPress}) => {
     <HeroCard
       label={describeTile(title, value, change)}
       onPress={onPress}
-      style={styles.hero}>
+      style={tileStyles.hero}>
       <Row gap={6}>
         <Icon name="wallet" size={18} color="onHero" />
         <Text variant="label" color="onHero">
@@ -82,7 +83,7 @@ const CountTile = ({title, count, change, icon, fill, color, onPress}) => (
   <Card
     label={describeTile(title, formatNumber(count), change)}
     onPress={onPress}
-    style={[styles.countTile, {backgroundColor: useColors()[fill]}]}>
+    style={[tileStyles.countTile, {backgroundColor: useColors()[fill]}]}>
     <Row spread wrap gap={0}>
       <Text variant="badge" color={color}>
         {title}
@@ -114,7 +115,7 @@ const RateTile = ({dashboard, field, tone, onPress}) => {
     <Card
       label={describeTile(title, formatPercent(rate), change)}
       onPress={onPress}
-      style={styles.rateTile}>
+      style={tileStyles.rateTile}>
       <Column gap={0}>
         <Text variant="caption">{title}</Text>
         <Row spread wrap gap={0}>
@@ -131,13 +132,13 @@ export const DashboardTiles = ({dashboard, preset, onOpenReport}) => {
   const {t} = useTranslation();
   return (
     <>
-      <Row gap={spacing.gap} style={styles.row}>
+      <Row gap={spacing.gap} style={tileStyles.row}>
         <ValueTile
           dashboard={dashboard}
           preset={preset}
           onPress={() => onOpenReport('sales-by-product')}
         />
-        <Column style={styles.counts}>
+        <Column style={tileStyles.counts}>
           <CountTile
             title={t('figures.orderCount')}
             count={dashboard.orderCount}
@@ -162,7 +163,7 @@ export const DashboardTiles = ({dashboard, preset, onOpenReport}) => {
           />
         </Column>
       </Row>
-      <Row gap={spacing.gap} style={styles.row}>
+      <Row gap={spacing.gap} style={tileStyles.row}>
         <RateTile
           dashboard={dashboard}
           field="fillRate"
@@ -181,28 +182,12 @@ export const DashboardTiles = ({dashboard, preset, onOpenReport}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'stretch'},
-  hero: {flex: 1, justifyContent: 'space-between'},
   heroChange: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: radii.badge,
-  },
-  counts: {width: '37%', minWidth: 124},
-  countTile: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: 2,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
-  },
-  rateTile: {
-    flex: 1,
-    justifyContent: 'space-between',
-    gap: 6,
-    paddingVertical: 12,
   },
   shrinking: {flexShrink: 1},
 });

@@ -7,7 +7,6 @@ import {
   PeriodControl,
   ResourceView,
   Screen,
-  Skeleton,
   Toolbar,
 } from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
@@ -17,10 +16,10 @@ import {ReportStore} from '../../../models/report/report-store';
 import {formatDateRange} from '../../../utils/format-figures';
 import {REPORT_DEFINITIONS} from './report-definitions';
 import {ReportContent} from './ReportContent';
+import {ReportSkeleton} from './ReportSkeleton';
 import {ShareCsvButton} from './ShareCsvButton';
 
 const ALL_COMPANIES = 'all';
-const SKELETON_HEIGHTS = [280, 360];
 
 /** Lets a distributor choose among its companies, and all of them if their amounts add up. */
 const CompanyChips = ({report, companyId, onChange}) => {
@@ -93,9 +92,7 @@ const ReportScreen = observer(({route}) => {
           onChange={setCompanyId}
         />
       </Toolbar>
-      <ResourceView
-        resource={resource}
-        skeleton={<Skeleton heights={SKELETON_HEIGHTS} />}>
+      <ResourceView resource={resource} skeleton={<ReportSkeleton />}>
         {data => (
           <ReportContent
             name={name}
