@@ -9,7 +9,8 @@ import {ChartCanvas} from './ChartCanvas';
 
 const BAR_HEIGHT = 12;
 const CORNER_RADIUS = 4;
-const MIN_VISIBLE_SHARE = 0.03;
+// Victory deforms the corners of a shorter bar.
+const MIN_BAR_LENGTH = 2 * CORNER_RADIUS + 1;
 
 /** `share` runs from 0 to 1. */
 const Bar = ({share, tone = 'primary', hasTrack}) => {
@@ -30,7 +31,9 @@ const Bar = ({share, tone = 'primary', hasTrack}) => {
             <VictoryBar
               {...canvasProps}
               horizontal
-              data={[{x: 0, y: Math.max(share, MIN_VISIBLE_SHARE)}]}
+              data={[
+                {x: 0, y: Math.max(share, MIN_BAR_LENGTH / canvasProps.width)},
+              ]}
               domain={{x: [-1, 1], y: [0, 1]}}
               padding={0}
               barWidth={BAR_HEIGHT}
