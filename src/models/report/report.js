@@ -8,10 +8,12 @@ export const calculatePointChange = (value, previousValue) =>
     ? value - previousValue
     : null;
 
-/** Sorts by `name` or by a figure. A row without the figure comes last in both directions. */
+/** Sorts by `label` or by a figure. A row without the figure comes last in both directions. */
 export const sortRows = (rows, {field, isDescending}) => {
   const direction = isDescending ? -1 : 1;
-  const {compare: compareNames} = new Intl.Collator(undefined, {numeric: true});
+  const {compare: compareLabels} = new Intl.Collator(undefined, {
+    numeric: true,
+  });
   return [...rows].sort((first, second) => {
     const [firstValue, secondValue] = [first[field], second[field]];
     if (firstValue === null || secondValue === null) {
@@ -19,15 +21,15 @@ export const sortRows = (rows, {field, isDescending}) => {
     }
     return (
       direction *
-      (field === 'name'
-        ? compareNames(firstValue, secondValue)
+      (field === 'label'
+        ? compareLabels(firstValue, secondValue)
         : firstValue - secondValue)
     );
   });
 };
 
-/** A second press on a column reverses it. Names start ascending, and figures descending. */
+/** A second press on a column reverses it. Labels start ascending, and figures descending. */
 export const toggleSort = (sort, field) => ({
   field,
-  isDescending: sort?.field === field ? !sort.isDescending : field !== 'name',
+  isDescending: sort?.field === field ? !sort.isDescending : field !== 'label',
 });

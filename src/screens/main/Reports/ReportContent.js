@@ -26,7 +26,7 @@ export const ReportContent = ({
     const namedRows = report.rows.map((row, index) => ({
       ...row,
       key: row.id ?? String(index),
-      name: (definition.getName?.(row, t) ?? row.name) || t('reports.unnamed'),
+      label: (definition.getName?.(row, t) ?? row.name) || t('reports.unnamed'),
     }));
     return sort ? sortRows(namedRows, sort) : namedRows;
   }, [report, definition, sort, t]);

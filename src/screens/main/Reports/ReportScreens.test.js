@@ -183,29 +183,46 @@ describe('report', () => {
       screen.getAllByRole('radio').map(chip => chip.props.accessibilityLabel),
     ).toEqual(['Sunfield Foods', 'Zenith']);
   });
+});
 
-  test('a coverage row opens the shops that were not covered', async () => {
-    const totals = {
-      activeRetailerCount: 2,
-      coveredRetailerCount: 1,
-      uncoveredRetailerCount: 1,
-      coverage: 50,
-    };
-    const {user} = await renderScreen(ReportScreen, {
-      role: 'admin',
+describe('coverage', () => {
+  const UNCOVERED_ROUTE = 'GET /reports/coverage/uncovered-retailers';
+  const totals = {
+    activeRetailerCount: 2,
+    coveredRetailerCount: 1,
+    uncoveredRetailerCount: 1,
+    coverage: 50,
+  };
+  const renderCoverage = (role, row) =>
+    renderScreen(ReportScreen, {
+      role,
       params: {name: 'coverage'},
       routes: {
         'GET /reports/coverage': buildReport({
-          rows: [{id: 'area-1', name: 'North', ...totals}],
+          rows: [{...row, ...totals}],
           totals,
         }),
-        'GET /reports/coverage/uncovered-retailers': buildPage([SHOP]),
+        [UNCOVERED_ROUTE]: buildPage([SHOP]),
       },
     });
+
+  test('an area opens the shops that were not covered', async () => {
+    const {user} = await renderCoverage('admin', {id: 'area-1', name: 'North'});
 
     await user.press(getButton(/^North/));
 
     expect(await screen.findByText('Lakshmi Stores')).toBeOnTheScreen();
+  });
+
+  test('a category is shown translated and requested by its API value', async () => {
+    const {user, server} = await renderCoverage('distributor', {
+      id: null,
+      name: 'kiosk',
+    });
+
+    await user.press(getButton(/^Kiosk/));
+
+    expect(getLastParams(server, UNCOVERED_ROUTE).category).toBe('kiosk');
   });
 });
 

@@ -33,7 +33,7 @@ export const ReportSummary = ({name, definition, report, rows}) => {
   );
   const bars = rows.slice(0, MAX_BAR_COUNT).map(row => ({
     id: row.key,
-    name: row.name,
+    name: row.label,
     value: Number(row[chartField]),
     text: formatField(row, chartField, currency, formatCompactAmount),
     tone: definition.getTone?.(row),

@@ -14,8 +14,13 @@ import {formatField} from './report-fields';
 
 const DIGIT_WIDTH = 9.5;
 const MIN_COLUMN_WIDTH = 64;
+// With less room than this for its name, a row has its figures on a second line.
+const MIN_NAME_WIDTH = 96;
 const HEADER_ITEM = {key: 'header', type: 'header'};
 const TOTALS_ITEM = {key: 'totals', type: 'totals'};
+
+const useFontScale = () =>
+  Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
 const SortButton = ({title, field, sort, onSort, style}) => {
   const {t} = useTranslation();
@@ -28,7 +33,7 @@ const SortButton = ({title, field, sort, onSort, style}) => {
       style={[styles.sortButton, style]}>
       <Text
         variant="caption"
-        align={field === 'name' ? 'left' : 'right'}
+        align={field === 'label' ? 'left' : 'right'}
         style={styles.shrinking}>
         {title}
       </Text>
@@ -51,30 +56,38 @@ const TableRow = ({
   hasChevronColumn,
   onPress,
 }) => {
+  const flexBasis = MIN_NAME_WIDTH * useFontScale();
   const Container = onPress ? Touchable : Row;
   return (
-    <Container accessible onPress={onPress} style={styles.row}>
-      <Column grow gap={0}>
+    <Container
+      accessible
+      onPress={onPress}
+      style={[styles.row, styles.wrapping]}>
+      <Column gap={0} style={[styles.name, {flexBasis}]}>
         <Text variant={isTotal ? 'rowTitle' : 'body'} numberOfLines={2}>
           {name}
         </Text>
         {Boolean(caption) && <Text variant="caption">{caption}</Text>}
       </Column>
-      {cells.map(({field, text, width}, index) => (
-        <Text
-          key={field}
-          tabular
-          align="right"
-          variant={isTotal || index === cells.length - 1 ? 'rowTitle' : 'body'}
-          style={{minWidth: width}}>
-          {text}
-        </Text>
-      ))}
-      {hasChevronColumn && (
-        <View style={styles.chevron}>
-          {onPress && <Icon name="chevron-right" size={18} color="muted" />}
-        </View>
-      )}
+      <Row>
+        {cells.map(({field, text, width}, index) => (
+          <Text
+            key={field}
+            tabular
+            align="right"
+            variant={
+              isTotal || index === cells.length - 1 ? 'rowTitle' : 'body'
+            }
+            style={{minWidth: width}}>
+            {text}
+          </Text>
+        ))}
+        {hasChevronColumn && (
+          <View style={styles.chevron}>
+            {onPress && <Icon name="chevron-right" size={18} color="muted" />}
+          </View>
+        )}
+      </Row>
     </Container>
   );
 };
@@ -92,7 +105,7 @@ export const ReportTable = ({
   ...listProps
 }) => {
   const {t} = useTranslation();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const {totals, currency} = report;
   const hasChevronColumn = rows.some(getRowAction);
   // A total is the longest text of its column, so it sets the width.
@@ -107,25 +120,27 @@ export const ReportTable = ({
   }));
 
   const renderHeader = () => (
-    <Row>
+    <Row style={styles.wrapping}>
       <SortButton
         title={nameTitle}
-        field="name"
+        field="label"
         sort={sort}
         onSort={onSort}
         style={styles.nameTitle}
       />
-      {columns.map(({field, width}) => (
-        <SortButton
-          key={field}
-          title={t(`columns.${field}`)}
-          field={field}
-          sort={sort}
-          onSort={onSort}
-          style={{minWidth: width}}
-        />
-      ))}
-      {hasChevronColumn && <View style={styles.chevron} />}
+      <Row>
+        {columns.map(({field, width}) => (
+          <SortButton
+            key={field}
+            title={t(`columns.${field}`)}
+            field={field}
+            sort={sort}
+            onSort={onSort}
+            style={{minWidth: width}}
+          />
+        ))}
+        {hasChevronColumn && <View style={styles.chevron} />}
+      </Row>
     </Row>
   );
 
@@ -138,7 +153,7 @@ export const ReportTable = ({
     return (
       <TableRow
         name={
-          isTotal ? t([`reports.${name}.total`, 'reports.total']) : item.name
+          isTotal ? t([`reports.${name}.total`, 'reports.total']) : item.label
         }
         caption={definition.getCaption?.(figures, t)}
         cells={columns.map(column => ({
@@ -169,9 +184,16 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.inner,
     paddingVertical: 6,
   },
+  wrapping: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.inner,
+    rowGap: 0,
+  },
+  name: {flexGrow: 1},
   sortButton: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -179,7 +201,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 2,
   },
-  nameTitle: {flex: 1, justifyContent: 'flex-start'},
+  nameTitle: {flexGrow: 1, justifyContent: 'flex-start'},
   chevron: {width: 18, marginLeft: -6, marginRight: -6},
   shrinking: {flexShrink: 1},
 });

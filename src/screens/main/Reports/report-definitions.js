@@ -1,4 +1,5 @@
 import {STATUS_TONES} from '../../../models/order/order';
+import {formatCategory} from '../../../models/retailer/category';
 import {formatPercent} from '../../../utils/format-figures';
 
 /**
@@ -10,6 +11,8 @@ import {formatPercent} from '../../../utils/format-figures';
  * - `chartField` and `columns`: the fields of each row.
  * - `getName(row, t)`, `getCaption(row, t)`, `getTone(row)`: optional.
  * - `getDrillDown(row, filters)`: optional; the route and parameters that a row opens.
+ *
+ * Each function receives the row as the API returns it.
  */
 const SALES = {
   section: 'sales',
@@ -23,6 +26,9 @@ const openSubareas = (name, row) => [
   'Report',
   {name, areaId: row.id, title: row.name},
 ];
+
+// A distributor's coverage rows are shop categories, which have no id.
+const getCoverageName = row => (row.id ? row.name : formatCategory(row.name));
 
 export const REPORT_DEFINITIONS = {
   'sales-by-product': {
@@ -77,7 +83,7 @@ export const REPORT_DEFINITIONS = {
     getCaption: (row, t) =>
       t('reports.stopsVisited', {
         visited: row.visitedStopCount,
-        planned: row.plannedStopCount,
+        count: row.plannedStopCount,
       }),
   },
   coverage: {
@@ -89,22 +95,22 @@ export const REPORT_DEFINITIONS = {
     chartField: 'coverage',
     columns: ['uncoveredRetailerCount', 'coverage'],
     initialSort: {field: 'uncoveredRetailerCount', isDescending: true},
+    getName: getCoverageName,
     getCaption: (row, t) =>
       t('reports.shopsCovered', {
         covered: row.coveredRetailerCount,
-        active: row.activeRetailerCount,
+        count: row.activeRetailerCount,
       }),
     getDrillDown: (row, filters) => {
       if (row.hasSubareas) {
         return openSubareas('coverage', row);
       }
-      // A distributor's rows are shop categories, which have no id.
       const rowFilters = row.id
         ? {areaId: row.id, includeSubareas: false}
         : {category: row.name};
       return [
         'UncoveredRetailers',
-        {title: row.name, filters: {...filters, ...rowFilters}},
+        {title: getCoverageName(row), filters: {...filters, ...rowFilters}},
       ];
     },
   },
