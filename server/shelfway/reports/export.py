@@ -72,12 +72,23 @@ COLUMNS: dict[str, dict[str, str]] = {
 
 
 def read_cell(row: ApiModel, field: str) -> CsvCell:
-    value = getattr(row, field)
-    return Decimal(format_money(value)) if field == MONEY_FIELD else value
+    if field == MONEY_FIELD:
+        return Decimal(format_money(getattr(row, field)))
+    value: CsvCell = getattr(row, field)
+    if field == "status":
+        return str(value).replace("_", " ").capitalize()
+    if isinstance(value, bool):
+        return "Yes" if value else "No"
+    return value
 
 
 def export_rows(name: str, scope: ReportScope, rows: Sequence[ApiModel]) -> Response:
-    columns = COLUMNS[name]
+    # Areas belong to companies, so a distributor's rows have none.
+    columns = {
+        field: header
+        for field, header in COLUMNS[name].items()
+        if not (scope.is_distributor and field == "area_name")
+    }
     coverage_group = "Category" if scope.is_distributor else "Area"
     return build_csv_response(
         f"{name}-{scope.period.start}-{scope.period.end}.csv",

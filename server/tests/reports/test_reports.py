@@ -165,6 +165,18 @@ def test_csv_has_a_header_and_a_line_per_row(api, network, name):
     assert len(list_csv_lines(network.admin, name)) == 2
 
 
+def test_status_csv_uses_display_text(network):
+    network.place_order()
+
+    assert list_csv_lines(network.admin, "order-status")[1] == "Submitted,1,600.00,0,0,,Yes"
+
+
+def test_uncovered_shops_csv_of_a_distributor_has_no_area_column(network):
+    lines = list_csv_lines(network.distributor, "coverage/uncovered-retailers")
+
+    assert lines[0] == "Shop,Phone,Last order"
+
+
 def test_uncovered_shops_csv_ignores_the_page_limit(network):
     add_shop(network)
 
