@@ -64,6 +64,7 @@ export const buildInsight = overrides => ({
         from: '2026-12-12',
         to: '2027-01-10',
         areaId: null,
+        areaName: null,
       },
     },
   ],

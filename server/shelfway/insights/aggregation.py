@@ -56,14 +56,19 @@ def load_aggregates(session: Session, scope: ReportScope, registry: SubjectRegis
 def assign_area_labels(
     session: Session, scope: ReportScope, registry: SubjectRegistry
 ) -> dict[UUID, str]:
-    areas = session.scalars(select_visible_areas(scope.membership)).all()
-    parent_ids = {area.parent_id for area in areas}
-    root_id = next(area.id for area in areas if area.parent_id is None)
+    areas = {area.id: area for area in session.scalars(select_visible_areas(scope.membership))}
+    parent_ids = {area.parent_id for area in areas.values()}
     labels = {}
-    for area in areas:
+    for area in areas.values():
         # The orders of an area that has subareas are a row of that area's own report.
-        report_area_id = area.id if area.id in parent_ids else area.parent_id
-        subject = Subject(area.name, None if report_area_id == root_id else report_area_id)
+        report_area = (
+            areas[area.parent_id] if area.parent_id and area.id not in parent_ids else area
+        )
+        subject = (
+            Subject(area.name, report_area.id, report_area.name)
+            if report_area.parent_id
+            else Subject(area.name)
+        )
         labels[area.id] = registry.assign_label("area", area.id, subject)
     return labels
 

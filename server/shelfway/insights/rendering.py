@@ -72,6 +72,7 @@ def render_finding(
             start=finding.day or insight.period_from,
             end=finding.day or insight.period_to,
             area_id=subject.report_area_id if subject else None,
+            area_name=subject.report_area_name if subject else None,
         ),
     )
 

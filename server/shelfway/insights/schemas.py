@@ -26,6 +26,7 @@ class Evidence(ApiModel):
     start: date = Field(alias="from")
     end: date = Field(alias="to")
     area_id: UUID | None = None
+    area_name: str | None = None
 
 
 class InsightItem(ApiModel):

@@ -78,7 +78,7 @@ def create_insight(
         insight = Insight(
             company_id=membership.org_id,
             period_from=body.period_from,
-            period_to=body.period_to,
+            period_to=scope.period.end,
             order_count=aggregates.order_count,
             content=content.model_dump(mode="json"),
         )

@@ -17,8 +17,9 @@ class Subject:
     """What a label stands for. It is kept away from the engines."""
 
     name: str
-    # For an area, the `areaId` of the report that has its row. None is the root.
+    # For an area, the area whose report has its row. None is the root.
     report_area_id: UUID | None = None
+    report_area_name: str | None = None
 
 
 class SubjectRegistry:

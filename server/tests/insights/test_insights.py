@@ -4,12 +4,12 @@ import pytest
 
 from shelfway.insights import service
 from shelfway.insights.engine import generate_findings
-from shelfway.insights.findings import FindingKind
+from shelfway.insights.findings import Finding, FindingKind
 from shelfway.insights.rendering import load_texts
 from tests.support.actors import expect_json
 from tests.support.deliveries import add_executive, build_delivery, send_out_order
 from tests.support.field import build_survey, create_sales_team
-from tests.support.reports import list_placeholders, place_orders, post_insight
+from tests.support.reports import add_shop, list_placeholders, place_orders, post_insight
 
 
 @pytest.mark.parametrize("order_count", [5, 19])
@@ -63,7 +63,38 @@ def test_finding_links_to_its_report_for_the_period(network):
         "from": "2026-12-06",
         "to": "2027-01-04",
         "areaId": None,
+        "areaName": None,
     }
+
+
+def test_finding_on_a_subarea_names_the_area_of_its_report(network, monkeypatch):
+    north_id = network.admin.create("/areas", {"name": "North"})["id"]
+    hills_id = network.admin.create("/areas", {"name": "Hills", "parentId": north_id})["id"]
+    place_orders(add_shop(network, areaId=hills_id), 20)
+    monkeypatch.setattr(
+        service,
+        "generate_findings",
+        lambda aggregates: [
+            Finding(
+                FindingKind.AREA_FELL,
+                labels={"subject": aggregates.areas[0].label},
+                amounts={"difference": 100, "value": 100},
+                rates={"change": -0.5},
+            )
+        ],
+    )
+
+    [item] = expect_json(post_insight(network), 201)["items"]
+
+    assert item["evidence"]["areaName"] == "North"
+
+
+def test_period_that_ends_in_the_future_is_saved_up_to_today(network):
+    place_orders(network, 20)
+
+    insight = expect_json(post_insight(network, end="2027-01-31"), 201)
+
+    assert insight["periodTo"] == "2027-01-04"
 
 
 def test_earlier_results_are_listed_newest_first(network):

@@ -37,13 +37,18 @@ const ICONS_BY_KIND = {
 export const FindingCard = ({finding}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {name, from, to, areaId} = finding.evidence;
+  const {name, from, to, areaId, areaName} = finding.evidence;
   const isOverdueList = name === OVERDUE_EVIDENCE;
   const color = COLORS_BY_TONE[finding.tone];
   const openEvidence = () =>
     isOverdueList
       ? navigation.navigate('OverdueRetailers')
-      : navigation.navigate('Report', {name, areaId, period: {from, to}});
+      : navigation.navigate('Report', {
+          name,
+          areaId,
+          title: areaName,
+          period: {from, to},
+        });
 
   return (
     <Card onPress={openEvidence} style={styles.card}>
