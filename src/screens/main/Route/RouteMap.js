@@ -50,5 +50,5 @@ export const RouteMap = ({stops, currentStopId}) => {
 const styles = StyleSheet.create({
   map: {height: 170, borderRadius: radii.card},
   // Keeps "Check in" in view on a small phone.
-  shortMap: {height: 120},
+  shortMap: {height: 140},
 });

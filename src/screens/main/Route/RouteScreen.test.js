@@ -165,7 +165,11 @@ describe('with more shops than the phone saves', () => {
       routes: {
         ...buildSalesRoutes({hasMoreRetailers: true}),
         'GET /sales-day/retailers': ({params}) =>
-          buildPage(params.search === 'zenith' ? [unsavedRetailer] : []),
+          buildPage(
+            params.search === 'zenith'
+              ? [unsavedRetailer]
+              : [buildSalesRetailer()],
+          ),
       },
     });
     await context.user.paste(screen.getByRole('searchbox'), text);
