@@ -29,7 +29,8 @@ export const buildStopLine = overrides => ({
 });
 
 export const buildStop = overrides => ({
-  ...buildOrderDelivery(),
+  ...buildOrderDelivery({statusChangedAt: new Date().toISOString()}),
+
   position: null,
   orderId: 'order-1',
   orderNumber: 'SF-000001',

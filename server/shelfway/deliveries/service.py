@@ -66,14 +66,14 @@ def get_deliveries(
 
 
 def start_run(session: Session, membership: ActiveMembership, delivery_ids: list[UUID]) -> None:
-    """Mark the waiting deliveries of dispatched orders as out. A replay changes nothing."""
+    """Mark the open deliveries of dispatched orders as out now, those of an earlier run too."""
     get_deliveries(session, membership, delivery_ids)
     rows = session.execute(
         select(Delivery, Order)
         .join(Order)
         .where(
             Delivery.id.in_(delivery_ids),
-            Delivery.status == DeliveryStatus.ASSIGNED,
+            Delivery.status.in_(OPEN_STATUSES),
             Order.status == OrderStatus.DISPATCHED,
         )
     )

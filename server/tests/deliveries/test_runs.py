@@ -52,6 +52,17 @@ def test_finished_stop_leaves_the_run_after_a_day(network, executive, order):
         assert list_stop_values(executive, "orderNumber") == ["SF-000002"]
 
 
+def test_start_renews_a_stop_left_out_by_an_earlier_run(executive, order):
+    start_run(executive)
+    next_day = datetime.now(UTC).replace(microsecond=0) + timedelta(days=1)
+
+    with time_machine.travel(next_day, tick=False):
+        start_run(executive)
+        [changed_at] = list_stop_values(executive, "statusChangedAt")
+
+    assert datetime.fromisoformat(changed_at) == next_day
+
+
 def test_start_marks_only_dispatched_orders_as_out(network, executive, order):
     post_assignment(network, network.advance_order(network.place_order(), "accept"), executive)
 

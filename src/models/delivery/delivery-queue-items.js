@@ -3,7 +3,7 @@ import {
   recordFailedAttempt,
   startRun,
 } from '../../services/api/deliveries';
-import {canStart, findCurrentStop, isOpen} from './delivery';
+import {findCurrentStop, isOpen} from './delivery';
 
 const TOPICS = ['order'];
 
@@ -26,10 +26,10 @@ export const deliveryItemTypes = {
   },
 };
 
-const applyRunStart = (stops, {payload}) =>
+const applyRunStart = (stops, {payload, createdAt}) =>
   stops.map(stop =>
-    payload.deliveryIds.includes(stop.id) && canStart(stop)
-      ? {...stop, status: 'out'}
+    payload.deliveryIds.includes(stop.id) && isOpen(stop)
+      ? {...stop, status: 'out', statusChangedAt: createdAt}
       : stop,
   );
 

@@ -1,10 +1,11 @@
-import {isToday} from 'date-fns/isToday';
-import {parseISO} from 'date-fns/parseISO';
+import {isSameDay} from 'date-fns/isSameDay';
+import {startOfDay} from 'date-fns/startOfDay';
 import i18next from 'i18next';
-import {computed, makeObservable, reaction} from 'mobx';
+import {computed, computedStruct, makeObservable, reaction} from 'mobx';
 import * as deliveriesApi from '../../services/api/deliveries';
 import {groupBy, sumBy} from '../../utils/collections';
 import {serializeMoney} from '../../utils/money';
+import {Clock} from '../data/clock';
 import {PagedList, fetchAllPages} from '../data/paged-list';
 import {Resource} from '../data/resource';
 import {buildPhotoItem} from '../photo/photo-queue-item';
@@ -15,10 +16,16 @@ const TOPICS = ['order'];
 
 const getSortPosition = stop => stop.position ?? Number.MAX_SAFE_INTEGER;
 
-const isListedToday = stop =>
+const isListedOn = (date, stop) =>
   isOpen(stop) ||
   Boolean(stop.queuedItem) ||
-  isToday(parseISO(stop.statusChangedAt));
+  isSameDay(date, stop.statusChangedAt);
+
+/** A run ends at midnight, so a stop that is still out waits for the next run. */
+const expireRun = (date, stop) =>
+  stop.status === 'out' && !isSameDay(date, stop.statusChangedAt)
+    ? {...stop, status: 'assigned'}
+    : stop;
 
 /** A delivery executive's stops for today, with the writes that are still on the phone. */
 export class DeliveryRunStore {
@@ -27,6 +34,8 @@ export class DeliveryRunStore {
 
   constructor(workspace) {
     this.#workspace = workspace;
+    this.clock = new Clock(workspace.changes);
+
     this.resource = new Resource(workspace, {
       cacheName: 'deliveryStops',
       topics: TOPICS,
@@ -34,17 +43,23 @@ export class DeliveryRunStore {
         fetchAllPages(params => deliveriesApi.listStops(workspace.api, params)),
     });
     makeObservable(this, {
+      today: computedStruct,
       queuedItems: computed,
       stops: computed,
       isOut: computed,
     });
     this.#disposers = [
       this.resource.watch(),
+      () => this.clock.dispose(),
       reaction(
         () => this.queuedItems,
         (_items, previousItems) => this.#keepSentItems(previousItems),
       ),
     ];
+  }
+
+  get today() {
+    return startOfDay(this.clock.now);
   }
 
   get queuedItems() {
@@ -57,7 +72,8 @@ export class DeliveryRunStore {
   get stops() {
     return this.queuedItems
       .reduce(applyQueueItem, this.resource.data ?? [])
-      .filter(isListedToday)
+      .filter(stop => isListedOn(this.today, stop))
+      .map(stop => expireRun(this.today, stop))
       .sort(
         (a, b) =>
           getSortPosition(a) - getSortPosition(b) || (a.id < b.id ? -1 : 1),

@@ -42,6 +42,18 @@ test('starting leaves an order that is not dispatched waiting', async () => {
   expect(store.stops.map(stop => stop.status)).toEqual(['out', 'assigned']);
 });
 
+test('a stop left out on an earlier day starts again with the next run', async () => {
+  const {store, services} = await openRun([
+    buildStop({status: 'out', statusChangedAt: '2026-12-01T06:00:00Z'}),
+  ]);
+  services.network.setConnected(false);
+  expect(store.isOut).toBe(false);
+
+  await store.startRun();
+
+  expect(store.isOut).toBe(true);
+});
+
 test('the run ends with its last stop', async () => {
   const {store, services} = await openRun([buildStop({status: 'out'})]);
   services.network.setConnected(false);

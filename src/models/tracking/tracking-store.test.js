@@ -146,3 +146,19 @@ test('a delivery executive pings only while deliveries are out', async () => {
 
   expect(listPingTimes(server)).toEqual(['04:40', '04:45']);
 });
+
+test('a forgotten run stops pinging at midnight', async () => {
+  jest.setSystemTime(new Date(2027, 0, 4, 23, 52));
+  const {server, workspace} = await createTestStores({
+    role: 'delivery',
+    routes: {
+      'GET /deliveries/stops': buildPage([buildStop({status: 'out'})]),
+      'POST /pings': {},
+    },
+  });
+  await workspace.getStore(DeliveryRunStore).resource.load();
+
+  await advanceMinutes(30);
+
+  expect(listPingTimes(server)).toHaveLength(2);
+});

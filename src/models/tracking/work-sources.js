@@ -22,6 +22,7 @@ const createDeliverySource = workspace => {
   return {
     restored: run.resource.restore(),
     getActivity: () => (run.isOut ? 'delivery' : null),
+    update: run.clock.update,
   };
 };
 
