@@ -11,7 +11,7 @@ module.exports = defineConfig({
   fullyParallel: true,
   workers: Number(process.env.E2E_WORKERS ?? 2),
   forbidOnly: Boolean(process.env.CI),
-    // The app's own 15-second timeout can expire on a busy machine. A retry is reported as flaky.
+  // The app's own 15-second timeout can expire on a busy machine. A retry is reported as flaky.
   retries: 1,
   timeout: 180_000,
   expect: {timeout: 20_000},
