@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -27,3 +27,22 @@ def select_path_ids(area_id: IdOrParameter) -> Select[UUID]:
         select(Area.id, Area.parent_id).join(ancestors, Area.id == ancestors.c.parent_id)
     )
     return select(ancestors.c.id)
+
+
+def map_child_ids(session: Session, company_id: UUID) -> dict[UUID | None, list[UUID]]:
+    child_ids: dict[UUID | None, list[UUID]] = {}
+    areas = select(Area.parent_id, Area.id).filter_by(company_id=company_id)
+    for parent_id, area_id in session.execute(areas):
+        child_ids.setdefault(parent_id, []).append(area_id)
+    return child_ids
+
+
+def collect_subtree_ids(
+    child_ids: Mapping[UUID | None, list[UUID]], area_ids: Collection[UUID]
+) -> set[UUID]:
+    """Like `select_subtree_ids`, for a caller that would need one query per subtree."""
+    subtree_ids, pending_ids = set(), list(area_ids)
+    while pending_ids:
+        subtree_ids.add(area_id := pending_ids.pop())
+        pending_ids += child_ids.get(area_id, [])
+    return subtree_ids

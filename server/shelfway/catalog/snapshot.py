@@ -3,7 +3,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from shelfway.areas.tree import get_root_area_id, select_path_ids, select_subtree_ids
+from shelfway.areas.tree import (
+    collect_subtree_ids,
+    get_root_area_id,
+    map_child_ids,
+    select_path_ids,
+)
 from shelfway.catalog.models import Product
 from shelfway.catalog.price_lists import select_products_on_sale
 from shelfway.catalog.schemas import (
@@ -59,11 +64,12 @@ def list_schemes(
         statement = statement.where(
             Scheme.areas.any(SchemeArea.area_id.in_(select_path_ids(area_id)))
         )
+    child_ids = {} if is_retailer else map_child_ids(session, company.id)
     schemes = []
     for scheme in session.scalars(statement).all():
         result = SnapshotScheme.model_validate(scheme)
         result.area_ids = (
-            None if is_retailer else sorted(session.scalars(select_subtree_ids(scheme.area_ids)))
+            None if is_retailer else sorted(collect_subtree_ids(child_ids, scheme.area_ids))
         )
         schemes.append(result)
     return schemes

@@ -64,3 +64,15 @@ def test_price_change_invalidates_the_snapshot(network):
     network.distributor.put(f"/price-list/{network.product_id}", {"price": "110"})
 
     assert expect_json(get_snapshot(network, headers=headers))["products"][0]["price"] == "110.00"
+
+
+def test_snapshot_lists_the_descendants_of_a_scheme_area(api, network):
+    north = network.admin.create("/areas", {"name": "North"})
+    hills = network.admin.create("/areas", {"name": "Hills", "parentId": north["id"]})
+    network.admin.create("/areas", {"name": "South"})
+    network.add_scheme(areaIds=[north["id"]])
+    sales = api.add_member(network.admin, "sales")
+
+    snapshot = sales.get(f"/distributors/{network.distributor.org_id}/catalog").json()
+
+    assert set(snapshot["schemes"][0]["areaIds"]) == {north["id"], hills["id"]}
