@@ -58,7 +58,7 @@ module.exports = [
     files: ['src/**/*.js'],
     ignores: ['**/*.test.js', 'src/services/device/**'],
     rules: {
-            'no-console': 'error',
+      'no-console': 'error',
       // A phone crashes on text outside <Text>, and Jest does not.
       'react-native/no-raw-text': 'error',
 

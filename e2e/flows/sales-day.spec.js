@@ -26,7 +26,7 @@ const orderOil = async phone => {
 test('ten offline visits with orders and photos arrive once and in order', async ({
   openPhone,
 }) => {
-    test.slow();
+  test.slow();
   const {admin, sales, shops} = await createSalesNetwork(10);
   const phone = await openRouteOffline(openPhone, sales);
   await phone.callFake('photos', 'setByteCount', 200_000);
