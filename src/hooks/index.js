@@ -1,3 +1,4 @@
+export * from './use-android-back';
 export * from './use-bottom-inset';
 export * from './use-cart';
 export * from './use-is-narrow';

@@ -1,10 +1,12 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {
   buildOpenOrder,
   buildOrderDelivery,
   buildOverview,
 } from '../../../../test/delivery-records';
 import {buildPage} from '../../../../test/fake-server';
+import {describePlatform} from '../../../../test/platform';
 import {buildCompany, buildOrder} from '../../../../test/records';
 import {renderScreen} from '../../../../test/render-screen';
 import DeliveryAssignmentScreen from '../DeliveryAssignment/DeliveryAssignmentScreen';
@@ -114,6 +116,17 @@ describe('the inbox', () => {
   });
 });
 
+describePlatform('android', () => {
+  test('the back button ends the selection', async () => {
+    const {user} = await renderInbox();
+    await press(user, 'Select');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByRole('button', {name: 'Select'})).toBeOnTheScreen();
+  });
+});
+
 describe('delivery assignment', () => {
   test("shows each executive's load", async () => {
     await renderAssignment([]);
@@ -148,6 +161,20 @@ describe('delivery assignment', () => {
       orderIds: ['order-2'],
       deliveryUserId: 'user-2',
     });
+  });
+
+  test('closes the executive sheet while the list is still reloading', async () => {
+    const {user, server} = await renderAssignment([{areaName: 'Lake View'}], {
+      [BULK_ROUTE]: {results: [{error: null}]},
+    });
+    await press(user, 'Select all in Lake View');
+    await press(user, 'Assign 1');
+    await press(user, /Metro Van 1/, 'radio');
+    server.routes['GET /deliveries/open-orders'] = () => new Promise(() => {});
+
+    await press(user, 'Assign');
+
+    expect(screen.queryByRole('button', {name: 'Assign'})).toBeNull();
   });
 });
 

@@ -23,6 +23,8 @@ export const OrderSelectionLayout = ({selection, header, children}) => {
       orders,
       deliveryUserId,
     );
+    // iOS can drop a modal that opens in the same render as another one closes.
+    setOrdersToAssign(null);
     await selection.finish();
     setReport({action, results});
   };

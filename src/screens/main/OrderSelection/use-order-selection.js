@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {MAX_SELECTED_ORDER_COUNT} from '../../../constants/limits';
+import {useAndroidBack} from '../../../hooks';
 
 /** Multi-select over a PagedList of orders. It ends when another list replaces that one. */
 export const useOrderSelection = list => {
@@ -18,6 +19,8 @@ export const useOrderSelection = list => {
     isSelected(order)
       ? replaceWith(selectedOrders.filter(({id}) => id !== order.id))
       : add([order]);
+  const stop = () => setSelection(null);
+  useAndroidBack(isActive, stop);
 
   return {
     isActive,
@@ -25,9 +28,9 @@ export const useOrderSelection = list => {
     add,
     addAll: () => add(list.items),
     start: () => replaceWith([]),
-    stop: () => setSelection(null),
+    stop,
     /** Stops once the list shows an action's result, so that no outdated button appears. */
-    finish: () => list.load().then(() => setSelection(null)),
+    finish: () => list.load().then(stop),
     /** The OrderCard props that turn the card of `order` into a checkbox. */
     getCardProps: order =>
       isActive && {isSelected: isSelected(order), onPress: () => toggle(order)},
