@@ -1,4 +1,4 @@
-"""Converts cells to the values of fields. Each function raises a DomainError for a bad cell."""
+"""Converts cells to field values. Each function raises a DomainError for an invalid cell."""
 
 import re
 import unicodedata

@@ -1,8 +1,8 @@
 """Runs tests/support/route_table as `tenant`, beside three other tenants.
 
-`stranger` is unrelated, `competitor` shares the distributor and the shop, and `colleagues` are
-other staff and another shop of the same company and distributor. The tests share these tenants,
-and each example creates the records that it changes.
+`unrelated_tenant` shares nothing, `competitor` shares the distributor and the shop, and
+`colleagues` are other staff and another shop of the same company and distributor. The tests share
+these tenants, and each example creates the records that it changes.
 """
 
 import re
@@ -52,7 +52,7 @@ def competitor(tenant):
 
 
 @pytest.fixture(scope="module")
-def stranger(api):
+def unrelated_tenant(api):
     return create_tenant(create_network(api))
 
 
@@ -76,11 +76,11 @@ def get_shared_records():
 
 
 @pytest.fixture(scope="module")
-def list_foreign_ids(get_shared_records, competitor, colleagues, stranger):
+def list_foreign_ids(get_shared_records, competitor, colleagues, unrelated_tenant):
     """Return a function that lists the values of a placeholder which `role` must not see."""
 
     def list_ids(role, placeholder):
-        owners = [stranger]
+        owners = [unrelated_tenant]
         if role in COMPANY_ROLES and placeholder not in SHARED_PLACEHOLDERS:
             owners.append(competitor)
         if role in PERSONAL_ROLES and placeholder in PERSONAL_PLACEHOLDERS:
@@ -126,9 +126,9 @@ def test_disabled_membership_gets_403(send_example, disabled_admin, example):
 
 
 @pytest.mark.parametrize("example", MEMBER_EXAMPLES, ids=str)
-def test_membership_id_of_another_user_gets_403(send_example, tenant, stranger, example):
+def test_membership_id_of_another_user_gets_403(send_example, tenant, unrelated_tenant, example):
     owner = getattr(tenant, example.roles.split()[0])
-    caller = replace(stranger.admin, membership_id=owner.membership_id)
+    caller = replace(unrelated_tenant.admin, membership_id=owner.membership_id)
 
     assert get_refusal(send_example(caller, example)) == (403, "membership_inactive")
 

@@ -16,7 +16,7 @@ const FAULTS = [
   'unauthenticated',
 ];
 
-/** A server that is idempotent on (membership, clientId), as the real one is, behind a bad link. */
+/** A server that is idempotent on (membership, clientId), as the real one is, on a faulty network. */
 const createFaultyServer = random => {
   const server = {orders: [], faultRate: 0.6};
 
