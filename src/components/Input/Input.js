@@ -73,7 +73,9 @@ const useStyles = createStyles(colors => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: sizes.field - 2,
+    minHeight: sizes.field,
+    // Overlaps the border of FieldBox, so the touch target has the box's full height.
+    marginVertical: -1,
     padding: 0,
     fontFamily,
     fontSize,

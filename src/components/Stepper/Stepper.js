@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {MAX_QTY} from '../../constants/limits';
-import {createStyles, radii} from '../../theme';
+import {createStyles, radii, sizes} from '../../theme';
 import {formatNumber} from '../../utils/format-number';
 import {Icon} from '../Icon/Icon';
 import {Row} from '../Stack/Stack';
 import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
 
-const DECREASE_HIT_SLOP = {top: 4, bottom: 4, left: 14};
-const INCREASE_HIT_SLOP = {top: 4, bottom: 4, right: 14};
+const DECREASE_HIT_SLOP = {top: 4, bottom: 4, left: 16};
+const INCREASE_HIT_SLOP = {top: 4, bottom: 4, right: 16};
 
 /** `name` is the product's, for the labels. `onPressValue` opens a QuantitySheet. */
 export const Stepper = ({
@@ -35,7 +35,7 @@ export const Stepper = ({
         label={t('quantity.value', {name, value})}
         hitSlop={{top: 4, bottom: 4}}
         onPress={onPressValue}
-        style={styles.part}>
+        style={[styles.part, styles.value]}>
         <Text variant="rowTitle" tabular>
           {formatNumber(value)}
         </Text>
@@ -55,9 +55,10 @@ export const Stepper = ({
 const useStyles = createStyles(colors => ({
   stepper: {borderRadius: radii.control, backgroundColor: colors.primaryTint},
   part: {
-    minWidth: 34,
+    minWidth: 32,
     height: 40,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  value: {minWidth: sizes.touchTarget},
 }));

@@ -53,13 +53,13 @@ export const CartProductRow = ({
     <>
       <ListRow
         leading={
-          <ProductThumbnail product={product} size={isNarrow ? 36 : 56} />
+          <ProductThumbnail product={product} size={isNarrow ? 36 : 48} />
         }
         title={name}
         subtitle={subtitle}
         subtitleColor={subtitleColor}
         action={!isNarrow && control}>
-        <Row wrap gap={6} style={styles.amount}>
+        <Row wrap gap={4} style={styles.amount}>
           <Text variant="rowTitle">{amount}</Text>
           {badgeText && <Badge tone="success" text={badgeText} />}
           {isNarrow && <View style={styles.inlineControl}>{control}</View>}

@@ -180,7 +180,12 @@ const TeamDayScreen = observer(({route}) => {
 
 const styles = StyleSheet.create({
   dateControl: {paddingHorizontal: 4},
-  date: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+  date: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   map: {height: 220, borderRadius: radii.card},
 });
 
