@@ -31,6 +31,7 @@ export const SelectionBar = ({selection, summary, isSelectable = true}) => {
             variant="link"
             title={t('common.cancel')}
             onPress={selection.stop}
+            style={styles.lastLink}
           />
         </>
       ) : (
@@ -39,6 +40,7 @@ export const SelectionBar = ({selection, summary, isSelectable = true}) => {
             variant="link"
             title={t('selection.select')}
             onPress={selection.start}
+            style={styles.lastLink}
           />
         )
       )}
@@ -49,4 +51,5 @@ export const SelectionBar = ({selection, summary, isSelectable = true}) => {
 const styles = StyleSheet.create({
   bar: {minHeight: 48, marginTop: -8, marginBottom: -10},
   summary: {flex: 1},
+  lastLink: {justifyContent: 'flex-end'},
 });
