@@ -38,6 +38,15 @@ test('a new account', async ({openPhone}) => {
   await photographScreen(phone, 'select-sheet');
 });
 
+test('sign-in without a password', async ({openPhone}) => {
+  const phone = await openPhone();
+  await phone.press('Forgot password?');
+  await photographScreen(phone, 'forgot-password');
+  await phone.press('Back');
+  await phone.openTab('One-time code');
+  await photographScreen(phone, 'sign-in-code');
+});
+
 test('unlocking', async ({openPhone}) => {
   const phone = await openPhone();
   await enableBiometrics(phone, await createAdmin());

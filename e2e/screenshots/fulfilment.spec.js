@@ -25,6 +25,7 @@ test('order inbox', async ({openPhone}) => {
   await pressFirst(phone, /^One less/);
   await photographScreen(phone, 'edit-quantities');
   await phone.press('Save quantities');
+  await phone.getControl('button', 'Accept order').waitFor();
   await phone.press('Back');
   await phone.press('Select');
   await pressFirst(phone, /SF-/, 'checkbox');
@@ -45,7 +46,7 @@ test('delivery assignment', async ({openPhone}) => {
   await phone.openTab(/^Failed/);
   await photographScreen(phone, 'delivery-assignment-failed');
   await phone.openTab(/^To assign/);
-  await phone.press('Select all in Market Road');
+  await pressFirst(phone, /^Select all in /);
   await photographScreen(phone, 'delivery-assignment-selection');
   await phone.press(/^Assign \d/);
   await phone.press(/Metro Van 2/, 'radio');

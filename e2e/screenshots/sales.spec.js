@@ -35,7 +35,9 @@ test('route, visit and retailers', async ({openPhone}) => {
   await photographState(phone, 'visit-no-order');
   await phone.press('Close');
   await phone.press('Start with these');
+  await photographScreen(phone, 'shop-sales');
   await phone.press(/View cart/);
+  await photographScreen(phone, 'cart-sales');
   await phone.press(/^Place order/);
   await phone.press('Done');
   await phone.press(/^Shelf photo/);

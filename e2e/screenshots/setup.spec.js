@@ -15,7 +15,7 @@ test('first run', async ({openPhone}) => {
   await phone.press(/^Add a product/);
   await phone.press('Take a product photo');
   await phone.getControl('button', 'Retake').waitFor();
-  await photographState(phone, 'product-photo');
+  await photographState(phone, 'product-form-new');
   await phone.press('Back');
   await phone.press('Discard');
   await phone.openTab('Network');
