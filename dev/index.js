@@ -9,6 +9,8 @@ import {App} from '../src/App';
 import {PushService} from '../src/services/push/push-service';
 import {createFakeServices} from './fakes/create-fake-services';
 import {ControlPanel} from './preview/ControlPanel';
+import {setFontScale} from './preview/font-scale';
+import {getNativeProps} from './preview/native-props';
 
 // The status bar and home indicator of a typical phone.
 const PHONE_INSETS = {top: 40, bottom: 20, left: 0, right: 0};
@@ -26,8 +28,13 @@ const services = createFakeServices({
   storage: createAsyncStorage('shelfway'),
   persistence: window.localStorage,
 });
-// The end-to-end flows drive the fakes and the language through these globals.
-Object.assign(window, {fakeServices: services, i18next});
+// The end-to-end tests drive and inspect the app through these globals.
+Object.assign(window, {
+  fakeServices: services,
+  getNativeProps,
+  i18next,
+  setFontScale,
+});
 
 const PreviewRoot = () => {
   const [areFontsLoaded] = useFonts(FONTS);

@@ -1,4 +1,6 @@
 import {test as baseTest, expect} from '@playwright/test';
+import {TEST_LOGINS} from '../../dev/test-logins';
+import {getDemoActor} from './api';
 import {Phone} from './phone';
 
 // The browser logs each refused request and closed socket; the app handles those.
@@ -35,6 +37,12 @@ export const test = baseTest.extend({
     await Promise.all(contexts.map(context => context.close()));
     expect(errors).toEqual([]);
   },
+
+  /** Opens the app as the demo user that `loginName` selects from TEST_LOGINS. */
+  openDemoPhone: ({openPhone}, provide) =>
+    provide(async loginName =>
+      openPhone(await getDemoActor(TEST_LOGINS[loginName])),
+    ),
 });
 
 export {expect};

@@ -3,8 +3,15 @@ import {TEST_PASSWORD} from '../../dev/test-logins';
 
 /** One browser context that runs the app, with the actions that many flows share. */
 export class Phone {
+  #pendingRequests = new Set();
+
   constructor(page) {
     this.page = page;
+    const removeRequest = request => this.#pendingRequests.delete(request);
+    page.on('request', request => this.#pendingRequests.add(request));
+    page.on('requestfinished', removeRequest);
+    page.on('requestfailed', removeRequest);
+    page.on('domcontentloaded', () => this.#pendingRequests.clear());
   }
 
   /** A string `name` matches the whole label, and a RegExp any part of it. */
@@ -24,6 +31,16 @@ export class Phone {
   /** Presses a button. While a sheet or dialog is open, its button is the one meant. */
   press(name, role = 'button') {
     return this.getControl(role, name).click();
+  }
+
+  /** Presses the first of several controls whose labels match the RegExp `name`. */
+  pressFirst(name, role = 'button') {
+    return this.page.getByRole(role, {name}).first().click();
+  }
+
+  async openMenuEntry(title) {
+    await this.openTab('Menu');
+    await this.press(title);
   }
 
   openTab(name) {
@@ -50,6 +67,16 @@ export class Phone {
     return expect(this.getText(text)).toHaveCount(0);
   }
 
+  async scrollToEnd() {
+    const {width, height} = this.page.viewportSize();
+    await this.page.mouse.move(width / 2, height / 2);
+    await this.page.mouse.wheel(0, 10_000);
+  }
+
+  waitForResponses() {
+    return expect.poll(() => this.#pendingRequests.size).toBe(0);
+  }
+
   /** Calls a control of a fake in dev/fakes/, such as `('location', 'setPermission', 'denied')`. */
   callFake(service, method, ...parameters) {
     return this.page.evaluate(
@@ -74,6 +101,18 @@ export class Phone {
     // A reload aborts pending IndexedDB writes; a read waits for them.
     await this.callFake('storage', 'getAllKeys');
     await this.page.reload();
+  }
+
+  /** Restarts with the open workspace's cache removed, so that its screens load as at first. */
+  async restartWithoutCache() {
+    const {credentials} = await this.getFakeState('push');
+    const keys = await this.callFake('storage', 'getAllKeys');
+    await this.callFake(
+      'storage',
+      'removeMany',
+      keys.filter(key => key.startsWith(`cache:${credentials.membershipId}:`)),
+    );
+    await this.restart();
   }
 
   async signIn({identifier, orgName}) {

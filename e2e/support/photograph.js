@@ -1,36 +1,109 @@
 import {expect} from '@playwright/test';
+import {expectAccessibleControls} from './accessibility';
+import {holdRequests, isScreenRead, isWrite} from './requests';
 
-const SETTLE_DELAY_MS = 200;
+const LAYOUT_DELAY_MS = 200;
+const LARGE_FONT_SCALE = 1.3;
+const NARROW_VIEWPORT = {width: 320, height: 640};
 
-const setLanguage = (page, language) =>
+const setLanguage = ({page}, language) =>
   page.evaluate(code => window.i18next.changeLanguage(code), language);
 
-const savePicture = async (page, name, variant) => {
-  await page.waitForTimeout(SETTLE_DELAY_MS);
-  await page.screenshot({path: `screenshots/${name}.${variant}.png`});
+const setFontScale = ({page}, fontScale) =>
+  page.evaluate(scale => window.setFontScale(scale), fontScale);
+
+const getSkeletons = ({page}) =>
+  page.getByRole('progressbar', {name: 'Loading'});
+
+const savePicture = async (phone, name, variant) => {
+  await phone.page.waitForTimeout(LAYOUT_DELAY_MS);
+  await phone.page.screenshot({path: `screenshots/${name}.${variant}.png`});
 };
 
-/** Saves the current state in the light theme only. */
-export const photographState = ({page}, name) =>
-  savePicture(page, name, 'light');
+/** Saves the current state in the light theme only, and checks its controls. */
+export const photographState = async (phone, name) => {
+  await savePicture(phone, name, 'light');
+  await expectAccessibleControls(phone, name);
+};
 
-/** Saves the loaded screen in the light and dark themes, in Hindi and at 320 dp. */
-export const photographScreen = async ({page}, name) => {
-  await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
-  await savePicture(page, name, 'light');
+/** Saves the loaded screen in both themes, in Hindi, with 130% text and at 320 dp. */
+export const photographScreen = async (phone, name) => {
+  const {page} = phone;
+  await expect(getSkeletons(phone)).toHaveCount(0);
+  await photographState(phone, name);
 
   await page.emulateMedia({colorScheme: 'dark'});
-  await savePicture(page, name, 'dark');
+  await savePicture(phone, name, 'dark');
   await page.emulateMedia({colorScheme: 'light'});
 
-  await setLanguage(page, 'hi');
-  await savePicture(page, name, 'hindi');
-  await setLanguage(page, 'en');
+  await setLanguage(phone, 'hi');
+  await savePicture(phone, name, 'hindi');
+  await setLanguage(phone, 'en');
+
+  await setFontScale(phone, LARGE_FONT_SCALE);
+  await savePicture(phone, name, 'large-text');
+  await setFontScale(phone, 1);
 
   const viewport = page.viewportSize();
-  await page.setViewportSize({width: 320, height: 640});
-  await savePicture(page, name, 'narrow');
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await savePicture(phone, name, 'narrow');
+  await expectAccessibleControls(phone, `${name} at 320 dp`);
   await page.setViewportSize(viewport);
   // FlashList throws if a row's layout event arrives after the list has become shorter.
-  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+};
+
+/** Saves the current screen without a connection, then reconnects. */
+export const photographOffline = async (phone, name) => {
+  await phone.setConnected(false);
+  await photographState(phone, `${name}-offline`);
+  await phone.setConnected(true);
+};
+
+/**
+ * Calls `openScreen` and saves the screen while it loads, after its request failed, loaded (in
+ * each variant) and offline. The screen's data must not be cached yet.
+ */
+export const photographDataScreen = async (phone, name, openScreen) => {
+  await phone.waitForResponses();
+  const reads = await holdRequests(phone, isScreenRead);
+  await openScreen();
+  await expect(getSkeletons(phone).first()).toBeVisible();
+  await photographState(phone, `${name}-loading`);
+
+  await reads.fail();
+  await phone.expectText('Try again');
+  await photographState(phone, `${name}-error`);
+
+  await reads.release();
+  // Unlike "Try again", a reconnection reloads every resource of the screen.
+  await phone.setConnected(false);
+  await phone.setConnected(true);
+  await phone.expectNoText('Try again');
+  await phone.waitForResponses();
+  await photographScreen(phone, name);
+  await photographOffline(phone, name);
+};
+
+/**
+ * Calls `submit` and saves the spinner, then the failure. The server receives nothing, so the
+ * spec can submit again for the done state.
+ */
+export const photographSubmission = async (phone, name, submit) => {
+  const busyControls = phone.page.locator('[aria-busy=true]');
+  const writes = await holdRequests(phone, isWrite);
+  await submit();
+  await expect(busyControls).not.toHaveCount(0);
+  await photographState(phone, `${name}-submitting`);
+
+  await writes.fail();
+  await expect(busyControls).toHaveCount(0);
+  await photographState(phone, `${name}-failed`);
+  await writes.release();
+};
+
+/** Waits for the toast that confirms an action, and saves the screen with it. */
+export const photographToast = async (phone, name, toastText) => {
+  await phone.expectText(toastText);
+  await photographState(phone, `${name}-done`);
 };

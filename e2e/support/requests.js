@@ -1,0 +1,29 @@
+import {API_URL} from './addresses';
+
+// The app needs these to restore its session and to know that it is online.
+const SESSION_PATHS = ['/health', '/me', '/memberships'];
+
+export const isWrite = request => request.method() !== 'GET';
+
+export const isScreenRead = request =>
+  !isWrite(request) && !SESSION_PATHS.includes(new URL(request.url()).pathname);
+
+/**
+ * Leaves each API request that satisfies `isMatch` pending. `fail` answers these and later ones
+ * with 503; `release` passes them to the server and ends the interception.
+ */
+export const holdRequests = async ({page}, isMatch) => {
+  const heldRoutes = [];
+  let handleMatch = route => heldRoutes.push(route);
+  await page.route(`${API_URL}/**`, route =>
+    isMatch(route.request()) ? handleMatch(route) : route.fallback(),
+  );
+  const setHandler = handler => {
+    handleMatch = handler;
+    return Promise.all(heldRoutes.splice(0).map(handler));
+  };
+  return {
+    fail: () => setHandler(route => route.fulfill({status: 503})),
+    release: () => setHandler(route => route.fallback()),
+  };
+};
