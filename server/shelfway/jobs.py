@@ -1,14 +1,13 @@
-"""Scheduled work. Every server process runs it, so each job must be safe to repeat."""
+"""Scheduled work. Every server process schedules it, and the database lets one of them run it."""
 
-from collections.abc import Callable
-from datetime import UTC
+from datetime import UTC, timedelta
 
 from apscheduler.schedulers.background import BackgroundScheduler
-from sqlalchemy.orm import Session
 
 from shelfway.auth.service import delete_expired_credentials
 from shelfway.core.clock import get_current_time
 from shelfway.core.database import Database
+from shelfway.core.job_runs import Job, run_job_once
 from shelfway.core.table_statistics import update_statistics
 from shelfway.messaging.messenger import Messenger
 from shelfway.messaging.outbox import send_due_messages
@@ -16,22 +15,29 @@ from shelfway.notifications.service import delete_old_notifications
 from shelfway.tracking.pings import delete_expired_pings
 from shelfway.visits.jobs import close_forgotten_work, record_planned_stops
 
+JOB_INTERVALS: dict[Job, timedelta] = {
+    close_forgotten_work: timedelta(minutes=5),
+    record_planned_stops: timedelta(minutes=5),
+    delete_expired_credentials: timedelta(hours=1),
+    delete_expired_pings: timedelta(hours=1),
+    delete_old_notifications: timedelta(hours=1),
+}
+
 
 def create_scheduler(database: Database, messenger: Messenger) -> BackgroundScheduler:
-    def run_in_transaction(job: Callable[[Session], None]) -> None:
-        with database.begin_write() as session:
-            job(session)
-
     scheduler = BackgroundScheduler(
         timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
     )
-    scheduler.add_job(send_due_messages, "interval", seconds=2, args=[database, messenger])
-    scheduler.add_job(run_in_transaction, "interval", hours=1, args=[delete_expired_credentials])
-    scheduler.add_job(run_in_transaction, "interval", hours=1, args=[delete_old_notifications])
-    scheduler.add_job(run_in_transaction, "interval", hours=1, args=[delete_expired_pings])
-    for job in (close_forgotten_work, record_planned_stops):
+    for job, interval in JOB_INTERVALS.items():
         scheduler.add_job(
-            run_in_transaction, "interval", minutes=5, args=[job], next_run_time=get_current_time()
+            run_job_once,
+            "interval",
+            seconds=interval.total_seconds(),
+            args=[database, job, interval],
+            next_run_time=get_current_time(),
         )
+    # Each message is claimed by one process.
+    scheduler.add_job(send_due_messages, "interval", seconds=2, args=[database, messenger])
+    # Acts on SQLite only, which has one process.
     scheduler.add_job(update_statistics, "interval", minutes=15, args=[database])
     return scheduler

@@ -5,6 +5,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from shelfway.auth.request_quota import RequestQuota
 from shelfway.body_limits import BodyLimitMiddleware
 from shelfway.core.database import Database
 from shelfway.core.error_handlers import ERROR_RESPONSES, register_error_handlers
@@ -53,6 +54,7 @@ def create_app(
     app = create_api()
     app.state.settings = settings
     app.state.database = Database(settings.database_url)
+    app.state.request_quota = RequestQuota(app.state.database, settings.max_requests_per_user)
     app.state.event_hub = EventHub(app.state.database)
     app.state.messenger = Messenger(mail_sender, sms_sender)
     return app

@@ -1,4 +1,4 @@
-"""Every router of the API. Importing this module also registers every model and error code."""
+"""Every router of the API. Importing this module also registers every error code."""
 
 from shelfway.areas.router import router as areas_router
 from shelfway.auth.router import router as auth_router

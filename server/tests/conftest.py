@@ -86,6 +86,20 @@ def override_settings(app, monkeypatch):
 
 
 @pytest.fixture
+def override_state(app):
+    """Return a function that replaces an attribute of `app.state`, which monkeypatch would lose."""
+    original_values = {}
+
+    def set_value(name, value):
+        original_values.setdefault(name, getattr(app.state, name))
+        setattr(app.state, name, value)
+
+    yield set_value
+    for name, value in original_values.items():
+        setattr(app.state, name, value)
+
+
+@pytest.fixture
 def api(app, sender):
     return Api(TestClient(app), sender)
 

@@ -19,9 +19,11 @@ async def get_caller(
         raise UnauthenticatedError()
     # Read directly, because every request pays for each further dependency.
     state = request.app.state
-    return await authenticate_caller(
+    caller = await authenticate_caller(
         state.database, state.settings, credentials.credentials, x_membership_id
     )
+    await state.request_quota.record_request(caller.user_id)
+    return caller
 
 
 CallerDependency = Annotated[Caller, Depends(get_caller)]

@@ -2,10 +2,17 @@ from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 MAX_CLOCK_SKEW = timedelta(hours=1)
+UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
+
+
+def get_interval_start(interval: timedelta) -> datetime:
+    """Round the current time down to a multiple of `interval`, on which all processes agree."""
+    now = get_current_time()
+    return now - (now - UNIX_EPOCH) % interval
 
 
 def get_local_date(instant: datetime, time_zone: str) -> date:

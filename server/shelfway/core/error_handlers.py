@@ -72,6 +72,12 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_domain_error(_request: Request, error: DomainError) -> JSONResponse:
         return build_error_response(error)
 
+    @app.exception_handler(errors.RateLimitError)
+    async def handle_rate_limit_error(_request: Request, error: DomainError) -> JSONResponse:
+        response = build_error_response(error)
+        response.headers["Retry-After"] = str(error.params["seconds"])
+        return response
+
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
         _request: Request, error: RequestValidationError

@@ -59,6 +59,8 @@ class BodyTooLargeError(DomainError):
 
 
 class RateLimitError(DomainError):
+    """Its `seconds` parameter becomes the Retry-After header."""
+
     status_code = 429
     code = "rate_limited"
     message = "Too many attempts. Try again in a few minutes"

@@ -3,6 +3,7 @@
 import hashlib
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from math import ceil
 
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
@@ -35,7 +36,7 @@ class RateLimit:
         elif counter.attempt_count < self.max_attempt_count:
             counter.attempt_count += 1
         else:
-            raise RateLimitError()
+            raise build_rate_limit_error(counter.expires_at)
 
     def refund_attempt(self, session: Session, subject: str) -> None:
         counter = session.get(RateLimitCounter, self._build_key(subject))
@@ -44,3 +45,8 @@ class RateLimit:
 
     def _build_key(self, subject: str) -> str:
         return f"{self.name}:{hashlib.sha256(subject.encode()).hexdigest()}"
+
+
+def build_rate_limit_error(window_end: datetime) -> RateLimitError:
+    remaining_seconds = (window_end - get_current_time()).total_seconds()
+    return RateLimitError(seconds=max(1, ceil(remaining_seconds)))

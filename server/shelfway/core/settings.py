@@ -2,7 +2,7 @@ from pathlib import Path
 from typing import Literal
 
 import phonenumbers
-from pydantic import HttpUrl, SecretStr, field_validator
+from pydantic import HttpUrl, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_JWT_SECRET_BYTES = 32
@@ -47,6 +47,8 @@ class Settings(StorageSettings):
     sms_gateway_url: str | None = None
     sms_gateway_token: SecretStr | None = None
     allow_company_signup: bool = True
+    # In 15 minutes, over all routes.
+    max_requests_per_user: PositiveInt = 50_000
     # The full address of a chat completions endpoint. Without it, only the built-in engine runs.
     insights_llm_url: HttpUrl | None = None
     insights_llm_model: str = ""

@@ -4,7 +4,7 @@ from typing import Literal
 from alembic import context
 from sqlalchemy import TypeDecorator, Uuid, event
 
-import shelfway.routers  # noqa: F401  (registers every model)
+import shelfway.main  # noqa: F401  (registers every model)
 from shelfway.core.database import Database
 from shelfway.core.models import Base
 from shelfway.core.settings import StorageSettings

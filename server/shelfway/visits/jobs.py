@@ -1,4 +1,4 @@
-"""Scheduled work. Write transactions run one at a time, and a repeated run changes nothing."""
+"""The scheduled jobs of sales days. A repeated run changes nothing."""
 
 from datetime import date, datetime, timedelta
 

@@ -28,3 +28,11 @@ def test_limit_ends_with_its_window(api):
 
     with time_machine.travel(get_current_time() + timedelta(minutes=15)):
         assert create_companies(user, 1) == {201: 1}
+
+
+@time_machine.travel("2027-01-04T04:30:00Z", tick=False)
+def test_refusal_gives_the_seconds_until_the_window_ends(api):
+    user = api.sign_in()
+    create_companies(user, 30)
+
+    assert user.post("/companies", COMPANY).headers["Retry-After"] == "900"

@@ -3,7 +3,7 @@ from datetime import timedelta
 import time_machine
 
 from shelfway.core.clock import get_current_time
-from shelfway.messaging.messenger import Messenger, get_messenger
+from shelfway.messaging.messenger import Messenger
 from tests.support.actors import expect_json
 
 EMAIL = "owner@example.com"
@@ -54,10 +54,8 @@ def test_code_request_reports_a_failed_send(api, sender):
     assert expect_json(response, 503)["code"] == "message_not_sent"
 
 
-def test_phone_code_without_sms_gateway_is_refused(api, app, monkeypatch):
-    monkeypatch.setitem(
-        app.dependency_overrides, get_messenger, lambda: Messenger(api.sender, None)
-    )
+def test_phone_code_without_sms_gateway_is_refused(api, override_state):
+    override_state("messenger", Messenger(api.sender, None))
 
     response = api.client.post("/auth/otp", json={"identifier": "98450 12345"})
 

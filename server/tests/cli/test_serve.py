@@ -1,7 +1,5 @@
 """The logs and the proxy handling of a running `shelfway serve`."""
 
-import json
-
 import pytest
 from sqlalchemy import update
 
@@ -27,9 +25,10 @@ def client(app, server):
 
 def wait_for_log_entries(server, response, entry_count=1):
     def list_entries():
-        *lines, _unfinished_line = server.log_path.read_text().split("\n")
         request_id = response.headers["X-Request-Id"]
-        return [entry for entry in map(json.loads, lines) if entry.get("request_id") == request_id]
+        return [
+            entry for entry in server.read_log_entries() if entry.get("request_id") == request_id
+        ]
 
     wait_until(lambda: len(list_entries()) >= entry_count)
     return list_entries()

@@ -18,14 +18,12 @@ def admin(api):
 
 
 @pytest.fixture
-def smtp_port(app, admin, override_settings):
+def smtp_port(app, admin, override_settings, override_state):
     """Switch the app to real SMTP, at a port where nothing listens yet."""
     port = find_free_port()
     override_settings(smtp_host=HOST, smtp_port=port, smtp_security="none")
-    fake_messenger = app.state.messenger
-    app.state.messenger = Messenger(SmtpMailSender(app.state.settings), None)
-    yield port
-    app.state.messenger = fake_messenger
+    override_state("messenger", Messenger(SmtpMailSender(app.state.settings), None))
+    return port
 
 
 def test_invite_is_delivered_once_after_smtp_returns(app, database, admin, smtp_port):

@@ -2,6 +2,7 @@
 
 import json
 import os
+from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack
 from dataclasses import replace
@@ -11,8 +12,12 @@ import pytest
 from sqlalchemy import select
 from websockets.sync.client import connect
 
+from shelfway.auth.request_quota import WINDOW
+from shelfway.core.clock import get_current_time, get_interval_start
+from shelfway.jobs import JOB_INTERVALS
 from shelfway.messaging.models import OutboxMessage
 from tests.support.actors import generate_email
+from tests.support.databases import delete_all_rows
 from tests.support.server_process import find_free_port
 from tests.support.servers import count_status_codes, create_http_client, create_server
 from tests.support.smtp import WAIT_TIMEOUT_SECONDS, run_smtp_server, wait_until
@@ -35,19 +40,43 @@ def mail_recipients(smtp_port):
 
 
 @pytest.fixture(scope="module")
-def clients(shared_app, smtp_port, mail_recipients, tmp_path_factory):
+def servers(shared_app, smtp_port, mail_recipients, tmp_path_factory):
+    # The servers of an earlier test have recorded their job runs.
+    delete_all_rows(shared_app.state.database)
+    directory = tmp_path_factory.mktemp("servers")
+    environment = {"SMTP_PORT": str(smtp_port), "MAX_REQUESTS_PER_USER": "400"}
+    with (
+        create_server(shared_app, directory, **environment) as first_server,
+        create_server(shared_app, directory, **environment) as second_server,
+    ):
+        yield [first_server, second_server]
+
+
+@pytest.fixture(scope="module")
+def clients(servers):
     with ExitStack() as stack:
-        directory = tmp_path_factory.mktemp("servers")
-        servers = [
-            stack.enter_context(create_server(shared_app, directory, SMTP_PORT=str(smtp_port)))
-            for _ in range(2)
-        ]
         yield [stack.enter_context(create_http_client(server)) for server in servers]
 
 
 def send_alternately(clients, request_count, send_request):
     with ThreadPoolExecutor(16) as executor:
         return list(executor.map(send_request, islice(cycle(clients), request_count)))
+
+
+def test_each_job_runs_once_per_interval(servers):
+    def list_job_entries():
+        entries = [entry for server in servers for entry in server.read_log_entries()]
+        return [entry for entry in entries if "job" in entry]
+
+    # Each process completes or skips every job when it starts.
+    wait_until(lambda: len(list_job_entries()) >= 2 * len(JOB_INTERVALS))
+
+    run_counts = Counter(
+        (entry["job"], entry["interval_start"])
+        for entry in list_job_entries()
+        if entry["event"] == "job_completed"
+    )
+    assert set(run_counts.values()) == {1}
 
 
 def test_event_reaches_a_client_of_the_other_process(clients, network):
@@ -89,12 +118,24 @@ def test_one_client_id_creates_one_order(clients, network):
 
 
 @pytest.mark.usefixtures("app")
-def test_rate_limit_is_shared(clients):
+def test_code_request_limit_is_shared(clients):
     body = {"identifier": generate_email()}
 
     responses = send_alternately(clients, 12, lambda client: client.post("/auth/otp", json=body))
 
     assert count_status_codes(responses) == {202: 5, 429: 7}
+
+
+def test_request_quota_is_shared(clients, api):
+    user = api.sign_in()
+    wait_until(lambda: get_current_time() - get_interval_start(WINDOW) < WINDOW * 0.95)
+
+    responses = send_alternately(
+        clients, 800, lambda client: replace(user, client=client).get("/me")
+    )
+
+    # Each process can admit one block of 100 past the limit.
+    assert 400 <= count_status_codes(responses)[200] <= 600
 
 
 def test_each_invite_is_mailed_once(clients, api, database, mail_recipients):

@@ -1,5 +1,6 @@
 """Runs `shelfway serve` on loopback, for the benchmarks and the fault tests."""
 
+import json
 import os
 import socket
 import subprocess
@@ -37,6 +38,8 @@ class ServerProcess:
             "PATH": os.environ["PATH"],
             "DATABASE_URL": database_url,
             "JWT_SECRET": JWT_SECRET,
+            # A benchmark sends all its requests as one user.
+            "MAX_REQUESTS_PER_USER": "1000000000",
             "SMTP_HOST": HOST,
             "SMTP_PORT": str(find_free_port()),
             "SMTP_SECURITY": "none",
@@ -73,6 +76,10 @@ class ServerProcess:
     def kill(self) -> None:
         self._process.kill()
         self._process.wait()
+
+    def read_log_entries(self) -> list[dict[str, object]]:
+        *lines, _unfinished_line = self.log_path.read_text().split("\n")
+        return list(map(json.loads, lines))
 
     def get_memory_mib(self) -> int:
         output = subprocess.check_output(["ps", "-o", "rss=", "-p", str(self.pid)])
