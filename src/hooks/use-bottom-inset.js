@@ -1,9 +1,5 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-
-export const useIsInTabs = () =>
-  useContext(BottomTabBarHeightContext) !== undefined;
+import {useIsInTabs} from './use-is-in-tabs';
 
 /** The space to keep clear at the bottom of a screen. A tab bar already covers it. */
 export const useBottomInset = () => {

@@ -1,6 +1,6 @@
 import {useAccount} from './use-stores';
 
-const OUTCOME_LOOKS = {
+const ICON_PROPS_BY_OUTCOME = {
   sent: {icon: 'check-bold', tone: 'success'},
   waiting: {icon: 'cloud-upload-outline', tone: 'primary'},
   failed: {icon: 'alert-circle-outline', tone: 'danger'},
@@ -15,5 +15,5 @@ export const useQueueOutcome = items => {
   const error = unsentItems.find(item => item.error)?.error;
   const progress = unsentItems.length > 0 ? 'waiting' : 'sent';
   const outcome = error ? 'failed' : progress;
-  return {outcome, error, look: OUTCOME_LOOKS[outcome]};
+  return {outcome, error, iconProps: ICON_PROPS_BY_OUTCOME[outcome]};
 };

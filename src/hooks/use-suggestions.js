@@ -1,7 +1,7 @@
 import {listOrderableSuggestions} from '../models/suggestion/suggestion';
 import {SuggestionStore} from '../models/suggestion/suggestion-store';
+import {useResourceWatch} from './use-resource-watch';
 import {useWorkspaceStore} from './use-stores';
-import {useWatch} from './use-watch';
 
 /** The suggestions for the shop and distributor of `cart`. Call it from an observer. */
 export const useSuggestions = cart => {
@@ -9,7 +9,7 @@ export const useSuggestions = cart => {
     cart.retailer.id,
     cart.distributor.id,
   );
-  useWatch(resource);
+  useResourceWatch(resource);
   return {
     resource,
     suggestions: listOrderableSuggestions(resource.data, cart.catalog),

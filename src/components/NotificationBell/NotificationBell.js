@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useAccount, useWatch} from '../../hooks';
+import {useAccount, useResourceWatch} from '../../hooks';
 import {createStyles} from '../../theme';
 import {IconButton} from '../IconButton/IconButton';
 import {Text} from '../Text/Text';
@@ -14,7 +14,7 @@ export const NotificationBell = observer(() => {
   const styles = useStyles();
   const navigation = useNavigation();
   const {unread, unreadCount} = useAccount().notifications;
-  useWatch(unread);
+  useResourceWatch(unread);
   const countText =
     unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(unreadCount);
 

@@ -1,7 +1,7 @@
 import {Observer, observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useStores, useWatch} from '../../hooks';
+import {useResourceWatch, useStores} from '../../hooks';
 import {spacing} from '../../theme';
 import {formatAge} from '../../utils/dates';
 import {getErrorMessage} from '../../utils/errors';
@@ -43,7 +43,7 @@ export const StaleDataNotice = observer(({resource}) => {
  */
 export const ResourceView = observer(
   ({resource, skeleton = <Skeleton />, fallback, children}) => {
-    useWatch(resource);
+    useResourceWatch(resource);
     if (resource.data === undefined && !fallback) {
       return resource.error ? (
         <ErrorState error={resource.error} onRetry={resource.load} />

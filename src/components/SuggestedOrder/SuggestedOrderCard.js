@@ -2,7 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {useCart, useSuggestions, useWatch} from '../../hooks';
+import {useCart, useResourceWatch, useSuggestions} from '../../hooks';
 import {useColors} from '../../theme';
 import {Button} from '../Button/Button';
 import {Card} from '../Card/Card';
@@ -44,7 +44,7 @@ const CartSuggestions = observer(({cart, onStart}) => {
   const {t} = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {resource, suggestions} = useSuggestions(cart);
-  useWatch(cart.catalogResource);
+  useResourceWatch(cart.catalogResource);
   const start = () => {
     cart.addLines(suggestions);
     onStart();

@@ -1,14 +1,30 @@
 import {ApiError} from '../../services/api/client';
 import {getRetailer} from '../../services/api/retailers';
 import {ShopStore} from '../shop/shop-store';
+import {SalesDayStore} from '../visit/sales-day-store';
 
-/** Refreshes `resource`, and rejects only if it has no saved value either. */
-const loadResource = async resource => {
-  await resource.load();
+const REFRESH_TIMEOUT_MS = 2000;
+
+/** Loads `resource` unless it has a cached value, and rejects if that fails. */
+const ensureLoaded = async resource => {
+  await resource.restore();
+  if (resource.data === undefined) {
+    await resource.load();
+  }
   if (resource.data === undefined) {
     throw resource.error;
   }
 };
+
+/** Resolves when `resource` has reloaded, or on a weak signal after REFRESH_TIMEOUT_MS. */
+const refreshWithTimeout = resource =>
+  new Promise(resolve => {
+    const timer = setTimeout(resolve, REFRESH_TIMEOUT_MS);
+    resource.load().then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
 
 /** Repeats a past order in the cart of its shop and distributor. */
 export class ReorderStore {
@@ -41,13 +57,9 @@ export class ReorderStore {
   }
 
   async #loadCart({retailerId, distributorId}) {
-    const {api, membership} = this.#workspace;
     const shop = this.#shop;
-    const retailer =
-      membership.role === 'retailer'
-        ? shop.ownRetailer
-        : await getRetailer(api, retailerId);
-    await loadResource(shop.distributors);
+    const retailer = await this.#getRetailer(retailerId);
+    await ensureLoaded(shop.distributors);
     const distributor = shop
       .listDistributorsOf(retailer)
       .find(({id}) => id === distributorId);
@@ -55,7 +67,22 @@ export class ReorderStore {
       throw new ApiError(422, {code: 'distributor_unavailable'});
     }
     const cart = shop.getCart(retailer, distributor);
-    await Promise.all([cart.restore(), loadResource(cart.catalogResource)]);
+    await Promise.all([
+      cart.restore(),
+      refreshWithTimeout(cart.catalogResource),
+    ]);
+    await ensureLoaded(cart.catalogResource);
     return cart;
+  }
+
+  async #getRetailer(retailerId) {
+    const workspace = this.#workspace;
+    if (workspace.membership.role === 'retailer') {
+      return this.#shop.ownRetailer;
+    }
+    const {retailersById} = workspace.getStore(SalesDayStore);
+    return (
+      retailersById.get(retailerId) ?? getRetailer(workspace.api, retailerId)
+    );
   }
 }

@@ -68,6 +68,20 @@ export class Cache {
     );
   }
 
+  /** Removes each value whose name is `namePrefix` and an id other than `retainedIds`. */
+  async evictExcept(namePrefix, retainedIds) {
+    const prefix = this.#prefix + namePrefix;
+    const isEvicted = key =>
+      key.startsWith(prefix) &&
+      !retainedIds.includes(key.slice(prefix.length).split('#')[0]);
+    try {
+      const keys = await this.#storage.getAllKeys();
+      await this.#storage.removeMany(keys.filter(isEvicted));
+    } catch {
+      // The next call removes the remaining values.
+    }
+  }
+
   /** Ignores later writes, so that a late response stores nothing after sign-out. */
   close() {
     this.#isClosed = true;

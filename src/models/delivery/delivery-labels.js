@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import {getErrorMessage} from '../../utils/errors';
 import {formatAmount} from '../../utils/format-number';
 import {STATUS_TONES, getDisplayStatus} from '../order/order';
+import {translateReason} from '../reason/preset-reasons';
 import {hasSyncError} from './delivery';
 
 /** Such as "3 out · 2 waiting". */
@@ -38,7 +39,7 @@ export const describeQueueItem = ({type, payload, summary}) => {
           formatAmount(summary.outcome.deliveredNet, summary.stop.currency),
           i18next.t('delivery.receivedByName', {name: payload.receivedBy}),
         ]
-      : [payload.reason];
+      : [translateReason(payload.reason)];
   return [summary.stop.orderNumber, ...details].join(' · ');
 };
 

@@ -34,7 +34,8 @@ const applyRunStart = (stops, {payload, createdAt}) =>
   );
 
 const applyOutcome = (stops, item) => {
-  const {stop: recordedStop, outcome} = item.summary;
+  const recordedStop = item.summary.stop;
+  const outcome = {...item.summary.outcome, failureReason: item.payload.reason};
   // The server omits a reassigned stop, which must stay visible until `item` leaves the queue.
   const stop = findCurrentStop(stops, recordedStop) ?? recordedStop;
   return [

@@ -9,7 +9,12 @@ import {Clock} from '../data/clock';
 import {PagedList, fetchAllPages} from '../data/paged-list';
 import {Resource} from '../data/resource';
 import {buildPhotoItem} from '../photo/photo-queue-item';
-import {calculateDeliveredLines, canStart, isOpen} from './delivery';
+import {
+  calculateDeliveredLines,
+  canStart,
+  findCurrentStop,
+  isOpen,
+} from './delivery';
 import {applyQueueItem, deliveryItemTypes} from './delivery-queue-items';
 
 const TOPICS = ['order'];
@@ -42,6 +47,17 @@ export class DeliveryRunStore {
       fetchData: () =>
         fetchAllPages(params => deliveriesApi.listStops(workspace.api, params)),
     });
+    this.history = new PagedList(workspace, {
+      cacheName: 'deliveryHistory',
+      topics: TOPICS,
+      fetchPage: params =>
+        deliveriesApi.listDeliveries(workspace.api, {
+          ...params,
+          status: ['delivered', 'failed'],
+        }),
+    });
+    // Fills the cache, for a first visit to History with no signal.
+    this.history.load();
     makeObservable(this, {
       today: computedStruct,
       queuedItems: computed,
@@ -103,16 +119,12 @@ export class DeliveryRunStore {
     return [...new Set(this.openStops.map(stop => stop.retailerId))];
   }
 
-  createHistoryList() {
-    return new PagedList(this.#workspace, {
-      cacheName: 'deliveryHistory',
-      topics: TOPICS,
-      fetchPage: params =>
-        deliveriesApi.listDeliveries(this.#workspace.api, {
-          ...params,
-          status: ['delivered', 'failed'],
-        }),
-    });
+  /** Returns the open stop that the refused `item` can be entered for again, if there is one. */
+  findEditableStop({summary}) {
+    const stop = findCurrentStop(this.resource.data ?? [], summary.stop);
+    return stop && isOpen(stop)
+      ? {...stop, number: summary.stop.number}
+      : undefined;
   }
 
   startRun() {
@@ -144,14 +156,76 @@ export class DeliveryRunStore {
   }
 
   /** Queues the delivery and its photo, and resolves with the delivery's item. */
-  async completeDelivery(
+  async completeDelivery(stop, proof) {
+    const deliveredAt = new Date().toISOString();
+    const item = this.#buildDeliveryItem(stop, {...proof, deliveredAt});
+    await this.#workspace.enqueue(item, ...this.#buildPhotoItems(item));
+    return item;
+  }
+
+  /** Resends `refusedItem` with a new `proof`. It keeps its clientId, time and position. */
+  async correctDelivery(refusedItem, stop, proof) {
+    const {syncQueue} = this.#workspace.account;
+    const {
+      clientId,
+      payload: {lat, lng, deliveredAt},
+      summary,
+    } = refusedItem;
+    const item = {
+      ...this.#buildDeliveryItem(stop, {
+        ...proof,
+        position: {lat, lng},
+        deliveredAt,
+      }),
+      clientId,
+    };
+    if (proof.photoPath !== summary.photoPath) {
+      const photoItem = syncQueue.items.find(({dependsOn}) =>
+        dependsOn.includes(clientId),
+      );
+      await this.#workspace.enqueue(...this.#buildPhotoItems(item));
+      if (photoItem) {
+        await syncQueue.discard(photoItem.clientId);
+      }
+    }
+    await syncQueue.resend(clientId, item);
+    return item;
+  }
+
+  async recordFailedAttempt(stop, reason) {
+    const attemptedAt = new Date().toISOString();
+    const item = this.#buildItem('failedAttempt', stop, {
+      payload: {reason, attemptedAt},
+      outcome: {
+        status: 'failed',
+        statusChangedAt: attemptedAt,
+      },
+    });
+    await this.#workspace.enqueue(item);
+    return item;
+  }
+
+  listSavedData() {
+    const {data, updatedAt} = this.resource;
+    const title = i18next.t('delivery.savedStops', {
+      count: this.openStops.length,
+    });
+    return data
+      ? [{key: 'deliveryStops', icon: 'truck-outline', title, updatedAt}]
+      : [];
+  }
+
+  dispose() {
+    this.#disposers.forEach(dispose => dispose());
+  }
+
+  #buildDeliveryItem(
     stop,
-    {entries, receivedBy, shortReason, position, photoPath},
+    {entries, receivedBy, shortReason, position, deliveredAt, photoPath},
   ) {
     const lines = calculateDeliveredLines(stop, entries);
     const isShort = lines.some(line => line.isShort);
-    const deliveredAt = new Date().toISOString();
-    const item = this.#buildItem('delivery', stop, {
+    return this.#buildItem('delivery', stop, {
       payload: {
         lines: lines.map(({productId, deliveredQty, deliveredFreeQty}) => ({
           productId,
@@ -173,46 +247,20 @@ export class DeliveryRunStore {
       },
       photoPath,
     });
-    const photoItems = photoPath
-      ? [
-          buildPhotoItem(this.#workspace.services, {
-            path: photoPath,
-            name: stop.retailerName,
-            subjectType: 'delivery',
-            subjectClientId: item.clientId,
-          }),
-        ]
-      : [];
-    await this.#workspace.enqueue(item, ...photoItems);
-    return item;
   }
 
-  async recordFailedAttempt(stop, reason) {
-    const attemptedAt = new Date().toISOString();
-    const item = this.#buildItem('failedAttempt', stop, {
-      payload: {reason, attemptedAt},
-      outcome: {
-        status: 'failed',
-        statusChangedAt: attemptedAt,
-        failureReason: reason,
-      },
-    });
-    await this.#workspace.enqueue(item);
-    return item;
-  }
-
-  listSavedData() {
-    const {data, updatedAt} = this.resource;
-    const title = i18next.t('delivery.savedStops', {
-      count: this.openStops.length,
-    });
-    return data
-      ? [{key: 'deliveryStops', icon: 'truck-outline', title, updatedAt}]
-      : [];
-  }
-
-  dispose() {
-    this.#disposers.forEach(dispose => dispose());
+  #buildPhotoItems({clientId, summary: {stop, photoPath}}) {
+    if (!photoPath) {
+      return [];
+    }
+    return [
+      buildPhotoItem(this.#workspace.services, {
+        path: photoPath,
+        name: stop.retailerName,
+        subjectType: 'delivery',
+        subjectClientId: clientId,
+      }),
+    ];
   }
 
   #buildItem(type, stop, {payload, ...summary}) {

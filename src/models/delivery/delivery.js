@@ -39,3 +39,16 @@ export const calculateDeliveredLines = (stop, entries) =>
   stop.lines.map(line =>
     calculateDeliveredLine(line, entries[line.productId] ?? {qty: line.qty}),
   );
+
+/** Converts the `lines` of a queued delivery to entries, limited to the stop's quantities. */
+export const buildEntries = (stop, lines) =>
+  Object.fromEntries(
+    lines.map(({productId, deliveredQty, deliveredFreeQty}) => {
+      const maxQty =
+        stop.lines.find(line => line.productId === productId)?.qty ?? 0;
+      return [
+        productId,
+        {qty: Math.min(deliveredQty, maxQty), freeQty: deliveredFreeQty},
+      ];
+    }),
+  );

@@ -4,6 +4,7 @@ import {Resource} from '../data/resource';
 import {buildOrderText} from './order-text';
 
 const TOPICS = ['order'];
+const DETAIL_CACHE_PREFIX = 'order:';
 
 /** The orders that the server holds, and the actions on them. */
 export class OrderBookStore {
@@ -11,11 +12,6 @@ export class OrderBookStore {
 
   constructor(workspace) {
     this.#workspace = workspace;
-  }
-
-  /** Orders that have not reached the server, newest first. */
-  get queuedItems() {
-    return this.#workspace.listQueuedItems('order').reverse();
   }
 
   createList(filters = {}) {
@@ -29,10 +25,14 @@ export class OrderBookStore {
 
   createDetail(orderId) {
     return new Resource(this.#workspace, {
-      cacheName: `order:${orderId}`,
+      cacheName: DETAIL_CACHE_PREFIX + orderId,
       topics: TOPICS,
       fetchData: () => ordersApi.getOrder(this.#workspace.api, orderId),
     });
+  }
+
+  evictDetailsExcept(orderIds) {
+    return this.#workspace.cache.evictExcept(DETAIL_CACHE_PREFIX, orderIds);
   }
 
   acceptOrder(orderId) {
@@ -44,11 +44,7 @@ export class OrderBookStore {
   }
 
   cancelOrder(orderId) {
-    // A sales executive's day is too large to reload for every 'order' change.
-    return this.#workspace.applyChange(
-      [...TOPICS, 'orderCancellation'],
-      ordersApi.cancelOrder(this.#workspace.api, orderId),
-    );
+    return this.#applyChange(ordersApi.cancelOrder, orderId);
   }
 
   dispatchOrder(orderId) {

@@ -6,6 +6,8 @@ import {getLocalDate} from '../../utils/dates';
 import {parseMoney} from '../../utils/money';
 import {PagedList} from '../data/paged-list';
 import {Resource} from '../data/resource';
+import {MyOrdersStore} from '../order/my-orders-store';
+import {isVoid} from '../order/order';
 import {ShopStore} from '../shop/shop-store';
 import {SuggestionStore} from '../suggestion/suggestion-store';
 import {
@@ -33,7 +35,7 @@ export class SalesDayStore {
     this.today = getLocalDate(workspace.membership.timeZone);
     this.resource = new Resource(workspace, {
       cacheName: 'salesDay',
-      topics: ['route', 'retailer', 'orderCancellation'],
+      topics: ['route', 'retailer'],
       fetchData: () => this.#fetchDay(),
     });
     makeObservable(this, {
@@ -47,6 +49,7 @@ export class SalesDayStore {
     /** Resolves when the state saved on the phone has been read. */
     this.restored = this.#journal.restore().then(() => this.resource.restore());
     const timer = setInterval(() => this.updateDate(), DATE_CHECK_INTERVAL_MS);
+    const myOrders = workspace.getStore(MyOrdersStore);
     this.#disposers = [
       () => clearInterval(timer),
       () => this.#journal.dispose(),
@@ -56,6 +59,11 @@ export class SalesDayStore {
       reaction(
         () => this.resource.data,
         salesDay => this.#handleDay(salesDay),
+      ),
+      // The day is too large to reload for every 'order' change.
+      reaction(
+        () => myOrders.list.data,
+        () => this.#hasOutdatedOrder(myOrders) && this.resource.load(),
       ),
     ];
   }
@@ -175,6 +183,14 @@ export class SalesDayStore {
 
   dispose() {
     this.#disposers.forEach(dispose => dispose());
+  }
+
+  /** Whether one of today's orders has been rejected, cancelled or repriced. */
+  #hasOutdatedOrder(myOrders) {
+    return this.records.orders.some(({clientId, net}) => {
+      const order = myOrders.findOrder(clientId);
+      return order && (isVoid(order) || order.net !== net);
+    });
   }
 
   async #fetchDay() {

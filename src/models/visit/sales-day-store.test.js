@@ -1,5 +1,5 @@
 import {reaction} from 'mobx';
-import {buildRefusal} from '../../../test/fake-server';
+import {buildPage, buildRefusal} from '../../../test/fake-server';
 import {
   buildSalesDay,
   buildSalesRetailer,
@@ -10,7 +10,7 @@ import {
   openSalesDay,
   restartSalesDay,
 } from '../../../test/open-sales-day';
-import {OrderBookStore} from '../order/order-book-store';
+import {buildOrder} from '../../../test/records';
 import {getVisitFlag} from './visit';
 
 const retailer = buildSalesRetailer();
@@ -90,26 +90,39 @@ test("sending the queue does not recompute the day's stops", async () => {
   expect(handleChange).not.toHaveBeenCalled();
 });
 
-test('a cancelled order leaves the booked value', async () => {
-  const order = {
-    clientId: 'client-1',
-    retailerId: retailer.id,
-    status: 'submitted',
-    bookedAt: '2027-01-04T04:00:00Z',
-    net: '120.00',
+describe("after an 'order' change", () => {
+  const order = buildOrder({bookedAt: '2027-01-04T04:00:00Z', net: '600.00'});
+
+  const changeOrder = async changes => {
+    const context = await openSalesDay({orders: [order]});
+    const orders = [{...order, ...changes}];
+    context.server.routes['GET /orders'] = buildPage(orders);
+    context.server.routes['GET /sales-day'] = buildSalesDay({orders});
+    context.workspace.changes.publish('order');
+    await advanceMinutes(0);
+    return context;
   };
-  const {stores, server, day} = await openSalesDay({orders: [order]});
-  server.routes['POST /orders/order-1/cancel'] = {};
-  server.routes['GET /sales-day'] = buildSalesDay({
-    orders: [{...order, status: 'cancelled'}],
+
+  test.each(['rejected', 'cancelled'])(
+    'a %s order is not in the booked value',
+    async status => {
+      const {day} = await changeOrder({status});
+
+      expect(day.bookedValue).toBe(0);
+    },
+  );
+
+  test('a reduced order lowers the booked value', async () => {
+    const {day} = await changeOrder({net: '480.00'});
+
+    expect(day.bookedValue).toBe(480_00);
   });
 
-  await stores.session.account.workspace
-    .getStore(OrderBookStore)
-    .cancelOrder('order-1');
-  await advanceMinutes(0);
+  test('an accepted order does not reload the day', async () => {
+    const {server} = await changeOrder({status: 'accepted'});
 
-  expect(day.bookedValue).toBe(0);
+    expect(server.listRequests('GET /sales-day')).toHaveLength(1);
+  });
 });
 
 test('an open visit to an unsaved shop keeps its distributors after a restart', async () => {

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import {formatDistance} from '../../utils/distance';
+import {translateReason} from '../reason/preset-reasons';
 
 // The server applies the same limit, and its result replaces the phone's.
 const MAX_COMPLIANT_DISTANCE_M = 200;
@@ -21,5 +22,5 @@ export const describeDistance = visit =>
   });
 
 export const describeOutcome = ({outcome, reason, checkOutAt}) =>
-  reason ??
+  translateReason(reason) ??
   i18next.t(`visitOutcome.${outcome ?? (checkOutAt ? 'autoClosed' : 'open')}`);

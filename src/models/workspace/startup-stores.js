@@ -1,4 +1,5 @@
 import {DeliveryRunStore} from '../delivery/delivery-run-store';
+import {OrderPrefetchStore} from '../order/order-prefetch-store';
 import {ShopStore} from '../shop/shop-store';
 import {SuggestionStore} from '../suggestion/suggestion-store';
 import {ScoutStore} from '../survey/scout-store';
@@ -9,8 +10,8 @@ import {SalesDayStore} from '../visit/sales-day-store';
 export const STARTUP_STORES = {
   admin: [],
   distributor: [],
-  sales: [ShopStore, SalesDayStore, TrackingStore],
+  sales: [ShopStore, SalesDayStore, TrackingStore, OrderPrefetchStore],
   delivery: [DeliveryRunStore, TrackingStore],
   scout: [ScoutStore],
-  retailer: [ShopStore, SuggestionStore],
+  retailer: [ShopStore, SuggestionStore, OrderPrefetchStore],
 };

@@ -35,7 +35,7 @@ const OrderPlacedScreen = observer(({navigation, route}) => {
   const {t} = useTranslation();
   const {role} = useWorkspace().membership;
   const {items} = route.params;
-  const {outcome, error, look} = useQueueOutcome(items);
+  const {outcome, error, iconProps} = useQueueOutcome(items);
   const distributor = items[0].summary.distributor.name;
 
   const finish = () =>
@@ -55,7 +55,7 @@ const OrderPlacedScreen = observer(({navigation, route}) => {
   return (
     <Screen footer={footer}>
       <EmptyState
-        {...look}
+        {...iconProps}
         title={t(`orderPlaced.${outcome}Title`)}
         message={
           error

@@ -14,7 +14,11 @@ import {
   Skeleton,
   Text,
 } from '../../../components';
-import {useWatch, useWorkspace, useWorkspaceStore} from '../../../hooks';
+import {
+  useResourceWatch,
+  useWorkspace,
+  useWorkspaceStore,
+} from '../../../hooks';
 import {CompanyStore} from '../../../models/company/company-store';
 import {DistributorStore} from '../../../models/distributor/distributor-store';
 
@@ -23,7 +27,7 @@ const OwnBusinessSection = observer(({onEdit}) => {
   const {orgId, orgName} = useWorkspace().membership;
   const store = useWorkspaceStore(DistributorStore);
   const resource = useMemo(() => store.createDetail(orgId), [store, orgId]);
-  useWatch(resource);
+  useResourceWatch(resource);
   const distributor = resource.data;
   return (
     <Section title={t('companies.ownBusiness')}>

@@ -13,7 +13,7 @@ import {
   Text,
   Toolbar,
 } from '../../../components';
-import {useWatch, useWorkspaceStore} from '../../../hooks';
+import {useResourceWatch, useWorkspaceStore} from '../../../hooks';
 import {DEFAULT_PERIOD} from '../../../models/report/period';
 import {ReportStore} from '../../../models/report/report-store';
 import {AttentionCard} from './AttentionCard';
@@ -30,7 +30,7 @@ const DashboardScreen = ({navigation}) => {
     [store, period.period],
   );
   const attention = useMemo(() => store.createAttention(), [store]);
-  useWatch(attention);
+  useResourceWatch(attention);
   const openReport = (name, reportPeriod = period) =>
     navigation.navigate('Report', {name, period: reportPeriod});
 

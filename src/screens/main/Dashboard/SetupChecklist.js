@@ -11,7 +11,7 @@ import {
   Row,
   Text,
 } from '../../../components';
-import {useWatch, useWorkspaceStore} from '../../../hooks';
+import {useResourceWatch, useWorkspaceStore} from '../../../hooks';
 import {CompanyStore} from '../../../models/company/company-store';
 import {spacing} from '../../../theme';
 
@@ -28,7 +28,7 @@ export const SetupChecklist = observer(() => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {setupProgress} = useWorkspaceStore(CompanyStore);
-  useWatch(setupProgress);
+  useResourceWatch(setupProgress);
   const progress = setupProgress.data;
   const doneCount = STEPS.filter(({key}) => progress?.[key]).length;
   if (!progress || doneCount === STEPS.length) {

@@ -13,7 +13,7 @@ import {
   Text,
   Toolbar,
 } from '../../../components';
-import {useWatch, useWorkspaceStore} from '../../../hooks';
+import {useResourceWatch, useWorkspaceStore} from '../../../hooks';
 import {DeliveryPlanningStore} from '../../../models/delivery/delivery-planning-store';
 import {formatNumber} from '../../../utils/format-number';
 import {OrderSelectionLayout} from '../OrderSelection/OrderSelectionLayout';
@@ -59,7 +59,7 @@ const DeliveryAssignmentScreen = observer(({navigation}) => {
     [store, filters],
   );
   const selection = useOrderSelection(list);
-  useWatch(store.overview);
+  useResourceWatch(store.overview);
   const overview = store.overview.data;
   const {state, deliveryUserId} = filters;
 

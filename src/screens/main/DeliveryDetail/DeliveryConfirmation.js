@@ -22,7 +22,7 @@ import {
 export const DeliveryConfirmation = observer(({item}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {outcome, error, look} = useQueueOutcome([item]);
+  const {outcome, error, iconProps} = useQueueOutcome([item]);
 
   const footer = error ? (
     <Button
@@ -37,7 +37,7 @@ export const DeliveryConfirmation = observer(({item}) => {
   return (
     <Screen footer={footer}>
       <EmptyState
-        {...look}
+        {...iconProps}
         title={t(`deliveryConfirmation.${item.type}.${outcome}`)}
         message={
           error

@@ -21,13 +21,19 @@ import {DeliveryConfirmation} from './DeliveryConfirmation';
 import {DeliveryForm} from './DeliveryForm';
 import {DeliveryLineRow} from './DeliveryLineRow';
 
-/** The open stop `route.params.deliveryId`, then the confirmation of its outcome. */
+/**
+ * The open stop `route.params.deliveryId`, or that of the refused delivery `route.params.item`,
+ * then the confirmation of its outcome.
+ */
 const DeliveryDetailScreen = observer(({route}) => {
   const {t} = useTranslation();
   const store = useWorkspaceStore(DeliveryRunStore);
+  const {deliveryId, item: refusedItem} = route.params;
   // A reassignment removes the stop from the store, and must not erase what was entered.
   const [stop, setStop] = useState(() =>
-    store.stops.find(({id}) => id === route.params.deliveryId),
+    refusedItem
+      ? store.findEditableStop(refusedItem)
+      : store.stops.find(({id}) => id === deliveryId),
   );
   const currentStop = findCurrentStop(store.stops, stop);
   if (currentStop && isOpen(currentStop) && currentStop !== stop) {
@@ -60,6 +66,7 @@ const DeliveryDetailScreen = observer(({route}) => {
     return (
       <DeliveryForm
         stop={stop}
+        refusedItem={refusedItem}
         headerProps={headerProps}
         notices={notices}
         onQueued={setQueuedItem}

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -13,44 +13,59 @@ import {
   ValueRow,
 } from '../../../components';
 import {MAX_NAME_LENGTH} from '../../../constants/limits';
-import {useServerForm, useServices, useWorkspaceStore} from '../../../hooks';
-import {calculateDeliveredLines} from '../../../models/delivery/delivery';
+import {
+  useLocationAction,
+  useServerForm,
+  useServices,
+  useWorkspaceStore,
+} from '../../../hooks';
+import {
+  buildEntries,
+  calculateDeliveredLines,
+} from '../../../models/delivery/delivery';
 import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
+import {listPresetReasons} from '../../../models/reason/preset-reasons';
 import {sumBy} from '../../../utils/collections';
 import {formatCurrency} from '../../../utils/format-number';
 import {requiredRules} from '../../../utils/validation';
 import {DeliveryLineRow} from './DeliveryLineRow';
 import {ShortReasonCard} from './ShortReasonCard';
 
-/** Records the outcome of a dispatched stop, and passes its queue item to `onQueued`. */
-export const DeliveryForm = ({stop, headerProps, notices, onQueued}) => {
+const buildDefaultValues = (stop, {payload, summary} = {}) => ({
+  entries: buildEntries(stop, payload?.lines ?? []),
+  shortReason: payload?.shortReason ?? '',
+  receivedBy: payload?.receivedBy ?? '',
+  photo: summary?.photoPath ? {path: summary.photoPath} : null,
+});
+
+/**
+ * Records the outcome of a dispatched stop, or corrects its `refusedItem`, and passes the queue
+ * item to `onQueued`.
+ */
+export const DeliveryForm = ({
+  stop,
+  refusedItem,
+  headerProps,
+  notices,
+  onQueued,
+}) => {
   const {t} = useTranslation();
   const {location} = useServices();
   const store = useWorkspaceStore(DeliveryRunStore);
-  const form = useServerForm({entries: {}, receivedBy: '', photo: null});
+  const form = useServerForm(buildDefaultValues(stop, refusedItem));
   const {control} = form;
   const {field: entriesField} = useController({control, name: 'entries'});
-  const [locationErrorCode, setLocationErrorCode] = useState(null);
+  const {runAction, errorCode} = useLocationAction();
   const [isReportingFailure, setIsReportingFailure] = useState(false);
-  const scrollRef = useRef(null);
   const deliveredLines = calculateDeliveredLines(stop, entriesField.value);
 
-  const complete = async ({entries, receivedBy, shortReason, photo}) => {
-    setLocationErrorCode(null);
-    let position;
-    try {
-      position = await location.getCurrentPosition();
-    } catch (error) {
-      setLocationErrorCode(error.code);
-      return false;
+  const complete = async ({photo, ...values}) => {
+    const proof = {...values, photoPath: photo?.path};
+    if (refusedItem) {
+      return store.correctDelivery(refusedItem, stop, proof);
     }
-    return store.completeDelivery(stop, {
-      entries,
-      receivedBy,
-      shortReason,
-      position,
-      photoPath: photo?.path,
-    });
+    const position = await runAction(() => location.getCurrentPosition());
+    return position && store.completeDelivery(stop, {...proof, position});
   };
 
   return (
@@ -58,19 +73,18 @@ export const DeliveryForm = ({stop, headerProps, notices, onQueued}) => {
       form={form}
       {...headerProps}
       backIcon="chevron-left"
-      submitTitle={t('delivery.complete')}
+      submitTitle={refusedItem ? t('sync.resend') : t('delivery.complete')}
       onSubmit={complete}
       onSaved={onQueued}
-      scrollRef={scrollRef}
-      footerNotice={
-        locationErrorCode && <LocationErrorNotice code={locationErrorCode} />
-      }
+      footerNotice={errorCode && <LocationErrorNotice code={errorCode} />}
       secondaryButton={
-        <Button
-          variant="danger"
-          title={t('delivery.notDelivered')}
-          onPress={() => setIsReportingFailure(true)}
-        />
+        !refusedItem && (
+          <Button
+            variant="danger"
+            title={t('delivery.notDelivered')}
+            onPress={() => setIsReportingFailure(true)}
+          />
+        )
       }>
       {notices}
       <ListCard>
@@ -89,10 +103,7 @@ export const DeliveryForm = ({stop, headerProps, notices, onQueued}) => {
         ))}
       </ListCard>
       {deliveredLines.some(line => line.isShort) && (
-        <ShortReasonCard
-          control={control}
-          onReveal={() => scrollRef.current.scrollToEnd()}
-        />
+        <ShortReasonCard control={control} />
       )}
       <Card>
         <TextField
@@ -122,7 +133,7 @@ export const DeliveryForm = ({stop, headerProps, notices, onQueued}) => {
       {isReportingFailure && (
         <ReasonSheet
           title={t('delivery.whyFailed')}
-          suggestions={t('delivery.failureReasons', {returnObjects: true})}
+          suggestions={listPresetReasons('failedAttempt')}
           submitTitle={t('delivery.recordFailure')}
           onSubmit={async reason =>
             onQueued(await store.recordFailedAttempt(stop, reason))

@@ -1,17 +1,16 @@
-import {useImperativeHandle, useState} from 'react';
+import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, Chips, Field, Input} from '../../../components';
 import {MAX_REASON_LENGTH} from '../../../constants/limits';
-import {useIsNarrow} from '../../../hooks';
+import {
+  listPresetReasons,
+  translateReason,
+} from '../../../models/reason/preset-reasons';
 
-/**
- * The form's `shortReason`, which is required for as long as this card is mounted. Chips take no
- * focus, so a failed validation calls `onReveal` to scroll the card into view.
- */
-export const ShortReasonCard = ({control, onReveal}) => {
+/** The form's `shortReason`, which is required for as long as this card is mounted. */
+export const ShortReasonCard = ({control}) => {
   const {t} = useTranslation();
-  const isNarrow = useIsNarrow();
   const {field, fieldState} = useController({
     control,
     name: 'shortReason',
@@ -22,24 +21,29 @@ export const ShortReasonCard = ({control, onReveal}) => {
         Boolean(text?.trim()) || t('errors.short_reason_required'),
     },
   });
-  useImperativeHandle(field.ref, () => ({focus: onReveal}), [onReveal]);
-  const [isTyping, setIsTyping] = useState(false);
-  const other = t('delivery.otherReason');
-  const reasons = [...t('delivery.shortReasons', {returnObjects: true}), other];
+  const presets = listPresetReasons('shortDelivery');
+  const reason = translateReason(field.value);
+  const [isTyping, setIsTyping] = useState(
+    Boolean(reason) && !presets.includes(reason),
+  );
+  const otherLabel = t('delivery.otherReason');
 
-  const choose = reason => {
-    setIsTyping(reason === other);
-    field.onChange(reason === other ? '' : reason);
+  const selectChip = label => {
+    setIsTyping(label === otherLabel);
+    field.onChange(label === otherLabel ? '' : label);
   };
 
   return (
     <Card title={t('delivery.whyShort')}>
       <Field error={fieldState.error?.message}>
         <Chips
-          wrap={isNarrow}
-          options={reasons.map(reason => ({value: reason, label: reason}))}
-          value={isTyping ? other : field.value}
-          onChange={choose}
+          wrap
+          options={[...presets, otherLabel].map(label => ({
+            value: label,
+            label,
+          }))}
+          value={isTyping ? otherLabel : reason}
+          onChange={selectChip}
         />
         {isTyping && (
           <Input

@@ -10,7 +10,7 @@ import {
   Notice,
   Section,
 } from '../../../components';
-import {useWatch, useWorkspaceStore} from '../../../hooks';
+import {useResourceWatch, useWorkspaceStore} from '../../../hooks';
 import {MemberStore} from '../../../models/member/member-store';
 import {getErrorMessage} from '../../../utils/errors';
 import {MemberRow} from './MemberRow';
@@ -24,7 +24,7 @@ export const MembersCard = observer(
     const store = useWorkspaceStore(MemberStore);
     const list = useMemo(() => store.createList({orgId}), [store, orgId]);
     const [managedMember, setManagedMember] = useState(null);
-    useWatch(list);
+    useResourceWatch(list);
 
     if (!list.data) {
       return (

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react-lite';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Badge,
@@ -15,13 +14,13 @@ import {
 import {useWorkspaceStore} from '../../../hooks';
 import {describeOutcome} from '../../../models/delivery/delivery-labels';
 import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
+import {translateReason} from '../../../models/reason/preset-reasons';
 import {formatDateTime} from '../../../utils/dates';
 import {formatAmount} from '../../../utils/format-number';
 
 const DeliveryHistoryScreen = observer(({navigation}) => {
   const {t} = useTranslation();
-  const store = useWorkspaceStore(DeliveryRunStore);
-  const list = useMemo(() => store.createHistoryList(), [store]);
+  const list = useWorkspaceStore(DeliveryRunStore).history;
 
   const renderDelivery = delivery => {
     const {orderId, failureReason} = delivery;
@@ -43,7 +42,9 @@ const DeliveryHistoryScreen = observer(({navigation}) => {
             ? () => navigation.navigate('OrderDetail', {orderId})
             : undefined
         }>
-        {failureReason && <Notice tone="warning" text={failureReason} />}
+        {failureReason && (
+          <Notice tone="warning" text={translateReason(failureReason)} />
+        )}
       </OrderCard>
     );
   };

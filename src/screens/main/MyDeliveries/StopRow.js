@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Badge, IconTile, ListRow} from '../../../components';
 import {hasSyncError, isOpen} from '../../../models/delivery/delivery';
 import {describeOutcome} from '../../../models/delivery/delivery-labels';
+import {translateReason} from '../../../models/reason/preset-reasons';
 import {formatTime} from '../../../utils/dates';
 import {formatAmount} from '../../../utils/format-number';
 
@@ -45,7 +46,7 @@ export const StopRow = ({stop, tone, trailing}) => {
       ]
     : [
         stop.status === 'failed'
-          ? stop.failureReason
+          ? translateReason(stop.failureReason)
           : formatAmount(stop.deliveredNet, stop.currency),
         formatTime(stop.statusChangedAt),
       ];

@@ -1,8 +1,6 @@
 import {observer} from 'mobx-react-lite';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Badge,
   Button,
   EmptyState,
   Header,
@@ -14,46 +12,53 @@ import {
   Toolbar,
 } from '../../../components';
 import {useWorkspace, useWorkspaceStore} from '../../../hooks';
-import {OrderBookStore} from '../../../models/order/order-book-store';
+import {MyOrdersStore} from '../../../models/order/my-orders-store';
 import {formatAge} from '../../../utils/dates';
 import {formatAmount} from '../../../utils/format-number';
+import {SyncBadge} from '../SyncStatus/SyncBadge';
+
+const QueuedOrderCard = ({
+  item: {summary, payload, createdAt, error},
+  ...props
+}) => {
+  const {t} = useTranslation();
+  return (
+    <OrderCard
+      amount={formatAmount(payload.expectedNet, summary.currency)}
+      details={[
+        t('common.itemCount', {count: summary.lines.length}),
+        formatAge(createdAt),
+      ]}
+      badge={<SyncBadge hasFailed={Boolean(error)} />}
+      {...props}
+    />
+  );
+};
 
 const MyOrdersScreen = observer(({navigation}) => {
   const {t} = useTranslation();
   const isRetailer = useWorkspace().membership.role === 'retailer';
-  const store = useWorkspaceStore(OrderBookStore);
-  const list = useMemo(() => store.createList(), [store]);
+  const store = useWorkspaceStore(MyOrdersStore);
+  const isSearching = store.searchResults.searchText.trim() !== '';
+  const list = isSearching ? store.searchResults : store.list;
 
-  // An order whose reply was lost is on the server and still in the queue.
-  const listedClientIds = new Set(list.items.map(order => order.clientId));
-  const queuedCards = store.queuedItems
-    .filter(item => !listedClientIds.has(item.clientId))
-    .map(({clientId, summary, payload, createdAt, error}) => (
-      <OrderCard
-        key={clientId}
-        title={isRetailer ? summary.distributor.name : summary.retailer.name}
-        amount={formatAmount(payload.expectedNet, summary.currency)}
-        details={[
-          t('common.itemCount', {count: summary.lines.length}),
-          formatAge(createdAt),
-        ]}
-        badge={
-          error ? (
-            <Badge tone="danger" text={t('sync.failed')} />
-          ) : (
-            <Badge icon="clock-outline" text={t('sync.waiting')} />
-          )
-        }
-        onPress={() => navigation.navigate('SyncStatus')}
-      />
-    ));
+  const queuedCards = store.queuedItems.map(item => (
+    <QueuedOrderCard
+      key={item.clientId}
+      item={item}
+      title={
+        isRetailer ? item.summary.distributor.name : item.summary.retailer.name
+      }
+      onPress={() => navigation.navigate('SyncStatus')}
+    />
+  ));
 
   return (
     <Screen header={<Header title={t('tabs.MyOrdersTab')} />}>
       {!list.isEmpty && (
         <Toolbar>
           <SearchField
-            list={list}
+            list={store.searchResults}
             placeholder={
               isRetailer ? t('orders.searchByNumber') : t('orders.search')
             }
@@ -62,7 +67,7 @@ const MyOrdersScreen = observer(({navigation}) => {
       )}
       <PagedListView
         list={list}
-        header={queuedCards.length > 0 && queuedCards}
+        header={!isSearching && queuedCards.length > 0 && queuedCards}
         isHeaderContent
         renderItem={order => (
           <PlacedOrderCard
@@ -76,10 +81,15 @@ const MyOrdersScreen = observer(({navigation}) => {
             title={t('orders.emptyTitle')}
             message={t('orders.emptyMessage')}
             onRefresh={list.load}>
-            {isRetailer && (
+            {isRetailer ? (
               <Button
                 title={t('cart.browse')}
                 onPress={() => navigation.navigate('ShopTab')}
+              />
+            ) : (
+              <Button
+                title={t('route.findRetailer')}
+                onPress={() => navigation.navigate('SalesRetailersTab')}
               />
             )}
           </EmptyState>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {Button, Card, Notice, Section, Text} from '../../../components';
-import {useWatch} from '../../../hooks';
+import {useResourceWatch} from '../../../hooks';
 import {getErrorMessage} from '../../../utils/errors';
 import {PartyOrderCard, usePartyOrders} from './party-orders';
 
@@ -13,7 +13,7 @@ export const RecentOrders = observer(({name, retailerId, distributorId}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const list = usePartyOrders({retailerId, distributorId});
-  useWatch(list);
+  useResourceWatch(list);
 
   return (
     <Section title={t('network.recentOrders')}>

@@ -12,9 +12,9 @@ import {
   linkToNextField,
 } from '../../../components';
 import {
+  useResourceWatch,
   useServerForm,
   useServices,
-  useWatch,
   useWorkspace,
   useWorkspaceStore,
 } from '../../../hooks';
@@ -32,7 +32,7 @@ const NEW_RETAILER = {name: '', ownerName: '', phone: '', category: 'grocery'};
 const CompaniesCard = observer(({control}) => {
   const {t} = useTranslation();
   const {companies} = useWorkspaceStore(CompanyStore);
-  useWatch(companies);
+  useResourceWatch(companies);
   return companies.data?.length > 1 ? (
     <Card>
       <SelectField

@@ -11,7 +11,7 @@ import {
   Toolbar,
   WorkspaceSheet,
 } from '../../../components';
-import {useAccount, useWatch} from '../../../hooks';
+import {useAccount, useResourceWatch} from '../../../hooks';
 import {runWithToast} from '../../../utils/toasts';
 import {NotificationRow} from './NotificationRow';
 import {PermissionNotice} from './PermissionNotice';
@@ -24,7 +24,7 @@ const NotificationsScreen = observer(({navigation, route}) => {
     () => notifications.createList({unread: filter === 'unread'}),
     [notifications, filter],
   );
-  useWatch(notifications.unread);
+  useResourceWatch(notifications.unread);
   const [newest] = list.items;
 
   return (

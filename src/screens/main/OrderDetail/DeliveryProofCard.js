@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, Card, Notice, Photo, ValueRow} from '../../../components';
 import {useServices} from '../../../hooks';
+import {translateReason} from '../../../models/reason/preset-reasons';
 import {formatDateTime} from '../../../utils/dates';
 
 export const DeliveryProofCard = ({proof, retailerName}) => {
@@ -21,7 +22,9 @@ export const DeliveryProofCard = ({proof, retailerName}) => {
       {shortReason && (
         <Notice
           tone="warning"
-          text={t('orderDetail.shortReason', {reason: shortReason})}
+          text={t('orderDetail.shortReason', {
+            reason: translateReason(shortReason),
+          })}
         />
       )}
       <ValueRow label={t('delivery.receivedBy')} value={proof.receivedBy} />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, ConfirmDialog, ReasonSheet} from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
 import {OrderBookStore} from '../../../models/order/order-book-store';
+import {listPresetReasons} from '../../../models/reason/preset-reasons';
 import {runWithToast, showErrorToast, showToast} from '../../../utils/toasts';
 import {AssignSheet} from '../OrderSelection/AssignSheet';
 import {DeliverButton} from './DeliverButton';
@@ -127,7 +128,7 @@ export const OrderActions = ({
       {pendingAction === 'reject' && (
         <ReasonSheet
           title={t('orderDetail.rejectTitle', {number})}
-          suggestions={t('orderDetail.rejectReasons', {returnObjects: true})}
+          suggestions={listPresetReasons('rejection')}
           submitTitle={t('orderDetail.rejectConfirm')}
           onSubmit={reject}
           onClose={close}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, Column, Icon, Row, Text} from '../../../components';
 import {STATUS_TONES} from '../../../models/order/order';
 import {listOrderEvents} from '../../../models/order/order-history';
+import {translateReason} from '../../../models/reason/preset-reasons';
 import {formatDateTime} from '../../../utils/dates';
 
 const DELIVERY_EVENT_TONES = {
@@ -27,7 +28,7 @@ export const OrderHistoryCard = ({order}) => {
                 ? t(`orderStatus.${type}`)
                 : t(`orderDetail.events.${type}`, {name})}
             </Text>
-            {reason && <Text variant="caption">{reason}</Text>}
+            {reason && <Text variant="caption">{translateReason(reason)}</Text>}
           </Column>
           <Text variant="caption" tabular>
             {formatDateTime(at)}

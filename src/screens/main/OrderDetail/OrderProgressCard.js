@@ -15,6 +15,7 @@ import {
   isVoid,
 } from '../../../models/order/order';
 import {findDeliveryProof} from '../../../models/order/order-history';
+import {translateReason} from '../../../models/reason/preset-reasons';
 import {createStyles, spacing} from '../../../theme';
 import {formatDateTime} from '../../../utils/dates';
 
@@ -93,14 +94,14 @@ export const OrderProgressCard = ({order}) => {
         <Notice
           tone="danger"
           icon="message-text-outline"
-          text={order.rejectReason}
+          text={translateReason(order.rejectReason)}
         />
       )}
       {lastDelivery?.status === 'failed' && (
         <Notice
           tone="warning"
           text={t('orderDetail.attemptFailed', {
-            reason: lastDelivery.failureReason,
+            reason: translateReason(lastDelivery.failureReason),
           })}
         />
       )}

@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, Header, Screen} from '../../../components';
-import {useWatch} from '../../../hooks';
+import {useResourceWatch} from '../../../hooks';
 
 /** Replaces an order that an executive can no longer read, after a reassignment or failed attempt. */
 export const UnassignedOrderState = ({resource}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   // The order can be assigned back.
-  useWatch(resource);
+  useResourceWatch(resource);
   return (
     <Screen header={<Header title={t('orderDetail.title', {number: ''})} />}>
       <EmptyState

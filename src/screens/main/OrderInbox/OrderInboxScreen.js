@@ -8,7 +8,7 @@ import {
   PlacedOrderCard,
   Toolbar,
 } from '../../../components';
-import {useWatch, useWorkspace} from '../../../hooks';
+import {useResourceWatch, useWorkspace} from '../../../hooks';
 import {OrderBrowser} from '../../../models/order/order-browser';
 import {formatAmount} from '../../../utils/format-number';
 import {OrderFilters} from '../Orders/OrderFilters';
@@ -25,7 +25,7 @@ const OrderInboxScreen = observer(() => {
   const [browser] = useState(() => new OrderBrowser(workspace, 'new'));
   const {list, statusFilter, party} = browser;
   const selection = useOrderSelection(list);
-  useWatch(browser.counts);
+  useResourceWatch(browser.counts);
   useEffect(() => browser.reloadCountsOnFilterChange(), [browser]);
 
   const summary = [

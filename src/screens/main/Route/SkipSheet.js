@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ReasonSheet} from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
+import {listPresetReasons} from '../../../models/reason/preset-reasons';
 import {VisitStore} from '../../../models/visit/visit-store';
 
 export const SkipSheet = ({retailer, onClose}) => {
@@ -9,7 +10,7 @@ export const SkipSheet = ({retailer, onClose}) => {
   return (
     <ReasonSheet
       title={t('route.skipTitle', {name: retailer.name})}
-      suggestions={t('route.skipReasons', {returnObjects: true})}
+      suggestions={listPresetReasons('skip')}
       submitTitle={t('route.skipShop')}
       variant="primary"
       onSubmit={reason => visits.skipStop(retailer, reason)}

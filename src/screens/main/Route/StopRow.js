@@ -5,6 +5,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, IconTile, ListRow} from '../../../components';
 import {useWorkspace} from '../../../hooks';
+import {translateReason} from '../../../models/reason/preset-reasons';
 import {formatCategory} from '../../../models/retailer/category';
 import {describeOutcome} from '../../../models/visit/visit';
 import {sumBy} from '../../../utils/collections';
@@ -39,7 +40,7 @@ export const describeStop = (
         ? i18next.t('route.orderVoid')
         : describeOutcome(visit);
     case 'skipped':
-      return skip.reason;
+      return translateReason(skip.reason);
     default:
       return `${formatCategory(retailer.category)} · ${describeRetailer(retailer)}`;
   }

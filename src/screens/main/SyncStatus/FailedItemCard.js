@@ -1,5 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
-import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -14,55 +12,12 @@ import {
   Notice,
   Row,
 } from '../../../components';
-import {useAccount, useWorkspace} from '../../../hooks';
+import {useAccount} from '../../../hooks';
 import {spacing} from '../../../theme';
 import {getErrorMessage} from '../../../utils/errors';
 import {runWithToast} from '../../../utils/toasts';
 import {ITEM_VIEWS} from './item-views';
-
-// After any other failure the server may hold the record, and would ignore an edit as a replay.
-const EDITABLE_STATUSES = [404, 422];
-
-const RepairButton = observer(({item, variant}) => {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const account = useAccount();
-  const workspace = useWorkspace();
-  const {editRoute} = ITEM_VIEWS[item.type];
-  const membership = account.memberships.data.find(
-    ({id}) => id === item.membershipId,
-  );
-  const buttonProps = {grow: true, compact: true, variant};
-
-  if (
-    !editRoute ||
-    !membership ||
-    !EDITABLE_STATUSES.includes(item.error.status)
-  ) {
-    const resend = () =>
-      runWithToast(() => account.syncQueue.resend(item.clientId));
-    return (
-      <Button {...buttonProps} title={t('common.tryAgain')} onPress={resend} />
-    );
-  }
-  if (membership.id !== workspace.membership.id) {
-    const title = t('sync.editIn', {name: membership.orgName});
-    return (
-      <Button
-        {...buttonProps}
-        title={title}
-        onPress={() => account.openWorkspace(membership.id)}
-      />
-    );
-  }
-  return (
-    <Button
-      {...buttonProps}
-      title={t('sync.edit')}
-      onPress={() => navigation.navigate(editRoute, {item})}
-    />
-  );
-});
+import {RepairButton} from './RepairButton';
 
 export const FailedItemCard = ({item}) => {
   const {t} = useTranslation();

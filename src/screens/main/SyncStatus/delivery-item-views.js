@@ -5,6 +5,7 @@ import {
   describeQueueError,
   describeQueueItem,
 } from '../../../models/delivery/delivery-labels';
+import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
 
 const createOutcomeView = icon => ({
   icon,
@@ -26,8 +27,16 @@ const createOutcomeView = icon => ({
 
 /** @type {Record<string, import('./item-views').ItemView>} */
 export const deliveryItemViews = {
-  delivery: createOutcomeView('truck-check-outline'),
-  failedAttempt: createOutcomeView('truck-remove-outline'),
+  delivery: {
+    ...createOutcomeView('truck-check-outline'),
+    editRoute: 'DeliveryDetail',
+    canEdit: (item, workspace) =>
+      Boolean(workspace.getStore(DeliveryRunStore).findEditableStop(item)),
+  },
+  failedAttempt: {
+    ...createOutcomeView('truck-remove-outline'),
+    reasonKind: 'failedAttempt',
+  },
   runStart: {
     icon: 'truck-fast-outline',
     describe: ({payload}) => ({

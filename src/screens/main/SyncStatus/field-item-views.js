@@ -54,13 +54,16 @@ export const FIELD_ITEM_VIEWS = {
     describeError: describeStopError,
     getConfirmation: getOffRouteConfirmation,
   }),
-  checkOut: buildStopView('map-marker-check-outline', 'fieldSync.checkOut'),
+  checkOut: buildStopView('map-marker-check-outline', 'fieldSync.checkOut', {
+    reasonKind: 'noOrder',
+  }),
   retailerPin: buildStopView(
     'map-marker-plus-outline',
     'fieldSync.retailerPin',
   ),
   skip: buildStopView('debug-step-over', 'fieldSync.skip', {
     describeError: describeStopError,
+    reasonKind: 'skip',
   }),
   workday: buildView('play-circle-outline', () =>
     i18next.t('fieldSync.workday'),

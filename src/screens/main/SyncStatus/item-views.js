@@ -10,6 +10,8 @@ import {photoItemView} from './photo-item-view';
  * @property {(item: object) => string} [describeError] Replaces the server's message.
  * @property {(item: object) => ?{title: string, changes: object}} [getConfirmation] A one-tap fix.
  * @property {string} [editRoute] The screen that edits a refused item; it receives `{item}`.
+ * @property {(item: object, workspace: object) => boolean} [canEdit] Limits `editRoute`.
+ * @property {string} [reasonKind] For an item whose only editable value is `payload.reason`.
  */
 
 /** @type {Record<string, ItemView>} One entry for each of the queue's item types. */

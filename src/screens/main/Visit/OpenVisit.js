@@ -16,6 +16,7 @@ import {
   SuggestedOrderCard,
 } from '../../../components';
 import {usePhotoCapture, useWorkspace, useWorkspaceStore} from '../../../hooks';
+import {listPresetReasons} from '../../../models/reason/preset-reasons';
 import {VisitStore} from '../../../models/visit/visit-store';
 import {runWithToast, showToast} from '../../../utils/toasts';
 import {StopBadge, describeStop} from '../Route/StopRow';
@@ -135,7 +136,7 @@ export const OpenVisit = observer(({visit, retailer}) => {
       {chosenOutcome === 'no_order' && (
         <ReasonSheet
           title={t('visit.noOrderTitle')}
-          suggestions={t('visit.noOrderReasons', {returnObjects: true})}
+          suggestions={listPresetReasons('noOrder')}
           submitTitle={t('visit.checkOut')}
           variant="primary"
           onSubmit={reason => checkOut('no_order', reason)}

@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 
-/** Keeps a Resource or PagedList current while the screen is in front. */
-export const useWatch = resource =>
+/** Keeps a Resource or PagedList current while the screen is focused. */
+export const useResourceWatch = resource =>
   useFocusEffect(useCallback(() => resource?.watch(), [resource]));

@@ -1,0 +1,27 @@
+import {OrderBookStore} from './order-book-store';
+
+/** The orders of a retailer or a sales executive, kept current and cached on every screen. */
+export class MyOrdersStore {
+  #workspace;
+
+  constructor(workspace) {
+    this.#workspace = workspace;
+    const orderBook = workspace.getStore(OrderBookStore);
+    this.list = orderBook.createList();
+    /** Separate from `list`, which other stores read and which must therefore stay unfiltered. */
+    this.searchResults = orderBook.createList();
+    this.dispose = this.list.watch();
+  }
+
+  /** The queue's orders, newest first. One whose reply was lost is already in `list`. */
+  get queuedItems() {
+    return this.#workspace
+      .listQueuedItems('order')
+      .filter(item => !this.findOrder(item.clientId))
+      .reverse();
+  }
+
+  findOrder(clientId) {
+    return this.list.items.find(order => order.clientId === clientId);
+  }
+}
