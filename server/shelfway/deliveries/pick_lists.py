@@ -2,12 +2,14 @@
 
 from uuid import UUID
 
+from fastapi import Response
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from shelfway.catalog.models import Product
 from shelfway.companies.models import Company
-from shelfway.core.csv_export import CsvCell
+from shelfway.core.csv_export import CsvCell, build_csv_response
+from shelfway.core.csv_texts import Locale, translate_text
 from shelfway.core.queries import check_ids_visible
 from shelfway.deliveries.planning import select_open_orders
 from shelfway.deliveries.schemas import PickList, PickListRow
@@ -67,5 +69,14 @@ def build_row(product: Product, company_name: str, paid_qty: int, free_qty: int)
     )
 
 
-def list_csv_rows(pick_list: PickList) -> list[list[CsvCell]]:
-    return [[getattr(row, field) for field in CSV_COLUMNS] for row in pick_list.rows]
+def list_csv_cells(row: PickListRow, locale: Locale) -> list[CsvCell]:
+    values = {**dict(row), "unit": translate_text(row.unit, locale)}
+    return [values[field] for field in CSV_COLUMNS]
+
+
+def export_pick_list(pick_list: PickList, locale: Locale) -> Response:
+    return build_csv_response(
+        "pick-list.csv",
+        [translate_text(header, locale) for header in CSV_COLUMNS.values()],
+        (list_csv_cells(row, locale) for row in pick_list.rows),
+    )

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Response
 
-from shelfway.core.csv_export import CSV_RESPONSES, build_csv_response
+from shelfway.core.csv_export import CSV_RESPONSES
 from shelfway.core.dependencies import DatabaseDependency
 from shelfway.core.idempotency import REPLAY_STATUS_CODE, describe_replay, find_replayed_record
 from shelfway.core.pagination import Page, PageQueryDependency
@@ -121,5 +121,4 @@ def get_pick_list(
         pick_list = pick_lists.read_pick_list(session, membership, body.order_ids)
     if body.format == "json":
         return pick_list
-    header = list(pick_lists.CSV_COLUMNS.values())
-    return build_csv_response("pick-list.csv", header, pick_lists.list_csv_rows(pick_list))
+    return pick_lists.export_pick_list(pick_list, body.locale)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from shelfway.core.csv_texts import Locale
 from shelfway.core.pagination import PageQuery
 from shelfway.core.schemas import (
     ApiModel,
@@ -135,6 +136,8 @@ class DeliveryOverview(ApiModel):
 
 class PickListRequest(OrderSelection):
     format: Literal["json", "csv"] = "json"
+    # The language of a CSV file's headers and fixed values.
+    locale: Locale = "en"
 
 
 class PickListRow(ApiModel):

@@ -5,14 +5,18 @@ from decimal import Decimal
 
 from fastapi import Response
 
+from shelfway.areas.models import ROOT_AREA_NAME
 from shelfway.core.csv_export import CsvCell, build_csv_response
+from shelfway.core.csv_texts import Locale, translate_text
 from shelfway.core.money import format_money
 from shelfway.core.schemas import ApiModel
+from shelfway.reports.sales import RETAILER_ORDERS_NAME
 from shelfway.reports.schemas import ReportName
 from shelfway.reports.scope import ReportScope
 
 UNCOVERED_RETAILERS = "shops-not-covered"
 MONEY_FIELD = "order_value"
+CATEGORY_HEADER = "Category"
 
 # Each maps a row's field to its header.
 SALES_COLUMNS = {"order_count": "Orders", MONEY_FIELD: "Order value ({currency})"}
@@ -47,7 +51,7 @@ COLUMNS: dict[str, dict[str, str]] = {
         "stop_completion": "Planned stops visited (%)",
     },
     ReportName.COVERAGE: {
-        "name": "{coverage_group}",
+        "name": "Area",
         "active_retailer_count": "Active shops",
         "covered_retailer_count": "Covered shops",
         "uncovered_retailer_count": "Shops not covered",
@@ -71,30 +75,41 @@ COLUMNS: dict[str, dict[str, str]] = {
 }
 
 
-def read_cell(row: ApiModel, field: str) -> CsvCell:
+def select_columns(name: str, scope: ReportScope) -> dict[str, str]:
+    columns = dict(COLUMNS[name])
+    # Areas belong to companies, so a distributor's rows have none.
+    if scope.is_distributor:
+        columns.pop("area_name", None)
+        if name == ReportName.COVERAGE:
+            columns["name"] = CATEGORY_HEADER
+    return columns
+
+
+def read_cell(row: ApiModel, field: str, header: str, locale: Locale) -> CsvCell:
     if field == MONEY_FIELD:
         return Decimal(format_money(getattr(row, field)))
     value: CsvCell = getattr(row, field)
     if field == "status":
-        return str(value).replace("_", " ").capitalize()
+        return translate_text(str(value).replace("_", " ").capitalize(), locale)
     if isinstance(value, bool):
-        return "Yes" if value else "No"
+        return translate_text("Yes" if value else "No", locale)
+    if header == CATEGORY_HEADER or value in (ROOT_AREA_NAME, RETAILER_ORDERS_NAME):
+        return translate_text(str(value), locale)
     return value
 
 
-def export_rows(name: str, scope: ReportScope, rows: Sequence[ApiModel]) -> Response:
-    # Areas belong to companies, so a distributor's rows have none.
-    columns = {
-        field: header
-        for field, header in COLUMNS[name].items()
-        if not (scope.is_distributor and field == "area_name")
-    }
-    coverage_group = "Category" if scope.is_distributor else "Area"
+def export_rows(
+    name: str, scope: ReportScope, rows: Sequence[ApiModel], locale: Locale
+) -> Response:
+    columns = select_columns(name, scope)
     return build_csv_response(
         f"{name}-{scope.period.start}-{scope.period.end}.csv",
         [
-            header.format(currency=scope.currency, coverage_group=coverage_group)
+            translate_text(header, locale).format(currency=scope.currency)
             for header in columns.values()
         ],
-        ([read_cell(row, field) for field in columns] for row in rows),
+        (
+            [read_cell(row, field, header, locale) for field, header in columns.items()]
+            for row in rows
+        ),
     )

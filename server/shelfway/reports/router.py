@@ -53,7 +53,7 @@ def get_report(
         scope = resolve_scope(session, membership, query)
         report = service.read_report(session, scope, name)
         if query.format == "csv":
-            return export.export_rows(name, scope, report.rows)
+            return export.export_rows(name, scope, report.rows, query.locale)
         # Serialized here, so that the rows are not validated against each member of the union.
         return Response(report.model_dump_json(by_alias=True), media_type="application/json")
 
@@ -72,5 +72,5 @@ def list_uncovered_retailers(
         scope = resolve_scope(session, membership, query)
         page = service.list_uncovered_retailers(session, scope, query)
         if query.format == "csv":
-            return export.export_rows(export.UNCOVERED_RETAILERS, scope, page.items)
+            return export.export_rows(export.UNCOVERED_RETAILERS, scope, page.items, query.locale)
         return page

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from shelfway.companies.schemas import CompanyRead
+from shelfway.core.csv_texts import Locale
 from shelfway.core.pagination import PageQuery
 from shelfway.core.schemas import ApiModel, CalendarDate, Money, Name
 from shelfway.reports.periods import PeriodPreset
@@ -42,6 +43,8 @@ class ScopeQuery(ApiModel):
 
 class ReportQuery(ScopeQuery):
     format: Literal["json", "csv"] = "json"
+    # The language of a CSV file's headers and fixed values.
+    locale: Locale = "en"
 
 
 class UncoveredRetailerQuery(ReportQuery, PageQuery):

@@ -142,6 +142,14 @@ def test_pick_list_csv_splits_units_into_cases(network):
     ]
 
 
+def test_hindi_pick_list_csv_translates_the_unit(network):
+    order = network.advance_order(network.place_order(qty=25), "accept")
+
+    text = post_pick_list(network, [order], format="csv", locale="hi").content.decode("utf-8-sig")
+
+    assert text.splitlines()[1] == "Sunfield Foods,P-01,Sunflower Oil 1 L,बोतल,25,0,25,2,1"
+
+
 def test_pick_list_with_an_unaccepted_order_returns_409(network):
     assert post_pick_list(network, [network.place_order()]).status_code == 409
 

@@ -171,6 +171,33 @@ def test_status_csv_uses_display_text(network):
     assert list_csv_lines(network.admin, "order-status")[1] == "Submitted,1,600.00,0,0,,Yes"
 
 
+def test_hindi_csv_has_hindi_headers(network):
+    lines = list_csv_lines(network.admin, "sales-by-product", locale="hi")
+
+    assert lines[0] == "प्रोडक्ट,SKU,यूनिट,ऑर्डर मूल्य (INR)"
+
+
+def test_hindi_csv_translates_statuses_and_flags(network):
+    network.place_order()
+
+    lines = list_csv_lines(network.admin, "order-status", locale="hi")
+
+    assert lines[1] == "भेजा गया,1,600.00,0,0,,हाँ"
+
+
+def test_hindi_csv_translates_shop_categories(network):
+    assert list_csv_lines(network.distributor, "coverage", locale="hi")[1].startswith("किराना,")
+
+
+def test_hindi_csv_keeps_a_product_name_that_equals_a_header(network):
+    network.admin.patch(f"/products/{network.product_id}", {"name": "Phone"})
+    network.place_order()
+
+    lines = list_csv_lines(network.admin, "sales-by-product", locale="hi")
+
+    assert lines[1] == "Phone,P-01,5,600.00"
+
+
 def test_uncovered_shops_csv_of_a_distributor_has_no_area_column(network):
     lines = list_csv_lines(network.distributor, "coverage/uncovered-retailers")
 

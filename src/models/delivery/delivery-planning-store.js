@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import * as deliveriesApi from '../../services/api/deliveries';
 import {PagedList} from '../data/paged-list';
 import {Resource} from '../data/resource';
@@ -39,7 +40,11 @@ export class DeliveryPlanningStore {
 
   async sharePickList(orderIds) {
     const {api, services} = this.#workspace;
-    const content = await deliveriesApi.getPickListCsv(api, orderIds);
+    const content = await deliveriesApi.getPickListCsv(
+      api,
+      orderIds,
+      i18next.language,
+    );
     await services.sharing.shareFile({
       fileName: 'pick-list.csv',
       content,

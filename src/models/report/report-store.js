@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import * as reportsApi from '../../services/api/reports';
 import {debounceChanges} from '../data/debounce-changes';
 import {PagedList} from '../data/paged-list';
@@ -66,15 +67,18 @@ export class ReportStore {
 
   /** `params` must hold `from` and `to`, which name the file. */
   async shareReport(name, params) {
-    const content = await reportsApi.getReportCsv(this.#api, name, params);
+    const content = await reportsApi.getReportCsv(this.#api, name, {
+      ...params,
+      locale: i18next.language,
+    });
     await this.#shareCsv(name, params, content);
   }
 
   async shareUncoveredRetailers(params) {
-    const content = await reportsApi.getUncoveredRetailersCsv(
-      this.#api,
-      params,
-    );
+    const content = await reportsApi.getUncoveredRetailersCsv(this.#api, {
+      ...params,
+      locale: i18next.language,
+    });
     await this.#shareCsv('shops-not-covered', params, content);
   }
 

@@ -32,7 +32,11 @@ export const getPickList = (api, orderIds) =>
   api.post('/deliveries/pick-list', {orderIds});
 
 /** @returns {Promise<string>} */
-export const getPickListCsv = (api, orderIds) =>
+export const getPickListCsv = (api, orderIds, locale) =>
   api
-    .post('/deliveries/pick-list', {orderIds, format: 'csv'}, CSV_CONFIG)
+    .post(
+      '/deliveries/pick-list',
+      {orderIds, locale, format: 'csv'},
+      CSV_CONFIG,
+    )
     .then(restoreByteOrderMark);

@@ -168,6 +168,14 @@ describe('report', () => {
     ]);
   });
 
+  test("the CSV file is requested in the app's language", async () => {
+    const {user, server} = await renderProductReport();
+
+    await user.press(screen.getByRole('button', {name: 'Share as CSV'}));
+
+    expect(server.listRequests(PRODUCT_ROUTE).at(-1).params.locale).toBe('en');
+  });
+
   test('companies with different currencies cannot be combined', async () => {
     const companies = [
       buildCompany(),
