@@ -11,9 +11,14 @@ export const TRACKING_NOTIFICATION_ID = 'tracking';
 export const createForegroundService = () => {
   let appStateSubscription = null;
   let displayRequest = null;
+  const taskResolvers = [];
 
-  // The service runs until stopForegroundService(), so its task never resolves.
-  notifee.registerForegroundService(() => new Promise(() => {}));
+  // React Native keeps its timers running in the background until this task resolves.
+  notifee.registerForegroundService(async () => {
+    if (displayRequest) {
+      await new Promise(resolve => taskResolvers.push(resolve));
+    }
+  });
 
   const displayNotification = async ({title, body}) => {
     const channelId = await notifee.createChannel({
@@ -60,6 +65,7 @@ export const createForegroundService = () => {
       if (displayRequest) {
         await Promise.allSettled([displayRequest]);
         displayRequest = null;
+        taskResolvers.splice(0).forEach(resolve => resolve());
         await notifee.stopForegroundService();
       }
     },

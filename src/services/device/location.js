@@ -1,5 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
-import {Linking, Platform} from 'react-native';
+import {AppState, Linking, Platform} from 'react-native';
 import {DeviceError} from './device-error';
 import {createForegroundService} from './foreground-service';
 import {
@@ -12,10 +12,6 @@ const FIX_TIMEOUT_MS = 20_000;
 const FIX_INTERVAL_MS = 1000;
 const TRACKING_INTERVAL_MS = 60_000;
 const SUFFICIENT_ACCURACY_M = 100;
-const PERMISSION_DENIED = 1;
-// Android uses one error code for both "switched off" and "no signal yet".
-const DISABLED_MESSAGE_PATTERN =
-  /FusedLocationProvider\/settings|No location provider available/;
 
 /** Resolves with the first accurate position, or at the timeout with the most accurate one. */
 const waitForFix = positionWatch => {
@@ -43,19 +39,16 @@ const waitForFix = positionWatch => {
           bestPosition = position;
         }
       },
-      onError({code, message}) {
-        if (code === PERMISSION_DENIED) {
-          reject(new DeviceError('denied', message));
-        } else if (DISABLED_MESSAGE_PATTERN.test(message)) {
-          reject(new DeviceError('disabled', message));
-        }
-      },
+      onError: reject,
     });
   }).finally(() => {
     clearTimeout(timer);
     unsubscribe();
   });
 };
+
+const isAndroidBackground = () =>
+  Platform.OS === 'android' && AppState.currentState === 'background';
 
 const createIosBackgroundMode = () => ({
   // With `authorizationLevel: 'always'` this is the library's only working way to allow
@@ -93,6 +86,12 @@ export const createLocationService = () => {
         : requestLocationPermission());
       if (permission !== 'granted') {
         throw new DeviceError(permission, `Location access is ${permission}`);
+      }
+      if (isSilent && isAndroidBackground() && !tracking) {
+        throw new DeviceError(
+          'denied',
+          'Android reports no background position without the foreground service',
+        );
       }
       return waitForFix(positionWatch);
     },

@@ -23,6 +23,7 @@ jest.mock('./location-permission', () => ({
 }));
 
 const NOTIFICATION_TEXT = {title: 'Route in progress', body: 'Location is on'};
+const DISABLED_ERROR = {code: 2, message: 'No location provider available.'};
 
 let location;
 let watch;
@@ -45,6 +46,9 @@ const runFix = async (emitEvents = () => {}, options = undefined) => {
 
 const startTracking = (onPosition = () => {}) =>
   location.startTracking({...NOTIFICATION_TEXT, onPosition});
+
+const runServiceTask = () =>
+  notifee.registerForegroundService.mock.lastCall[0]();
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -84,7 +88,7 @@ describe('getCurrentPosition', () => {
     });
   });
 
-  test('stops the receiver afterwards', async () => {
+  test('clears the watch afterwards', async () => {
     await runFix(emitPosition);
 
     expect(watch).toBeNull();
@@ -161,10 +165,11 @@ describe('tracking', () => {
     expect(firstListener).not.toHaveBeenCalled();
   });
 
-  test('stops the receiver', async () => {
+  test('clears the watch', async () => {
     await startTracking();
 
     await location.stopTracking();
+    await jest.advanceTimersByTimeAsync(3000);
 
     expect(watch).toBeNull();
   });
@@ -181,6 +186,15 @@ describePlatform('ios', () => {
     const error = await runFix(() => emitPosition({ageMs: 60_000}));
 
     expect(error.code).toBe('timeout');
+  });
+
+  test('keeps the tracking watch during a fix in the background', async () => {
+    await startTracking();
+    AppState.currentState = 'background';
+
+    await runFix(emitPosition, {isSilent: true});
+
+    expect(Geolocation.clearWatch).not.toHaveBeenCalled();
   });
 
   test('allows background updates for tracking', async () => {
@@ -218,6 +232,67 @@ describePlatform('android', () => {
     await location.stopTracking();
 
     expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
+  });
+
+  test("resolves the service's task only when tracking stops", async () => {
+    const handleTaskEnd = jest.fn();
+    await startTracking();
+    runServiceTask().then(handleTaskEnd);
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(handleTaskEnd).not.toHaveBeenCalled();
+
+    await location.stopTracking();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(handleTaskEnd).toHaveBeenCalledTimes(1);
+  });
+
+  test("resolves a service's task that starts after tracking stopped", async () => {
+    await startTracking();
+    await location.stopTracking();
+
+    expect(await runServiceTask()).toBeUndefined();
+  });
+
+  test('does not clear a watch that Play services may still be registering', async () => {
+    await startTracking();
+
+    await location.stopTracking();
+    await jest.advanceTimersByTimeAsync(2999);
+
+    expect(Geolocation.clearWatch).not.toHaveBeenCalled();
+  });
+
+  test('retries a tracking watch that started with location switched off', async () => {
+    await startTracking();
+
+    watch.onError(DISABLED_ERROR);
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+  });
+
+  test('does not retry after tracking stopped', async () => {
+    await startTracking();
+    watch.onError(DISABLED_ERROR);
+
+    await location.stopTracking();
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(watch).toBeNull();
+  });
+
+  test('refuses a background fix without the service', async () => {
+    AppState.currentState = 'background';
+
+    expect((await runFix(() => {}, {isSilent: true})).code).toBe('denied');
+  });
+
+  test('takes a background fix while the service runs', async () => {
+    await startTracking();
+    AppState.currentState = 'background';
+
+    expect((await runFix(emitPosition, {isSilent: true})).lat).toBe(12.97);
   });
 
   test('opens the location switch when location is disabled', async () => {
