@@ -1,4 +1,5 @@
 import BackgroundFetch from 'react-native-background-fetch';
+import {createFakeBackgroundFetch} from '../../../dev/fakes/background-fetch';
 import {createBackgroundFetch} from './background-fetch';
 
 jest.mock('react-native-background-fetch', () => ({
@@ -40,14 +41,31 @@ test('finishes the task when a listener throws', async () => {
   expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1');
 });
 
-test('does not call a listener that unsubscribed', async () => {
-  const listener = jest.fn();
-  const unsubscribe = createBackgroundFetch().subscribe(listener);
+describe.each([
+  ['background-fetch adapter', createBackgroundFetch, emitFetch],
+  ['fake', createFakeBackgroundFetch, fake => fake.emit()],
+])('%s', (_name, createService, runFetch) => {
+  test('does not call a listener that unsubscribed', async () => {
+    const backgroundFetch = createService();
+    const listener = jest.fn();
+    const unsubscribe = backgroundFetch.subscribe(listener);
 
-  unsubscribe();
-  await emitFetch();
+    unsubscribe();
+    await runFetch(backgroundFetch);
 
-  expect(listener).not.toHaveBeenCalled();
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('calls the other listeners when one rejects', async () => {
+    const backgroundFetch = createService();
+    const listener = jest.fn();
+    backgroundFetch.subscribe(() => Promise.reject(new Error('Network Error')));
+    backgroundFetch.subscribe(listener);
+
+    await runFetch(backgroundFetch);
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('finishes the task on timeout', () => {

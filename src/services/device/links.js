@@ -1,6 +1,6 @@
 import {Linking, Platform} from 'react-native';
 
-const getSuccess = promise =>
+const reportSuccess = promise =>
   promise.then(
     () => true,
     () => false,
@@ -20,10 +20,10 @@ const buildMapsUrl = ({lat, lng, label}) => {
 /** Each method resolves with false when the phone has no app for the link. */
 export const createLinks = () => ({
   callPhone: phone =>
-    getSuccess(Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`)),
+    reportSuccess(Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`)),
 
   openMaps: destination =>
-    getSuccess(Linking.openURL(buildMapsUrl(destination))),
+    reportSuccess(Linking.openURL(buildMapsUrl(destination))),
 
-  openSettings: () => getSuccess(Linking.openSettings()),
+  openSettings: () => reportSuccess(Linking.openSettings()),
 });

@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 import {createNetworkService} from './network';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 test.each([
@@ -35,4 +37,13 @@ test('disables the third-party reachability probe', () => {
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(
     false,
   );
+});
+
+test('reads the connection again on a return to the foreground', () => {
+  createNetworkService();
+  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+
+  ['background', 'active'].forEach(handleAppState);
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

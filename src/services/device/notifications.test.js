@@ -138,9 +138,7 @@ describePlatform('android', () => {
 
     expect(listener).toHaveBeenCalledTimes(1);
   });
-});
 
-describePlatform('android', () => {
   test('escapes HTML in the body', async () => {
     await createNotifications().show({...NOTIFICATION, body: '<b>A & B'});
 

@@ -21,7 +21,7 @@ const PICKER_OPTIONS = {mediaType: 'photo', presentationStyle: 'fullScreen'};
 const getAbsolutePath = path => `${DocumentDirectoryPath}/${path}`;
 const getUri = path => `file://${getAbsolutePath(path)}`;
 
-const shrinkImage = async uri => {
+const resizeImage = async uri => {
   const context = ImageManipulator.manipulate(uri);
   // The size of the decoded image, unlike the picker's, accounts for EXIF rotation.
   const original = await context.renderAsync();
@@ -37,8 +37,22 @@ const shrinkImage = async uri => {
   return file.uri;
 };
 
-/** Moves the picked image out of the cache directory, which the system may purge. */
-const storePhoto = async ({didCancel, errorCode, errorMessage, assets}) => {
+/** Stores a resized copy outside the cache directory, which the system may purge. */
+const storeImage = async uri => {
+  const path = `${PHOTO_DIRECTORY}/${randomUUID()}.jpg`;
+  await mkdir(getAbsolutePath(PHOTO_DIRECTORY));
+  await moveFile(await resizeImage(uri), getAbsolutePath(path));
+  // `uri` is the picker's own full-size copy. If it remains, it only takes up space.
+  await unlink(uri).catch(() => {});
+  return path;
+};
+
+const handlePickerResponse = async ({
+  didCancel,
+  errorCode,
+  errorMessage,
+  assets,
+}) => {
   if (errorCode) {
     throw new DeviceError(
       errorCode === 'permission' ? 'denied' : 'unavailable',
@@ -48,10 +62,11 @@ const storePhoto = async ({didCancel, errorCode, errorMessage, assets}) => {
   if (didCancel) {
     return null;
   }
-  const path = `${PHOTO_DIRECTORY}/${randomUUID()}.jpg`;
-  await mkdir(getAbsolutePath(PHOTO_DIRECTORY));
-  await moveFile(await shrinkImage(assets[0].uri), getAbsolutePath(path));
-  return path;
+  try {
+    return await storeImage(assets[0].uri);
+  } catch (error) {
+    throw new DeviceError('unavailable', error.message);
+  }
 };
 
 /**
@@ -71,10 +86,11 @@ export const createPhotos = () => ({
         );
       }
     }
-    return storePhoto(await launchCamera(PICKER_OPTIONS));
+    return handlePickerResponse(await launchCamera(PICKER_OPTIONS));
   },
 
-  pick: async () => storePhoto(await launchImageLibrary(PICKER_OPTIONS)),
+  pick: async () =>
+    handlePickerResponse(await launchImageLibrary(PICKER_OPTIONS)),
 
   getUri,
 

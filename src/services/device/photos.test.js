@@ -10,7 +10,7 @@ const mockImage = {
   release() {},
 };
 const mockContext = {
-  renderAsync: async () => mockImage,
+  renderAsync: jest.fn(async () => mockImage),
   resize: jest.fn(),
   release() {},
 };
@@ -107,6 +107,24 @@ test('stores the photo in the documents directory', async () => {
   await createAdapter().capture();
 
   expect([...mockFiles]).toEqual(['/documents/photos/id-1.jpg']);
+});
+
+test("deletes the picker's full-size copy", async () => {
+  mockFiles.add('file:///cache/original.jpg');
+
+  await createAdapter().capture();
+
+  expect(mockFiles).not.toContain('file:///cache/original.jpg');
+});
+
+test('rejects with unavailable when the image cannot be decoded', async () => {
+  mockContext.renderAsync.mockRejectedValueOnce(
+    new Error('Loading bitmap failed'),
+  );
+
+  await expect(createAdapter().pick()).rejects.toMatchObject({
+    code: 'unavailable',
+  });
 });
 
 test('resolves a path against the current documents directory', () => {

@@ -4,7 +4,7 @@ import Share from 'react-native-share';
 // Characters that are not valid in a file name, or that have a meaning in a URL.
 const RESERVED_CHARACTER_PATTERN = /[/\\:*?"<>|#%]/g;
 
-/** Both methods resolve when the user dismisses the share sheet. */
+/** Both methods also resolve when the user cancels the share sheet. */
 export const createSharing = () => ({
   async shareText({title, text}) {
     await Share.open({
