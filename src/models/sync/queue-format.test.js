@@ -4,39 +4,24 @@ import {createFakeStorage} from '../../../dev/fakes/storage';
 import openApi from '../../../server/openapi.json';
 import {createFakeServer} from '../../../test/fake-server';
 import storedItemsByKey from '../../../test/fixtures/queue-format-1.json';
+import {ROUTES_BY_ITEM_TYPE} from '../../../test/queue-routes';
 import {createApiClient} from '../../services/api/client';
 import {ITEM_TYPES} from './item-types';
 import {SyncQueue} from './sync-queue';
 
 const STORED_ITEMS = Object.values(storedItemsByKey);
-const JSON_REQUESTS_BY_TYPE = {
-  checkOut: 'POST /visits/check-outs',
-  conversion: 'POST /surveys/conversions',
-  delivery: 'POST /deliveries',
-  failedAttempt: 'POST /deliveries/failed-attempts',
-  order: 'POST /orders',
-  pings: 'POST /pings',
-  retailer: 'POST /retailers',
-  runStart: 'POST /deliveries/start',
-  skip: 'POST /visits/skips',
-  survey: 'POST /surveys',
-  visit: 'POST /visits',
-  workday: 'POST /workdays',
-  workdayEnd: 'POST /workdays/ends',
-};
-const PIN_REQUEST = 'PATCH /retailers/retailer-1';
-const PHOTO_REQUEST = 'POST /photos';
+const {
+  retailerPin: PIN_REQUEST,
+  photo: PHOTO_REQUEST,
+  ...JSON_REQUESTS_BY_TYPE
+} = ROUTES_BY_ITEM_TYPE;
 
 const sendStoredItems = async () => {
   const storage = createFakeStorage();
   for (const [key, item] of Object.entries(storedItemsByKey)) {
     await storage.setItem(key, JSON.stringify(item));
   }
-  const names = [
-    ...Object.values(JSON_REQUESTS_BY_TYPE),
-    PIN_REQUEST,
-    PHOTO_REQUEST,
-  ];
+  const names = Object.values(ROUTES_BY_ITEM_TYPE);
   const server = createFakeServer(
     Object.fromEntries(names.map(name => [name, {}])),
   );

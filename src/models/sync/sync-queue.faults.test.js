@@ -1,138 +1,79 @@
-import {createFakeStorage} from '../../../dev/fakes/storage';
-import {createSeededRandom} from '../../../test/seeded-random';
-import {createApiClient} from '../../services/api/client';
+import {Platform} from 'react-native';
+import {FaultSchedule} from '../../../test/fault-schedule';
+import {ROUTES_BY_ITEM_TYPE} from '../../../test/queue-routes';
 import {ITEM_TYPES} from './item-types';
-import {SyncQueue} from './sync-queue';
 
-jest.useFakeTimers();
+// The queue has no platform code, so the two Jest projects each run half of the 1,000 seeds.
+const [FIRST_SEED, LAST_SEED] = Platform.select({
+  ios: [1, 500],
+  android: [501, 1000],
+});
+const START_TIME = new Date(2027, 0, 4, 10);
+const TIMEOUT_MS = 300_000;
+const VALID_OUTCOMES = ['sent', 'failed', 'blocked by a failed dependency'];
 
-const SCHEDULE_COUNT = 1000;
-const STEP_COUNT = 30;
-const FAULTS = [
-  'lostRequest',
-  'lostReply',
-  'errorAfterCommit',
-  'unavailable',
-  'unauthenticated',
-];
+jest.useFakeTimers({doNotFake: ['setImmediate']});
+// Without jitter in the backoff, a seed always gives the same run.
+jest.spyOn(Math, 'random').mockReturnValue(0);
 
-/** A server that is idempotent on (membership, clientId), as the real one is, on a faulty network. */
-const createFaultyServer = random => {
-  const server = {orders: [], faultRate: 0.6};
+const getOutcome = (item, {items, server, account, photoPaths}) => {
+  const {syncQueue} = account;
+  const serials = server.records.map(record => record.serial);
+  const {serial, path} = item.payload;
+  const commitIndex = serials.indexOf(serial);
+  const record = server.records[commitIndex];
+  const queuedItem = syncQueue.findItem(item.clientId);
+  const dependency = items.find(({clientId}) => clientId === item.dependsOn[0]);
 
-  const commit = ({clientId, isValid}, membershipId) => {
-    const isReplay = server.orders.some(
-      order =>
-        order.clientId === clientId && order.membershipId === membershipId,
-    );
-    if (!isReplay && isValid) {
-      server.orders.push({clientId, membershipId});
-    }
-    return isValid ? [201, {clientId}] : [422, {code: 'product_inactive'}];
-  };
-  const answer = (config, fault) => {
-    const refusal = {unavailable: 503, unauthenticated: 401}[fault];
-    if (refusal) {
-      return [refusal, {code: fault}];
-    }
-    const reply =
-      fault === 'lostRequest' ||
-      commit(JSON.parse(config.data), config.headers['X-Membership-Id']);
-    if (fault === 'lostRequest' || fault === 'lostReply') {
-      throw new Error('Network Error');
-    }
-    return fault === 'errorAfterCommit'
-      ? [500, {code: 'internal_error'}]
-      : reply;
-  };
-
-  server.sendRequest = async config => {
-    await new Promise(resolve => setTimeout(resolve, random.next() * 500));
-    const [status, data] = answer(
-      config,
-      random.next() < server.faultRate && random.pick(FAULTS),
-    );
-    return {status, data, headers: {}, config};
-  };
-  return server;
-};
-
-/** Runs one random schedule, then lets a last app start finish on a healthy link. */
-const runSchedule = async seed => {
-  const random = createSeededRandom(seed);
-  const server = createFaultyServer(random);
-  const storage = createFakeStorage();
-  const api = createApiClient({httpAdapter: server.sendRequest});
-  const startQueue = () =>
-    new SyncQueue({
-      userId: 'user',
-      api,
-      services: {storage},
-      itemTypes: ITEM_TYPES,
-      onSent() {},
-    });
-  const acceptedItems = [];
-  let queue = startQueue();
-  let membershipId = 'first';
-
-  const enqueueOrder = async clientId => {
-    const item = {
-      type: 'order',
-      clientId,
-      membershipId,
-      payload: {isValid: random.next() > 0.1},
-    };
-    await queue.enqueue(item).then(
-      () => acceptedItems.push(item),
-      () => {},
-    );
-  };
-  const restart = () => {
-    queue.dispose();
-    queue = startQueue();
-    queue.flush();
-  };
-  const steps = [
-    enqueueOrder,
-    enqueueOrder,
-    restart,
-    () => (membershipId = random.pick(['first', 'second'])),
-    () => storage.setFull(random.next() < 0.3),
-    () => jest.advanceTimersByTimeAsync(random.next() * 400),
-    () => jest.advanceTimersByTimeAsync(random.next() * 8000),
-  ];
-  for (let index = 0; index < STEP_COUNT; index++) {
-    await random.pick(steps)(`order-${index}`);
+  if (commitIndex !== serials.lastIndexOf(serial)) {
+    return 'duplicated';
   }
-
-  server.faultRate = 0;
-  storage.setFull(false);
-  restart();
-  await jest.runAllTimersAsync();
-  return {acceptedItems, server, queue};
+  if (item.type === 'photo' && photoPaths.has(path) !== Boolean(queuedItem)) {
+    return queuedItem ? 'queued without its file' : 'file not deleted';
+  }
+  if (queuedItem?.error) {
+    // Five random replies of 500 also fail an item, which the server can already hold.
+    const hasCause =
+      server.permanentErrors.has(serial) || queuedItem.serverErrorCount === 5;
+    return hasCause ? 'failed' : 'failed on a transient fault';
+  }
+  if (queuedItem) {
+    return syncQueue.findItem(dependency?.clientId)?.error
+      ? 'blocked by a failed dependency'
+      : 'still waiting';
+  }
+  if (!record) {
+    return 'lost';
+  }
+  if (record.membershipId !== item.membershipId) {
+    return 'sent to another workspace';
+  }
+  const earlierSerials = serials.slice(0, commitIndex);
+  return dependency && !earlierSerials.includes(dependency.payload.serial)
+    ? 'sent before its dependency'
+    : 'sent';
 };
 
-const listViolations = ({acceptedItems, server, queue}) => {
-  const acceptedIds = acceptedItems.map(item => item.clientId);
-  const unexpectedOrders = server.orders.filter(
-    order => !acceptedIds.includes(order.clientId),
+test('the schedules draw from every item type', () => {
+  expect(Object.keys(ROUTES_BY_ITEM_TYPE)).toEqual(
+    Object.keys(ITEM_TYPES).sort(),
   );
-  const mishandledItems = acceptedItems.filter(({clientId, membershipId}) => {
-    const copies = server.orders.filter(order => order.clientId === clientId);
-    const isSavedOnce =
-      copies.length === 1 && copies[0].membershipId === membershipId;
-    const isVisiblyFailed = queue.failedItems.some(
-      item => item.clientId === clientId,
-    );
-    return !(isSavedOnce || (copies.length === 0 && isVisiblyFailed));
-  });
-  return [...unexpectedOrders, ...mishandledItems, ...queue.waitingItems];
-};
+});
 
-test('under random faults, each item ends on the server once or visibly failed', async () => {
-  for (let seed = 1; seed <= SCHEDULE_COUNT; seed++) {
-    const violations = listViolations(await runSchedule(seed));
+test(
+  'under random faults, each item ends on the server once or visibly failed',
+  async () => {
+    for (let seed = FIRST_SEED; seed <= LAST_SEED; seed++) {
+      jest.setSystemTime(START_TIME);
+      const schedule = new FaultSchedule(seed);
 
-    expect({seed, violations}).toEqual({seed, violations: []});
-  }
-}, 300_000);
+      await schedule.run();
+
+      const violations = schedule.items
+        .map(item => ({type: item.type, outcome: getOutcome(item, schedule)}))
+        .filter(({outcome}) => !VALID_OUTCOMES.includes(outcome));
+      expect({seed, violations}).toEqual({seed, violations: []});
+    }
+  },
+  TIMEOUT_MS,
+);

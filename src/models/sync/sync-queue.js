@@ -6,20 +6,23 @@ import {
   observableShallow,
   runInAction,
 } from 'mobx';
-import {ApiError} from '../../services/api/client';
 import {Backoff} from './backoff';
 import {QueueStorage} from './queue-storage';
 
 const MAX_SERVER_ERROR_COUNT = 5;
+const TRANSIENT_STATUSES = [0, 401, 408, 429];
 const UNSENT_STATE = {error: null, serverErrorCount: 0};
 
 export class StorageFullError extends Error {
   code = 'storage_full';
 }
 
-const isTransient = error =>
-  error instanceof ApiError &&
-  ([0, 401, 429].includes(error.status) || error.status >= 500);
+const isTransient = ({status}) =>
+  TRANSIENT_STATUSES.includes(status) || status > 500;
+
+// A proxy or a captive portal can answer 403 or 404, which is no refusal by the API.
+const isServerError = ({status, code}) =>
+  status === 500 || code === 'server_unavailable';
 
 // A failure in the removal or update of a stored item only causes an idempotent resend.
 const ignoreError = () => {};
@@ -70,7 +73,7 @@ export class SyncQueue {
     return this.items.filter(item => item.error);
   }
 
-  /** Counts `items` as the user thinks of them: a visit once, photos and pings not at all. */
+  /** Counts `items` for display: a visit with its check-out once, background items not at all. */
   countItems(items) {
     const keys = items
       .filter(item => !this.#getType(item).isBackground)
@@ -87,10 +90,14 @@ export class SyncQueue {
     await this.restore();
     const createdAt = new Date().toISOString();
     const {userId} = this.#context;
-    await this.#save(
+    await this.#saveItems(
       newItems.map(item => ({
-        ...{dependsOn: [], ...item, ...UNSENT_STATE},
-        ...{userId, createdAt, sequence: ++this.#lastSequence},
+        dependsOn: [],
+        ...item,
+        ...UNSENT_STATE,
+        userId,
+        createdAt,
+        sequence: ++this.#lastSequence,
       })),
     );
     this.flush();
@@ -100,7 +107,7 @@ export class SyncQueue {
   async resend(clientId, changes) {
     const item = this.findItem(clientId);
     if (item?.error) {
-      await this.#save([{...item, ...changes, ...UNSENT_STATE}]);
+      await this.#saveItems([{...item, ...changes, ...UNSENT_STATE}]);
       this.flush();
     }
   }
@@ -114,8 +121,8 @@ export class SyncQueue {
       }
     }
     const items = this.items.filter(item => clientIds.has(item.clientId));
-    await this.#storage.removeItems(items);
-    this.#forget(items);
+    await this.#deleteStoredItems(items);
+    this.#removeFromMemory(items);
   }
 
   /** Reads the stored items, once. A failed read is repeated on the next call. */
@@ -126,7 +133,7 @@ export class SyncQueue {
           (last, item) => Math.max(last, item.sequence),
           0,
         );
-        this.#show(items);
+        this.#upsertInMemory(items);
       },
       error => {
         this.#pendingRestore = null;
@@ -193,11 +200,15 @@ export class SyncQueue {
     } finally {
       runInAction(() => (this.sendingClientId = null));
     }
-    await this.#storage.removeItems([item]).catch(ignoreError);
+    // The next session's queue can be sending the same item, and still needs its files.
+    if (this.#isDisposed) {
+      return true;
+    }
+    await this.#deleteStoredItems([item]).catch(ignoreError);
     runInAction(() => {
       this.sentRecords.set(item.clientId, record);
       this.lastSentAt = new Date().toISOString();
-      this.#forget([item]);
+      this.#removeFromMemory([item]);
       onSent(item, record);
     });
     return true;
@@ -207,13 +218,13 @@ export class SyncQueue {
     if (this.#isDisposed || !this.findItem(item.clientId)) {
       return true;
     }
-    const serverErrorCount =
-      item.serverErrorCount + (error.status === 500 ? 1 : 0);
-    const hasFailed =
-      !isTransient(error) || serverErrorCount >= MAX_SERVER_ERROR_COUNT;
-    if (!hasFailed && serverErrorCount === item.serverErrorCount) {
+    if (isTransient(error)) {
       return false;
     }
+    const serverErrorCount =
+      item.serverErrorCount + (isServerError(error) ? 1 : 0);
+    const hasFailed =
+      !isServerError(error) || serverErrorCount >= MAX_SERVER_ERROR_COUNT;
     const {status, code, params, serverMessage} = error;
     const updatedItem = {
       ...item,
@@ -221,11 +232,11 @@ export class SyncQueue {
       error: hasFailed ? {status, code, params, serverMessage} : null,
     };
     await this.#storage.writeItems([updatedItem]).catch(ignoreError);
-    this.#show([updatedItem]);
+    this.#upsertInMemory([updatedItem]);
     return hasFailed;
   }
 
-  async #save(items) {
+  async #saveItems(items) {
     try {
       await this.#storage.writeItems(items);
     } catch (cause) {
@@ -234,18 +245,23 @@ export class SyncQueue {
         {cause},
       );
     }
-    this.#show(items);
+    this.#upsertInMemory(items);
   }
 
-  #show(items) {
+  #upsertInMemory(items) {
     const allItems = [...this.#listItemsExcept(items), ...items];
     runInAction(
       () => (this.items = allItems.sort((a, b) => a.sequence - b.sequence)),
     );
   }
 
-  #forget(items) {
+  #removeFromMemory(items) {
     runInAction(() => (this.items = this.#listItemsExcept(items)));
+  }
+
+  /** Deletes their files last, since an item that stays in storage is sent again. */
+  async #deleteStoredItems(items) {
+    await this.#storage.removeItems(items);
     items.forEach(item =>
       this.#getType(item)
         .cleanUp?.(item, this.#context.services)

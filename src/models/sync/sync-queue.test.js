@@ -1,3 +1,4 @@
+import {when} from 'mobx';
 import {createFakeStorage} from '../../../dev/fakes/storage';
 import {buildRefusal} from '../../../test/fake-server';
 import {StorageFullError, SyncQueue} from './sync-queue';
@@ -27,18 +28,19 @@ const createQueue = ({
     );
     return {};
   };
+  const cleanUp = jest.fn(async () => {});
   const queue = new SyncQueue({
     userId,
     api: {extend: options => options},
     services: {storage},
-    itemTypes: {order: {send}, photo: {send, isBackground: true}},
+    itemTypes: {order: {send}, photo: {send, cleanUp, isBackground: true}},
     onSent: () => {},
   });
   const enqueueAndFlush = async (...items) => {
     await queue.enqueue(...items);
     await queue.flush();
   };
-  return {queue, sent, errors, storage, enqueueAndFlush};
+  return {queue, sent, errors, storage, cleanUp, enqueueAndFlush};
 };
 
 const listIds = items => items.map(item => item.clientId);
@@ -74,7 +76,7 @@ test('sends each item once when one is enqueued during a send', async () => {
   expect(sent).toEqual(['a', 'b']);
 });
 
-test.each([0, 401, 429, 502])(
+test.each([0, 401, 408, 429, 502])(
   'status %i keeps the item and those behind it',
   async status => {
     const {queue, enqueueAndFlush} = createQueue({
@@ -117,6 +119,39 @@ test('five replies of 500 fail the item and release the next', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect([listIds(queue.failedItems), sent]).toEqual([['a'], ['b']]);
+});
+
+test("a proxy's own 404 page is retried", async () => {
+  const {sent, errors, enqueueAndFlush} = createQueue({
+    errors: {a: buildRefusal(404, 'server_unavailable')},
+  });
+  await enqueueAndFlush(buildItem('a'));
+  delete errors.a;
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(sent).toEqual(['a']);
+});
+
+test('a sent photo that stays in storage keeps its file', async () => {
+  const {storage, cleanUp, enqueueAndFlush} = createQueue();
+  jest.spyOn(storage, 'removeMany').mockRejectedValue(new Error('Disk full'));
+
+  await enqueueAndFlush(buildItem('photo', {type: 'photo'}));
+
+  expect(cleanUp).not.toHaveBeenCalled();
+});
+
+test('a reply after dispose leaves the item to the next session', async () => {
+  const {queue, storage, enqueueAndFlush} = createQueue();
+  when(
+    () => queue.sendingClientId === 'a',
+    () => queue.dispose(),
+  );
+
+  await enqueueAndFlush(buildItem('a'));
+
+  expect(await storage.getAllKeys()).toEqual(['queue:u1:a']);
 });
 
 test('a refusal fails only that item', async () => {
