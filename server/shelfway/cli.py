@@ -22,6 +22,7 @@ from shelfway.main import create_api, create_app
 from shelfway.messaging.senders import SmtpMailSender, create_sms_sender
 from shelfway.migrations.runner import migrate_database
 from shelfway.reports.summaries import rebuild_summaries
+from shelfway.retailers.search import rebuild_search_index
 
 # Longer than a proxy's usual 60 s, so that the proxy closes an idle connection first.
 KEEP_ALIVE_SECONDS = 75
@@ -73,6 +74,7 @@ def run_rebuild_summaries(_arguments: argparse.Namespace) -> None:
     migrate_database(database_url)
     with Database(database_url).begin_write() as session:
         rebuild_summaries(session)
+        rebuild_search_index(session)
 
 
 def run_export_openapi(arguments: argparse.Namespace) -> None:
@@ -103,7 +105,9 @@ def create_parser() -> argparse.ArgumentParser:
     company.add_argument("--admin", required=True, help="email address or phone number")
     company.set_defaults(run=run_create_company)
 
-    rebuild = commands.add_parser("rebuild-summaries", help="recompute the report summary tables")
+    rebuild = commands.add_parser(
+        "rebuild-summaries", help="recompute the summary tables and the shop search index"
+    )
     rebuild.set_defaults(run=run_rebuild_summaries)
 
     export = commands.add_parser("export-openapi", help="write the OpenAPI document")

@@ -65,6 +65,12 @@ class Base(DeclarativeBase):
     }
 
 
+def index_non_null_values(column_name: str, *, name: str | None = None) -> sa.Index:
+    """Index a column of mostly nulls, whose full index SQLite would take to be useless."""
+    condition = sa.text(f"{column_name} IS NOT NULL")
+    return sa.Index(name, column_name, sqlite_where=condition)
+
+
 def generate_id() -> UUID:
     """Return a time-ordered UUID, so that inserts append to each index."""
     return uuid7()

@@ -4,7 +4,18 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import BindParameter, ColumnElement, Executable, Result, Select, select, union_all
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Executable,
+    GenerativeSelect,
+    Result,
+    Select,
+    SQLColumnExpression,
+    func,
+    select,
+    union_all,
+)
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -16,6 +27,10 @@ Value = TypeVar("Value")
 AnySelect = Select[*tuple[Any, ...]]
 AnyResult = Result[*tuple[Any, ...]]
 IdOrParameter = UUID | BindParameter[UUID]
+
+
+def is_sqlite(session: Session) -> bool:
+    return session.get_bind().dialect.name == "sqlite"
 
 
 def execute_core(
@@ -51,6 +66,24 @@ def match_any_by_index(
     """Like `or_`, but each condition uses its own index, where SQLite would scan the table."""
     ids = select(model.id).correlate(None)
     return model.id.in_(union_all(*map(ids.where, conditions)))
+
+
+def narrow_to_candidates(
+    session: Session,
+    statement: Select[RecordType],
+    key: SQLColumnExpression[Any],
+    candidate_keys: GenerativeSelect,
+    max_candidate_count: int,
+) -> Select[RecordType]:
+    """Make `statement` start from `candidate_keys` if they are few. They must cover all its rows.
+
+    A few rows are quickest to look up and sort. Among many, a scan in sort order soon fills a
+    page. SQLite's statistics are averages, which cannot tell the two cases apart.
+    """
+    sample = candidate_keys.limit(max_candidate_count + 1).subquery()
+    if session.scalars(select(func.count()).select_from(sample)).one() > max_candidate_count:
+        return statement
+    return statement.where(key.in_(select(candidate_keys.subquery())))
 
 
 def get_one(

@@ -23,13 +23,14 @@ from shelfway.memberships.models import ActiveMembership
 from shelfway.orders.filters import build_search_filter
 from shelfway.orders.models import Order, OrderLine
 from shelfway.retailers.models import Retailer
+from shelfway.retailers.search import ShopNameSearch
 
 # Covers the phone's current day in any time zone.
 FINISHED_STOP_LIFETIME = timedelta(hours=24)
 
 
 def select_delivery_rows(
-    membership: ActiveMembership, search: str = ""
+    session: Session, membership: ActiveMembership, search: str = ""
 ) -> Select[*tuple[Any, ...]]:
     statement = (
         select_visible_deliveries(membership)
@@ -59,20 +60,22 @@ def select_delivery_rows(
         .join(Company, Company.id == Order.company_id)
         .where(Delivery.status != DeliveryStatus.REASSIGNED)
     )
-    return statement.where(build_search_filter(search)) if search else statement
+    if not search:
+        return statement
+    return statement.where(build_search_filter(membership, ShopNameSearch(session, search)))
 
 
 def read_delivery(
     session: Session, membership: ActiveMembership, delivery_id: UUID
 ) -> DeliveryRead:
-    statement = select_delivery_rows(membership).where(Delivery.id == delivery_id)
+    statement = select_delivery_rows(session, membership).where(Delivery.id == delivery_id)
     return DeliveryRead.model_validate(session.execute(statement).one())
 
 
 def list_deliveries(
     session: Session, membership: ActiveMembership, query: DeliveryQuery
 ) -> Page[DeliveryRead]:
-    statement = select_delivery_rows(membership, query.search)
+    statement = select_delivery_rows(session, membership, query.search)
     if query.status:
         statement = statement.where(Delivery.status.in_(query.status))
     sort_columns = [Delivery.status_changed_at, Delivery.id]
@@ -87,7 +90,7 @@ def list_stops(
     is_recent = Delivery.status_changed_at >= get_current_time() - FINISHED_STOP_LIFETIME
     is_own = Delivery.membership_id == membership.id
     open_filters = [is_own & (Delivery.status == status) for status in OPEN_STATUSES]
-    statement = select_delivery_rows(membership, query.search).where(
+    statement = select_delivery_rows(session, membership, query.search).where(
         match_any_by_index(Delivery, is_own & is_recent, *open_filters)
     )
     rows, next_cursor = fetch_page(session, statement, query, [Delivery.id])

@@ -2,10 +2,10 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from shelfway.core.models import Record
+from shelfway.core.models import Record, index_non_null_values
 
 
 class OrgType(StrEnum):
@@ -45,12 +45,8 @@ class Membership(Record):
     __tablename__ = "memberships"
     __table_args__ = (
         UniqueConstraint("org_id", "role", "user_id"),
-        # Partial, because SQLite takes an index of mostly nulls to be useless.
-        Index(
-            "ix_memberships_invites",
-            "invited_identifier",
-            sqlite_where=text("invited_identifier IS NOT NULL"),
-        ),
+        index_non_null_values("invited_identifier", name="ix_memberships_invites"),
+        index_non_null_values("invited_by_org_id"),
     )
 
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)

@@ -9,6 +9,7 @@ from shelfway.core.database import Database
 from shelfway.core.models import Base
 from shelfway.core.settings import StorageSettings
 from shelfway.core.table_statistics import refresh_statistics
+from shelfway.retailers.search import SEARCH_INDEX_NAME
 
 
 def render_item(kind: str, item: object, _context: object) -> str | Literal[False]:
@@ -18,6 +19,11 @@ def render_item(kind: str, item: object, _context: object) -> str | Literal[Fals
     if kind == "type" and isinstance(item, Uuid):
         return "sa.Uuid()"
     return False
+
+
+def include_name(name: str | None, kind: str, _parent_names: object) -> bool:
+    """Hide the search index and FTS5's shadow tables from autogenerate, as they have no model."""
+    return not (kind == "table" and name and name.startswith(SEARCH_INDEX_NAME))
 
 
 def disable_foreign_keys(connection: sqlite3.Connection, _record: object) -> None:
@@ -35,6 +41,7 @@ def run_migrations(database: Database) -> None:
             target_metadata=Base.metadata,
             render_as_batch=True,
             render_item=render_item,
+            include_name=include_name,
         )
         previous_revision = context.get_context().get_current_revision()
         context.run_migrations()

@@ -14,12 +14,13 @@ from shelfway.deliveries.attempts import read_order_deliveries
 from shelfway.distributors.models import Distributor
 from shelfway.memberships.models import ActiveMembership, Role
 from shelfway.memberships.statements import ScopedStatement, get_id_parameters
-from shelfway.orders.filters import build_indexed_search_filter
+from shelfway.orders.filters import build_search_filter
 from shelfway.orders.models import LineValues, Order, OrderLine, OrderStatusChange
 from shelfway.orders.schemas import OrderLineRead, OrderQuery, OrderRead, OrderSummary
 from shelfway.orders.scope import select_visible_orders
 from shelfway.orders.states import OrderStatus, list_allowed_actions
 from shelfway.retailers.models import Retailer
+from shelfway.retailers.search import ShopNameSearch
 
 SELECT_LINES = (
     select(
@@ -95,7 +96,8 @@ def list_orders(
         if value is not None:
             statement = statement.where(column == value)
     if query.search:
-        statement = statement.where(build_indexed_search_filter(session, membership, query.search))
+        search = ShopNameSearch(session, query.search)
+        statement = statement.where(build_search_filter(membership, search))
     orders, next_cursor = fetch_dict_page(
         session, statement, get_id_parameters(membership), query, (Order.id,), descending=True
     )

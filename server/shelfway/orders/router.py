@@ -9,7 +9,7 @@ from shelfway.core.idempotency import REPLAY_STATUS_CODE, describe_replay
 from shelfway.core.pagination import Page
 from shelfway.deliveries import service as deliveries
 from shelfway.memberships.dependencies import AnyMembership, BuyerMembership, DistributorMembership
-from shelfway.orders import inbox, placement, reading, service
+from shelfway.orders import counts, inbox, placement, reading, service
 from shelfway.orders.schemas import (
     BulkAction,
     BulkActionRead,
@@ -58,7 +58,7 @@ def count_orders(
     database: DatabaseDependency,
 ) -> OrderCounts:
     with database.begin_read() as session:
-        return inbox.count_orders(session, membership, query)
+        return counts.count_orders(session, membership, query)
 
 
 @router.post("/bulk-actions")

@@ -7,6 +7,7 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shelfway.core.models import CLUSTERED, Base
+from shelfway.orders.states import OrderStatus
 
 
 class DailySales(Base):
@@ -31,6 +32,30 @@ class DailyProductSales(Base):
     order_date: Mapped[date] = mapped_column(primary_key=True)
     qty: Mapped[int]
     order_value: Mapped[int]
+
+
+class ClosedOrderCounts(Base):
+    """A shop's count of orders in each final status, for the distributor's inbox."""
+
+    __tablename__ = "closed_order_counts"
+    __table_args__ = CLUSTERED
+
+    distributor_id: Mapped[UUID] = mapped_column(primary_key=True)
+    retailer_id: Mapped[UUID] = mapped_column(primary_key=True)
+    company_id: Mapped[UUID] = mapped_column(primary_key=True)
+    delivered_count: Mapped[int]
+    partially_delivered_count: Mapped[int]
+    rejected_count: Mapped[int]
+    cancelled_count: Mapped[int]
+
+
+# In the order of the table's columns.
+CLOSED_COUNT_COLUMNS = {
+    OrderStatus.DELIVERED: ClosedOrderCounts.delivered_count,
+    OrderStatus.PARTIALLY_DELIVERED: ClosedOrderCounts.partially_delivered_count,
+    OrderStatus.REJECTED: ClosedOrderCounts.rejected_count,
+    OrderStatus.CANCELLED: ClosedOrderCounts.cancelled_count,
+}
 
 
 class CoverageInterval(Base):

@@ -1,7 +1,7 @@
 """Keeps the summary tables equal to the orders, inside the transaction that changes an order."""
 
 from collections import Counter
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from datetime import date
 from itertools import groupby
@@ -26,7 +26,14 @@ from shelfway.core.queries import AnySelect
 from shelfway.orders.models import Order, OrderLine
 from shelfway.reports import figures
 from shelfway.reports.figures import sum_integers
-from shelfway.reports.models import CoverageInterval, DailyProductSales, DailySales, ReorderPattern
+from shelfway.reports.models import (
+    CLOSED_COUNT_COLUMNS,
+    ClosedOrderCounts,
+    CoverageInterval,
+    DailyProductSales,
+    DailySales,
+    ReorderPattern,
+)
 from shelfway.reports.reorder_patterns import OrderHistory, count_intervals, estimate_reorder
 
 
@@ -77,10 +84,20 @@ SALES_SOURCES: dict[type[Base], AnySelect] = {
     .where(figures.IS_SALE)
     .group_by(*DAILY_PRODUCT_SALES_KEY),
 }
-ORDER_UPSERTS = [
-    AdditiveUpsert(model, source.where(Order.id == bindparam("order_id")))
-    for model, source in SALES_SOURCES.items()
-]
+CLOSED_COUNTS_KEY = (Order.distributor_id, Order.retailer_id, Order.company_id)
+ADDITIVE_SOURCES: dict[type[Base], AnySelect] = {
+    **SALES_SOURCES,
+    ClosedOrderCounts: select(
+        *CLOSED_COUNTS_KEY,
+        *(SIGN * figures.count_matches(Order.status == status) for status in CLOSED_COUNT_COLUMNS),
+    )
+    .where(Order.status.in_(CLOSED_COUNT_COLUMNS))
+    .group_by(*CLOSED_COUNTS_KEY),
+}
+ORDER_UPSERTS = {
+    model: AdditiveUpsert(model, source.where(Order.id == bindparam("order_id")))
+    for model, source in ADDITIVE_SOURCES.items()
+}
 COVERAGE_UPSERT = AdditiveUpsert(CoverageInterval)
 
 HISTORY_KEY = (Order.company_id, Order.retailer_id, Order.order_date)
@@ -102,7 +119,7 @@ INSERT_PATTERN = insert(ReorderPattern)
 
 def add_order_to_summaries(connection: Connection, order_id: UUID) -> None:
     """Count a newly stored order. While it is submitted, it affects the sales summaries only."""
-    update_sales(connection, order_id, sign=1)
+    add_order(connection, SALES_SOURCES, order_id, sign=1)
 
 
 @contextmanager
@@ -115,10 +132,10 @@ def track_order_change(session: Session, order: Order) -> Iterator[None]:
     connection = session.connection()
     retailer_key = {"company_id": order.company_id, "retailer_id": order.retailer_id}
     previous_history = load_history(connection, retailer_key)
-    update_sales(connection, order.id, sign=-1)
+    add_order(connection, ADDITIVE_SOURCES, order.id, sign=-1)
     yield
     session.flush()
-    update_sales(connection, order.id, sign=1)
+    add_order(connection, ADDITIVE_SOURCES, order.id, sign=1)
     history = load_history(connection, retailer_key)
     if history == previous_history:
         return
@@ -130,9 +147,11 @@ def track_order_change(session: Session, order: Order) -> Iterator[None]:
         connection.execute(INSERT_PATTERN, retailer_key | vars(estimate_reorder(history)))
 
 
-def update_sales(connection: Connection, order_id: UUID, *, sign: int) -> None:
-    for upsert in ORDER_UPSERTS:
-        upsert.execute(connection, {"order_id": order_id, "sign": sign})
+def add_order(
+    connection: Connection, models: Iterable[type[Base]], order_id: UUID, *, sign: int
+) -> None:
+    for model in models:
+        ORDER_UPSERTS[model].execute(connection, {"order_id": order_id, "sign": sign})
 
 
 def load_history(connection: Connection, retailer_key: dict[str, UUID]) -> OrderHistory:
@@ -160,11 +179,12 @@ def update_coverage(
 def rebuild_summaries(session: Session) -> None:
     """Recompute every summary table from the orders."""
     connection = session.connection()
-    for model in (DailySales, DailyProductSales, CoverageInterval, ReorderPattern):
+    for model, source in ADDITIVE_SOURCES.items():
         connection.execute(delete(model))
-    for sales_model, source in SALES_SOURCES.items():
-        AdditiveUpsert(sales_model, source).execute(connection, {"sign": 1})
+        AdditiveUpsert(model, source).execute(connection, {"sign": 1})
 
+    connection.execute(delete(CoverageInterval))
+    connection.execute(delete(ReorderPattern))
     history_rows = connection.execute(ALL_HISTORIES)
     for company_id, company_rows in groupby(history_rows, key=lambda row: row.company_id):
         interval_counts: Counter[tuple[date, date]] = Counter()

@@ -1,54 +1,70 @@
 from collections.abc import Sequence
 
-from sqlalchemy import Select, or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy import GenerativeSelect, Select, select, union_all
+from sqlalchemy.orm import Session, aliased
 
 from shelfway.areas.models import Area
 from shelfway.areas.service import get_area
 from shelfway.areas.tree import select_subtree_ids
 from shelfway.companies.models import Company
 from shelfway.companies.service import select_visible_companies
-from shelfway.core.pagination import Page, fetch_named_page
-from shelfway.core.queries import group_rows
+from shelfway.core.pagination import Page, fetch_page
+from shelfway.core.queries import group_rows, narrow_to_candidates
 from shelfway.distributors.models import Distributor
 from shelfway.distributors.service import get_distributor, select_visible_distributors
-from shelfway.memberships.models import ActiveMembership, OrgType
+from shelfway.memberships.models import ActiveMembership, OrgType, Role
 from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Retailer
 from shelfway.retailers.schemas import RetailerQuery, RetailerRead
-from shelfway.retailers.scope import select_visible_retailers
+from shelfway.retailers.scope import build_territory_filters, select_visible_retailers
+from shelfway.retailers.search import filter_by_search
+
+MAX_CANDIDATE_COUNT = 1000
+# Names that start with the same word are adjacent, so a scan of all the company's shops can pass
+# most of them before its first match.
+MAX_ADMIN_SEARCH_CANDIDATE_COUNT = 10_000
 
 
 def list_retailers(
     session: Session, membership: ActiveMembership, query: RetailerQuery
 ) -> Page[RetailerRead]:
     statement = filter_retailers(session, membership, query)
-    search_filter = or_(
-        Retailer.name_key.contains(query.search.casefold(), autoescape=True),
-        Retailer.owner_name.icontains(query.search, autoescape=True),
-        Retailer.phone.contains(query.search.replace(" ", ""), autoescape=True),
-    )
-    retailers, next_cursor = fetch_named_page(session, statement, Retailer, query, search_filter)
-    return Page(items=read_retailers(session, membership, retailers), next_cursor=next_cursor)
+    rows, next_cursor = fetch_page(session, statement, query, [Retailer.name_key, Retailer.id])
+    items = read_retailers(session, membership, [row[0] for row in rows])
+    return Page(items=items, next_cursor=next_cursor)
 
 
 def filter_retailers(
     session: Session, membership: ActiveMembership, query: RetailerQuery
 ) -> Select[Retailer]:
     statement = select_visible_retailers(membership)
+    link_ids = select(CompanyRetailer.retailer_id)
+    candidate_sets: list[GenerativeSelect] = []
+    if membership.role is Role.SALES:
+        candidate_sets.append(union_all(*map(link_ids.where, build_territory_filters(membership))))
     if query.distributor_id is not None:
         get_distributor(session, membership, query.distributor_id, field="distributorId")
-        linked_ids = select(DistributorRetailer.retailer_id).filter_by(
-            distributor_id=query.distributor_id
-        )
-        statement = statement.where(Retailer.id.in_(linked_ids.correlate(None)))
+        link = aliased(DistributorRetailer)
+        supplied_ids = select(link.retailer_id).filter_by(distributor_id=query.distributor_id)
+        statement = statement.where(supplied_ids.filter_by(retailer_id=Retailer.id).exists())
+        candidate_sets.append(supplied_ids)
     if query.area_id is not None:
         area = get_area(session, membership, query.area_id, field="areaId")
-        statement = statement.where(CompanyRetailer.area_id.in_(select_subtree_ids([area.id])))
+        is_in_area = CompanyRetailer.area_id.in_(select_subtree_ids([area.id]))
+        statement = statement.where(is_in_area)
+        candidate_sets.append(link_ids.where(is_in_area))
     if query.active is not None and membership.org_type is OrgType.COMPANY:
         statement = statement.where(CompanyRetailer.active == query.active)
+        candidate_sets.append(link_ids.filter_by(company_id=membership.org_id, active=query.active))
     if query.active is not None and membership.org_type is OrgType.DISTRIBUTOR:
         statement = statement.where(DistributorRetailer.active == query.active)
-    return statement
+
+    for ids in candidate_sets:
+        statement = narrow_to_candidates(session, statement, Retailer.id, ids, MAX_CANDIDATE_COUNT)
+    if not query.search:
+        return statement
+    is_admin = membership.role is Role.ADMIN
+    max_count = MAX_ADMIN_SEARCH_CANDIDATE_COUNT if is_admin else MAX_CANDIDATE_COUNT
+    return filter_by_search(session, statement, query.search, max_candidate_count=max_count)
 
 
 def read_retailer(

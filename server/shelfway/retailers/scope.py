@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, false, or_, select
+from sqlalchemy import ColumnElement, Select, false, or_, select
 from sqlalchemy.orm import Session
 
 from shelfway.areas.tree import select_subtree_ids
@@ -16,13 +16,8 @@ def select_visible_retailers(membership: ActiveMembership) -> Select[Retailer]:
         case Role.ADMIN:
             return select_company_retailers(membership.org_id)
         case Role.SALES:
-            is_own_route = (SalesRoute.company_id == membership.org_id) & (
-                SalesRoute.sales_user_id == membership.user_id
-            )
-            stop_ids = select(RouteStop.retailer_id).join(SalesRoute).where(is_own_route)
-            area_ids = select_subtree_ids(select(SalesRoute.area_id).where(is_own_route))
             return select_company_retailers(membership.org_id).where(
-                or_(Retailer.id.in_(stop_ids), CompanyRetailer.area_id.in_(area_ids))
+                or_(*build_territory_filters(membership))
             )
         case Role.SCOUT:
             created_ids = select(Retailer.id).filter_by(membership_id=membership.id).correlate(None)
@@ -37,6 +32,16 @@ def select_visible_retailers(membership: ActiveMembership) -> Select[Retailer]:
             return select(Retailer).where(Retailer.id == membership.org_id)
         case Role.DELIVERY:
             return select(Retailer).where(false())
+
+
+def build_territory_filters(membership: ActiveMembership) -> list[ColumnElement[bool]]:
+    """Match the stops of a sales executive's routes, and the shops in the routes' areas."""
+    is_own_route = (SalesRoute.company_id == membership.org_id) & (
+        SalesRoute.sales_user_id == membership.user_id
+    )
+    stop_ids = select(RouteStop.retailer_id).join(SalesRoute).where(is_own_route)
+    area_ids = select_subtree_ids(select(SalesRoute.area_id).where(is_own_route))
+    return [CompanyRetailer.retailer_id.in_(stop_ids), CompanyRetailer.area_id.in_(area_ids)]
 
 
 def select_company_retailers(company_id: UUID) -> Select[Retailer]:

@@ -6,7 +6,7 @@ from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.core.pagination import Page, fetch_page
 from shelfway.memberships.models import ActiveMembership
-from shelfway.retailers.models import Retailer
+from shelfway.retailers.search import ShopNameSearch
 from shelfway.visits.models import StopSkip, Visit, Workday
 from shelfway.visits.schemas import DayRecords, VisitQuery, VisitRead
 from shelfway.visits.scope import (
@@ -22,8 +22,8 @@ def list_visits(
     filters = query.model_dump(include={"retailer_id", "sales_user_id"}, exclude_none=True)
     statement = select_visible_visits(membership).filter_by(**filters)
     if query.search:
-        name_filter = Retailer.name_key.contains(query.search.casefold(), autoescape=True)
-        statement = statement.where(Visit.retailer.has(name_filter))
+        search = ShopNameSearch(session, query.search)
+        statement = statement.where(search.build_filter(Visit.retailer_id))
     rows, next_cursor = fetch_page(session, statement, query, [Visit.id], descending=True)
     return Page(items=[VisitRead.model_validate(row[0]) for row in rows], next_cursor=next_cursor)
 

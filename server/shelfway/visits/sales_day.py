@@ -8,10 +8,9 @@ from shelfway.core.clock import get_current_time, get_local_date
 from shelfway.core.pagination import Page, PageQuery
 from shelfway.memberships.models import ActiveMembership
 from shelfway.orders.scope import select_visible_orders
-from shelfway.retailers.models import CompanyRetailer, Retailer
-from shelfway.retailers.reading import list_retailers, read_retailers
+from shelfway.retailers.models import Retailer
+from shelfway.retailers.reading import filter_retailers, list_retailers, read_retailers
 from shelfway.retailers.schemas import RetailerQuery, RetailerRead
-from shelfway.retailers.scope import select_visible_retailers
 from shelfway.sales_routes.models import SalesRoute
 from shelfway.sales_routes.service import select_visible_routes
 from shelfway.visits.order_history import group_recent_orders
@@ -49,8 +48,7 @@ def list_active_retailers(
 ) -> Sequence[Retailer]:
     """List `priority_ids` first, and one shop past the limit if there is one."""
     return session.scalars(
-        select_visible_retailers(membership)
-        .where(CompanyRetailer.active)
+        filter_retailers(session, membership, RetailerQuery(active=True))
         .order_by(Retailer.id.not_in(priority_ids), Retailer.name_key, Retailer.id)
         .limit(MAX_RETAILER_COUNT + 1)
     ).all()

@@ -1,7 +1,13 @@
+from contextlib import contextmanager
+
 from alembic.script import ScriptDirectory
 from sqlalchemy import MetaData, create_engine, func, insert, select
+from sqlalchemy.orm import Session
 
 from shelfway.migrations.runner import create_alembic_config, migrate_database
+from shelfway.reports.models import ClosedOrderCounts
+from shelfway.retailers.models import Retailer
+from shelfway.retailers.search import SEARCH_INDEX_NAME, filter_by_search
 from tests.support.route_table.records import Records
 from tests.support.route_table.tenants import create_tenant
 
@@ -14,7 +20,8 @@ def list_revisions(database_url):
 def reflect_tables(connection):
     metadata = MetaData()
     metadata.reflect(connection)
-    return [table for table in metadata.sorted_tables if table.name != "alembic_version"]
+    internal_names = ("alembic_version", SEARCH_INDEX_NAME)
+    return [table for table in metadata.sorted_tables if not table.name.startswith(internal_names)]
 
 
 def count_rows(connection):
@@ -54,3 +61,29 @@ def test_each_migration_keeps_the_rows_of_the_earlier_tables(create_database, da
         with engine.connect() as target:
             assert count_rows(target) == count_rows(source)
     engine.dispose()
+
+
+@contextmanager
+def open_upgraded_copy(database, database_url, *, from_revision):
+    engine = create_engine(database_url)
+    migrate_database(database_url, from_revision)
+    with database.read_engine.connect() as source, engine.begin() as target:
+        copy_tables(source, target, set())
+    migrate_database(database_url)
+    with Session(engine) as session:
+        yield session
+    engine.dispose()
+
+
+def test_upgrade_makes_the_existing_shops_searchable(create_database, database, network):
+    with open_upgraded_copy(database, create_database(), from_revision="0010") as session:
+        statement = filter_by_search(session, select(Retailer), "kshmi", max_candidate_count=1)
+
+        assert [shop.name for shop in session.scalars(statement)] == ["Lakshmi Stores"]
+
+
+def test_upgrade_counts_the_existing_closed_orders(create_database, database, network):
+    network.retailer.post(f"/orders/{network.place_order()['id']}/cancel")
+
+    with open_upgraded_copy(database, create_database(), from_revision="0011") as session:
+        assert session.scalars(select(ClosedOrderCounts.cancelled_count)).all() == [1]

@@ -1,3 +1,6 @@
+import pytest
+
+from shelfway.retailers import search as shop_search
 from tests.support.actors import expect_json
 from tests.support.deliveries import add_executive, get_order
 from tests.support.network import create_network
@@ -6,6 +9,10 @@ from tests.support.network import create_network
 def get_counts(network, **params):
     items = network.distributor.list_items("/orders/counts", **params)
     return {item["status"]: item["count"] for item in items if item["count"]}
+
+
+def place_cancelled_order(network):
+    expect_json(network.retailer.post(f"/orders/{network.place_order()['id']}/cancel"))
 
 
 def post_bulk_action(network, action, orders, **fields):
@@ -37,6 +44,41 @@ def test_counts_follow_the_search(network):
     network.place_order()
 
     assert get_counts(network, search="sf-000002") == {"submitted": 1}
+
+
+def test_closed_order_counts_follow_the_company_filter(network):
+    place_cancelled_order(network)
+    place_cancelled_order(network.add_competitor())
+
+    assert get_counts(network, companyId=network.admin.org_id) == {"cancelled": 1}
+
+
+def test_closed_orders_of_another_distributor_are_not_counted(api, network):
+    place_cancelled_order(create_network(api))
+
+    assert get_counts(network) == {}
+
+
+@pytest.mark.parametrize("max_shop_count", [0, 200])
+@pytest.mark.parametrize(
+    ("search", "expected_counts"),
+    [
+        pytest.param("mart", {"cancelled": 2, "submitted": 1}, id="name"),
+        pytest.param("1", {"cancelled": 1}, id="number"),
+        pytest.param("2", {"cancelled": 2, "submitted": 1}, id="name and number"),
+        pytest.param("absent", {}, id="neither"),
+    ],
+)
+def test_search_counts_each_matching_order_once(
+    network, monkeypatch, max_shop_count, search, expected_counts
+):
+    monkeypatch.setattr(shop_search, "MAX_RARE_NAME_SHOP_COUNT", max_shop_count)
+    network.admin.patch(f"/retailers/{network.retailer.org_id}", {"name": "Mart 2"})
+    place_cancelled_order(network)
+    place_cancelled_order(network)
+    network.place_order()
+
+    assert get_counts(network, search=search) == expected_counts
 
 
 def test_open_orders_are_totalled_per_currency(network):

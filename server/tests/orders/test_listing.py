@@ -1,6 +1,6 @@
 import pytest
 
-from shelfway.orders import filters
+from shelfway.retailers import search as shop_search
 from tests.support.actors import expect_json
 
 
@@ -51,9 +51,9 @@ def test_search_finds_an_order_by_its_number(network, search):
     assert [order["number"] for order in orders] == ["SF-000002"]
 
 
-@pytest.mark.parametrize("max_indexed_shop_count", [0, 200])
-def test_search_finds_orders_by_part_of_the_shop_name(network, monkeypatch, max_indexed_shop_count):
-    monkeypatch.setattr(filters, "MAX_INDEXED_SHOP_COUNT", max_indexed_shop_count)
+@pytest.mark.parametrize("max_shop_count", [0, 200])
+def test_search_finds_orders_by_part_of_the_shop_name(network, monkeypatch, max_shop_count):
+    monkeypatch.setattr(shop_search, "MAX_RARE_NAME_SHOP_COUNT", max_shop_count)
     order = network.place_order()
     network.add_competitor().place_order()
 

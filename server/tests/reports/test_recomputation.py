@@ -1,12 +1,19 @@
 """Every figure equals a plain recomputation from the orders, after seeded random trade."""
 
+from collections import Counter
 from datetime import date, timedelta
 
 import pytest
 from sqlalchemy import select
 
 from shelfway.cli import create_parser
-from shelfway.reports.models import CoverageInterval, DailyProductSales, DailySales, ReorderPattern
+from shelfway.reports.models import (
+    ClosedOrderCounts,
+    CoverageInterval,
+    DailyProductSales,
+    DailySales,
+    ReorderPattern,
+)
 from tests.support import recomputed_figures as recomputed
 from tests.support.random_trade import RandomTrade
 from tests.support.reports import get_dashboard, get_report
@@ -91,11 +98,26 @@ def test_figures_equal_a_recomputation_from_the_orders(network, trade):
         check_reports(distributor, start, end, expected_reports)
 
 
+def test_inbox_counts_equal_a_count_of_the_orders(network, trade):
+    orders = recomputed.load_orders(network.distributor)
+
+    items = network.distributor.list_items("/orders/counts")
+
+    counts = Counter({item["status"]: item["count"] for item in items})
+    assert counts == Counter(order["status"] for order in orders)
+
+
 def read_summaries(database):
     """Return the rows of each summary table, without those that changes have reduced to zeros."""
     summaries = {}
     with database.begin_read() as session:
-        for model in (DailySales, DailyProductSales, CoverageInterval, ReorderPattern):
+        for model in (
+            DailySales,
+            DailyProductSales,
+            ClosedOrderCounts,
+            CoverageInterval,
+            ReorderPattern,
+        ):
             key_length = len(model.__table__.primary_key)
             summaries[model] = {
                 row for row in session.execute(select(model.__table__)) if any(row[key_length:])
