@@ -7,7 +7,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import Dialect, ForeignKey, Index, Text, TypeDecorator, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from shelfway.core.models import CLUSTERED, Base, Record, index_non_null_values
+from shelfway.core.models import CLUSTERED, Base, Record
 from shelfway.orders.pricing import LinePrice, SchemeTerms
 from shelfway.orders.states import OrderStatus
 
@@ -39,8 +39,7 @@ class OrderLine(Base):
     """One product of an order, with a snapshot of what it was priced from."""
 
     __tablename__ = "order_lines"
-    # Deleting a scheme checks this foreign key, which without an index reads every line.
-    __table_args__ = (index_non_null_values("scheme_id"), CLUSTERED)
+    __table_args__ = CLUSTERED
 
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), primary_key=True)
     position: Mapped[int] = mapped_column(primary_key=True)
@@ -104,7 +103,7 @@ class Order(Record):
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
     distributor_id: Mapped[UUID] = mapped_column(ForeignKey("distributors.id"))
     retailer_id: Mapped[UUID] = mapped_column(ForeignKey("retailers.id"))
-    area_id: Mapped[UUID] = mapped_column(ForeignKey("areas.id"), index=True)
+    area_id: Mapped[UUID] = mapped_column(ForeignKey("areas.id"))
     placed_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     membership_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
     client_id: Mapped[UUID]
