@@ -4,6 +4,7 @@ import {
   computedStruct,
   makeObservable,
   observable,
+  observableRef,
   observableShallow,
 } from 'mobx';
 import {getLocalDate} from '../../utils/dates';
@@ -42,12 +43,14 @@ export class Cart {
     this.#cacheName = cacheName;
     this.#clock = clock;
     makeObservable(this, {
+      retailer: observableRef,
       lines: observableShallow,
       note: observable,
       datesByCompanyId: computedStruct,
       orders: computed,
       totals: computed,
       unavailableLines: computed,
+      setRetailer: action,
       setContents: action,
       setQty: action,
       addLines: action,
@@ -126,6 +129,10 @@ export class Cart {
     if (entry && this.lines.size === 0) {
       this.setContents(entry.value);
     }
+  }
+
+  setRetailer(retailer) {
+    this.retailer = retailer;
   }
 
   setContents({lines, note}) {

@@ -1,3 +1,5 @@
+import {listKeys} from './storage-keys';
+
 const KEY_PREFIX = 'cache:';
 // At three UTF-8 bytes per character, a chunk stays below Android's 2 MB limit on one value.
 const CHUNK_LENGTH = 500_000;
@@ -14,10 +16,10 @@ const splitIntoChunks = text => {
   return chunks;
 };
 
-export const clearAllCaches = async storage => {
-  const keys = await storage.getAllKeys();
-  await storage.removeMany(keys.filter(key => key.startsWith(KEY_PREFIX)));
-};
+const getHeaderKey = key => key.split('#')[0];
+
+export const clearAllCaches = async storage =>
+  storage.removeMany(await listKeys(storage, KEY_PREFIX));
 
 /** JSON values of one user or membership. A storage failure acts as a cache miss. */
 export class Cache {
@@ -68,15 +70,22 @@ export class Cache {
     );
   }
 
-  /** Removes each value whose name is `namePrefix` and an id other than `retainedIds`. */
-  async evictExcept(namePrefix, retainedIds) {
+  /** Removes each value named `namePrefix` plus an id for which `isEvicted({id, updatedAt})`. */
+  async evict(namePrefix, isEvicted) {
     const prefix = this.#prefix + namePrefix;
-    const isEvicted = key =>
-      key.startsWith(prefix) &&
-      !retainedIds.includes(key.slice(prefix.length).split('#')[0]);
     try {
-      const keys = await this.#storage.getAllKeys();
-      await this.#storage.removeMany(keys.filter(isEvicted));
+      const keys = await listKeys(this.#storage, prefix);
+      const headers = await this.#storage.getMany([
+        ...new Set(keys.map(getHeaderKey)),
+      ]);
+      await this.#storage.removeMany(
+        keys.filter(key =>
+          isEvicted({
+            ...JSON.parse(headers[getHeaderKey(key)]),
+            id: getHeaderKey(key).slice(prefix.length),
+          }),
+        ),
+      );
     } catch {
       // The next call removes the remaining values.
     }

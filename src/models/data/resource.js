@@ -16,7 +16,8 @@ export class Resource {
   #scope;
   #options;
   #pendingLoad = null;
-  #isOutdated = false;
+  #isStale = false;
+  #dataVersion = 0;
 
   /**
    * @param {{cache: import('./cache').Cache, changes: import('./change-feed').ChangeFeed}} scope
@@ -46,7 +47,7 @@ export class Resource {
 
   /** Never rejects. Calls during a request are merged into one further request. */
   load = () => {
-    this.#isOutdated = true;
+    this.#isStale = true;
     this.#pendingLoad ??= this.#loadUntilCurrent();
     return this.#pendingLoad;
   };
@@ -65,7 +66,9 @@ export class Resource {
     }
   }
 
+  /** Shows and caches `data`. A request in progress can predate it, and is therefore repeated. */
   setData(data) {
+    this.#dataVersion++;
     const {cacheName, isCacheable} = this.#options;
     const isUnchanged = data === this.data;
     Object.assign(this, {
@@ -84,10 +87,16 @@ export class Resource {
   async #loadUntilCurrent() {
     runInAction(() => (this.isLoading = true));
     await this.restore();
-    while (this.#isOutdated) {
-      this.#isOutdated = false;
+    while (this.#isStale) {
+      this.#isStale = false;
+      const requestedVersion = this.#dataVersion;
       try {
-        this.setData(await this.#options.fetchData(this.data));
+        const data = await this.#options.fetchData(this.data);
+        if (requestedVersion === this.#dataVersion) {
+          this.setData(data);
+        } else {
+          this.#isStale = true;
+        }
       } catch (error) {
         runInAction(() => (this.error = error));
       }

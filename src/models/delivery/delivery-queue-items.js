@@ -1,3 +1,4 @@
+import {isToday} from 'date-fns/isToday';
 import {
   completeDelivery,
   recordFailedAttempt,
@@ -20,7 +21,9 @@ export const deliveryItemTypes = {
     topics: TOPICS,
   },
   runStart: {
-    send: (api, {payload}) => startRun(api, payload.deliveryIds),
+    // A run ends at midnight. Sent later, this would start today's run and its location pings.
+    send: async (api, {payload, createdAt}) =>
+      isToday(createdAt) ? startRun(api, payload.deliveryIds) : null,
     topics: TOPICS,
     isBackground: true,
   },

@@ -91,6 +91,38 @@ test('a sent stop stays delivered when the next load fails', async () => {
   });
 });
 
+test('a sent stop stays delivered when an older list arrives late', async () => {
+  const {store, server, account} = await openRun([buildStop()], {
+    'POST /deliveries': {id: 'delivery-1'},
+  });
+  server.routes['GET /deliveries/stops'] = jest
+    .fn()
+    .mockImplementationOnce(async () => {
+      await store.completeDelivery(store.stops[0], buildProof());
+      await account.syncQueue.flush();
+      return buildPage([buildStop()]);
+    })
+    .mockRejectedValue(buildRefusal(503, 'server_unavailable'));
+
+  await store.resource.load();
+
+  expect(store.stops[0].status).toBe('delivered');
+});
+
+test('a run started offline on an earlier day is not started on reconnection', async () => {
+  const {store, services, server, account} = await openRun();
+  services.network.setConnected(false);
+  jest.useFakeTimers({now: new Date('2020-01-01T06:00:00Z')});
+  await store.startRun();
+  await account.syncQueue.flush();
+  jest.useRealTimers();
+
+  services.network.setConnected(true);
+  await account.syncQueue.flush();
+
+  expect(server.listRequests('POST /deliveries/start')).toEqual([]);
+});
+
 test('a stop finished on an earlier day is left out', async () => {
   const {store} = await openRun([
     buildStop({status: 'delivered', statusChangedAt: '2020-01-01T06:00:00Z'}),

@@ -1,3 +1,4 @@
+import {differenceInDays} from 'date-fns/differenceInDays';
 import * as ordersApi from '../../services/api/orders';
 import {PagedList} from '../data/paged-list';
 import {Resource} from '../data/resource';
@@ -5,6 +6,7 @@ import {buildOrderText} from './order-text';
 
 const TOPICS = ['order'];
 const DETAIL_CACHE_PREFIX = 'order:';
+const MAX_DETAIL_AGE_DAYS = 30;
 
 /** The orders that the server holds, and the actions on them. */
 export class OrderBookStore {
@@ -12,6 +14,11 @@ export class OrderBookStore {
 
   constructor(workspace) {
     this.#workspace = workspace;
+    workspace.cache.evict(
+      DETAIL_CACHE_PREFIX,
+      ({updatedAt}) =>
+        differenceInDays(new Date(), updatedAt) > MAX_DETAIL_AGE_DAYS,
+    );
   }
 
   createList(filters = {}) {
@@ -32,7 +39,10 @@ export class OrderBookStore {
   }
 
   evictDetailsExcept(orderIds) {
-    return this.#workspace.cache.evictExcept(DETAIL_CACHE_PREFIX, orderIds);
+    return this.#workspace.cache.evict(
+      DETAIL_CACHE_PREFIX,
+      ({id}) => !orderIds.includes(id),
+    );
   }
 
   acceptOrder(orderId) {

@@ -107,6 +107,13 @@ export class ShopStore {
     return this.#carts.get(cacheName);
   }
 
+  /** Gives each cart its shop's current record, since the area selects the schemes. */
+  updateCartRetailers(retailersById) {
+    for (const cart of this.#carts.values()) {
+      cart.setRetailer(retailersById.get(cart.retailer.id) ?? cart.retailer);
+    }
+  }
+
   /** Returns a cart for editing a failed order. The item stays queued until it is replaced. */
   createCartFromItem(item) {
     const {retailer, distributor, lines} = item.summary;

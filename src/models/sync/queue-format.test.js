@@ -16,6 +16,9 @@ const {
   ...JSON_REQUESTS_BY_TYPE
 } = ROUTES_BY_ITEM_TYPE;
 
+// A runStart item is sent only on the day of its creation.
+jest.useFakeTimers({now: new Date('2027-01-10T05:20:00Z')});
+
 const sendStoredItems = async () => {
   const storage = createFakeStorage();
   for (const [key, item] of Object.entries(storedItemsByKey)) {

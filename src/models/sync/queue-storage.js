@@ -1,3 +1,5 @@
+import {listKeys} from '../data/storage-keys';
+
 const FORMAT_VERSION = 1;
 
 /** Keeps each queued item of one user under its own key. */
@@ -11,9 +13,7 @@ export class QueueStorage {
   }
 
   async readItems() {
-    const keys = (await this.#storage.getAllKeys()).filter(key =>
-      key.startsWith(this.#prefix),
-    );
+    const keys = await listKeys(this.#storage, this.#prefix);
     const values = Object.values(await this.#storage.getMany(keys));
     return values.filter(Boolean).map(value => JSON.parse(value));
   }

@@ -204,7 +204,9 @@ export class SalesDayStore {
     const distributorIds = new Set(
       retailers.flatMap(retailer => retailer.distributorIds),
     );
-    this.#workspace.getStore(ShopStore).prefetchCatalogs([...distributorIds]);
+    const shop = this.#workspace.getStore(ShopStore);
+    shop.updateCartRetailers(this.retailersById);
+    shop.prefetchCatalogs([...distributorIds]);
     const stopIds = new Set(routes.flatMap(route => route.retailerIds));
     this.#workspace
       .getStore(SuggestionStore)

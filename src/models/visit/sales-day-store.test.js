@@ -10,7 +10,14 @@ import {
   openSalesDay,
   restartSalesDay,
 } from '../../../test/open-sales-day';
-import {buildOrder} from '../../../test/records';
+import {
+  buildDistributor,
+  buildOrder,
+  buildProduct,
+  buildScheme,
+  buildShopRoutes,
+} from '../../../test/records';
+import {ShopStore} from '../shop/shop-store';
 import {getVisitFlag} from './visit';
 
 const retailer = buildSalesRetailer();
@@ -26,7 +33,7 @@ test.each([
   [12.9733, 189, null],
   [12.9735, 211, 'far'],
 ])(
-  'regression 9: a check-in at latitude %f is %i m away with flag %s',
+  'a check-in at latitude %f is %i m away with flag %s',
   async (lat, distanceM, flag) => {
     const {services, visits, day} = await openSalesDay();
     await services.location.getCurrentPosition();
@@ -137,6 +144,25 @@ test('an open visit to an unsaved shop keeps its distributors after a restart', 
   expect(day.currentStop.retailer.distributorIds).toEqual(['distributor-2']);
 });
 
+test('an open cart gets the schemes of the area that its shop was moved to', async () => {
+  const {workspace, server, day} = await openSalesDay();
+  const cart = workspace
+    .getStore(ShopStore)
+    .getCart(retailer, buildDistributor());
+  cart.setQty(buildProduct(), 5);
+  Object.assign(server.routes, {
+    ...buildShopRoutes({schemes: [buildScheme({areaIds: ['area-2']})]}),
+    'GET /sales-day': buildSalesDay({
+      retailers: [{...retailer, areaId: 'area-2'}],
+    }),
+  });
+
+  await day.resource.load();
+  await advanceMinutes(0);
+
+  expect(cart.totals[0].net).toBe(540_00);
+});
+
 test('a discarded visit leaves the stop pending', async () => {
   const context = await openSalesDay();
   context.server.routes['POST /visits'] = () => {
@@ -182,7 +208,7 @@ test("the next day's route starts at the company's midnight with no signal", asy
   ]);
 });
 
-describe('regression 8: 30 offline visits with 200 KB photos, after a restart', () => {
+describe('30 offline visits with 200 KB photos, after a restart', () => {
   const queueVisitsAndRestart = async () => {
     const context = await openSalesDay();
     const {services, visits, day} = context;
