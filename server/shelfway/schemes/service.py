@@ -3,7 +3,7 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, exists, select
+from sqlalchemy import Select, Text, bindparam, exists, select, type_coerce
 from sqlalchemy.orm import Session
 
 from shelfway.areas.service import resolve_area_ids
@@ -13,7 +13,7 @@ from shelfway.catalog.models import Product
 from shelfway.catalog.products import select_visible_products
 from shelfway.companies.models import Company
 from shelfway.core.clock import get_current_time, get_local_date
-from shelfway.core.errors import InvalidQuantityError
+from shelfway.core.errors import InvalidQuantityError, RecordInUseError
 from shelfway.core.pagination import Page, fetch_page
 from shelfway.core.queries import (
     assign_attributes,
@@ -23,7 +23,9 @@ from shelfway.core.queries import (
     get_one,
 )
 from shelfway.memberships.models import ActiveMembership
+from shelfway.orders.models import Order, OrderLine
 from shelfway.orders.pricing import FULL_PERCENT, SchemeTerms
+from shelfway.orders.states import ACTION_RULES, OrderAction
 from shelfway.schemes import errors
 from shelfway.schemes.models import Scheme, SchemeArea, SchemeProduct, SchemeType
 from shelfway.schemes.reading import read_schemes
@@ -121,8 +123,24 @@ def update_scheme(
 
 
 def delete_scheme(session: Session, membership: ActiveMembership, scheme_id: UUID) -> None:
-    delete_unused_record(session, get_scheme(session, membership, scheme_id))
+    scheme = get_scheme(session, membership, scheme_id)
+    if is_eligible_on_editable_order(session, scheme):
+        raise RecordInUseError()
+    delete_unused_record(session, scheme)
     publish_catalog_event(session, membership.org_id)
+
+
+def is_eligible_on_editable_order(session: Session, scheme: Scheme) -> bool:
+    """Return whether reducing an order line could still apply `scheme` from the line's snapshot."""
+    editable_order_ids = select(Order.id).where(
+        Order.company_id == scheme.company_id,
+        Order.status.in_(ACTION_RULES[OrderAction.EDIT].from_statuses),
+    )
+    has_eligible_line = exists().where(
+        OrderLine.order_id.in_(editable_order_ids),
+        type_coerce(OrderLine.eligible_schemes, Text).contains(str(scheme.id)),
+    )
+    return session.scalars(select(has_eligible_line)).one()
 
 
 def build_product_links(

@@ -43,6 +43,23 @@ def test_scheme_applied_to_an_order_cannot_be_deleted(network):
     assert network.admin.delete(f"/schemes/{scheme['id']}").status_code == 422
 
 
+def test_scheme_that_a_reduction_could_apply_cannot_be_deleted(network):
+    network.add_scheme(value="20", minQty=10)
+    weaker_scheme = network.add_scheme(value="5")
+    network.place_order(qty=10)
+
+    response = network.admin.delete(f"/schemes/{weaker_scheme['id']}")
+
+    assert expect_json(response, 422)["code"] == "record_in_use"
+
+
+def test_unapplied_scheme_can_be_deleted_once_the_order_is_dispatched(network):
+    scheme = network.add_scheme(minQty=100)
+    network.advance_order(network.place_order(qty=10), "accept", "dispatch")
+
+    assert network.admin.delete(f"/schemes/{scheme['id']}").status_code == 204
+
+
 def test_update_returns_the_names_of_the_new_products_and_areas(network):
     product_id = network.add_product(name="Assam Tea")["id"]
     area_id = network.admin.create("/areas", {"name": "North"})["id"]
