@@ -69,14 +69,18 @@ def sign_in(
         used_code = body.code is not None and codes.consume_code(
             session, settings, identifier=identifier, code=body.code
         )
+    password_hash = user.password_hash if user else None
     if not used_code:
         if body.password is None:
             raise WrongCodeError()
-        if not passwords.verify_password(body.password, user.password_hash if user else None):
+        if not passwords.verify_password(body.password, password_hash):
             raise WrongCredentialsError()
     with database.begin_write() as session:
         service.refund_sign_in_attempt(session, identifier=identifier, address=address)
         user = service.get_or_create_user(session, identifier)
+        # A change during the slow verification has revoked the sessions of the old password.
+        if not used_code and user.password_hash != password_hash:
+            raise WrongCredentialsError()
         auth_session = service.create_auth_session(session, user.id, used_code=used_code)
         token = encode_token(settings, auth_session.id)
         return SessionRead(token=token, user=UserRead.model_validate(user))
@@ -154,3 +158,5 @@ def confirm_identity(
         service.record_sign_in_attempt(session, identifier=str(caller.user_id), address=address)
     if not passwords.verify_password(current_password or "", password_hash):
         raise WrongCurrentPasswordError()
+    with database.begin_write() as session:
+        service.refund_sign_in_attempt(session, identifier=str(caller.user_id), address=address)

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import time_machine
 
+from shelfway.auth import passwords
 from shelfway.core.clock import get_current_time
 from shelfway.messaging.messenger import Messenger
 from tests.support.actors import expect_json
@@ -123,3 +124,23 @@ def test_use_renews_the_session(api):
 
     with advance_time(days=40):
         assert user.get("/me").status_code == 200
+
+
+def test_password_replaced_during_its_verification_is_refused(api, monkeypatch):
+    api.sign_in(EMAIL).patch("/me", {"password": "first-password"})
+    verify_password = passwords.verify_password
+
+    def reset_password_then_verify(*arguments):
+        api.sign_in(EMAIL).patch("/me", {"password": "second-password"})
+        return verify_password(*arguments)
+
+    monkeypatch.setattr(passwords, "verify_password", reset_password_then_verify)
+
+    assert api.post_login(EMAIL, password="first-password").status_code == 401
+
+
+def test_correct_current_password_does_not_count_as_a_failure(api):
+    user = api.sign_in()
+    body = {"password": "first-password", "currentPassword": "first-password"}
+
+    assert {user.patch("/me", body).status_code for _ in range(12)} == {200}
