@@ -6,9 +6,10 @@ from datetime import date, timedelta
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, select
+from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.orm import Session
 
+from shelfway.catalog.models import Product
 from shelfway.insights.aggregates import SalesSegment, SchemeEffect
 from shelfway.insights.significance import summarize_pairs
 from shelfway.insights.subjects import Subject, SubjectRegistry
@@ -26,6 +27,15 @@ MAX_SCHEME_WEEK_COUNT = 4
 MAX_PRODUCT_COUNT = 30
 # A company's first sale may fall this long after the start of a window that it is compared with.
 FIRST_SALE_TOLERANCE = timedelta(days=3)
+# As in the app, a scheme without a name is shown by a product's.
+SCHEME_NAME = func.coalesce(
+    func.nullif(Scheme.name, ""),
+    select(func.min(Product.name))
+    .join(SchemeProduct)
+    .where(SchemeProduct.scheme_id == Scheme.id)
+    .correlate(Scheme)
+    .scalar_subquery(),
+)
 
 
 class SalesAggregator:
@@ -134,7 +144,7 @@ class SalesAggregator:
         rows = self.session.execute(
             select(
                 Scheme.id,
-                Scheme.name,
+                SCHEME_NAME,
                 Scheme.start_date,
                 Scheme.end_date,
                 DailyProductSales.order_date,

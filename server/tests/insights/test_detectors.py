@@ -72,6 +72,15 @@ def test_scheme_uplift_compares_with_the_weeks_before(scheme_network):
     assert (item["title"], item["metric"]) == ("Oil festival lifted sales", "+100%")
 
 
+def test_scheme_without_a_name_is_named_after_its_product(scheme_network):
+    [scheme] = scheme_network.admin.list_items("/schemes")
+    scheme_network.admin.patch(f"/schemes/{scheme['id']}", {"name": ""})
+
+    item = get_item(scheme_network, "scheme_uplift")
+
+    assert item["title"] == "Sunflower Oil 1 L lifted sales"
+
+
 def test_forecast_is_the_mean_of_the_last_whole_weeks(scheme_network):
     item = get_item(scheme_network, "forecast")
 
