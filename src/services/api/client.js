@@ -27,10 +27,9 @@ const findError = ({status, data, problem, config}) => {
     });
   }
   if (status >= 400) {
-    return new ApiError(
-      status,
-      data?.code ? data : {code: 'server_unavailable'},
-    );
+    // A refusal by the proxy has no code.
+    const code = status === 429 ? 'rate_limited' : 'server_unavailable';
+    return new ApiError(status, data?.code ? data : {code});
   }
   // A captive portal answers 200 with its own page, which must not count as a saved order.
   const isJsonExpected = [200, 201].includes(status) && !config.responseType;

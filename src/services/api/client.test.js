@@ -41,6 +41,18 @@ test('an HTML page with status 200 counts as no connection', async () => {
   });
 });
 
+test('an HTML page with status 429 counts as a rate limit', async () => {
+  const client = createClient(() => ({
+    status: 429,
+    data: '<html>Too Many Requests</html>',
+  }));
+
+  await expect(client.get('/orders')).rejects.toMatchObject({
+    status: 429,
+    code: 'rate_limited',
+  });
+});
+
 test('getIfChanged returns the previous result on 304', async () => {
   const previous = {etag: 'v1', body: {}};
   const client = createClient(config => ({

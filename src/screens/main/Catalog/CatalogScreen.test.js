@@ -22,6 +22,19 @@ test('an empty catalog prompts for the first product', async () => {
   expect(await screen.findByText('Add your first product')).toBeOnTheScreen();
 });
 
+test('a rate limit asks the user to try again later', async () => {
+  await renderScreen(CatalogScreen, {
+    role: 'admin',
+    routes: {
+      'GET /products': () => Promise.reject(buildRefusal(429, 'rate_limited')),
+    },
+  });
+
+  expect(
+    await screen.findByText('Too many attempts. Try again in a few minutes'),
+  ).toBeOnTheScreen();
+});
+
 test('a price of 0 is refused at its field and not sent', async () => {
   const {user, server} = await openProductForm();
   await user.paste(screen.getByLabelText('Price per unit'), '0');
