@@ -1,12 +1,8 @@
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-} from 'react-native';
+import {KeyboardAvoidingView, RefreshControl, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomInset, useRefresh} from '../../hooks';
 import {createStyles, shadows, spacing} from '../../theme';
+import {InputScrollView} from '../InputScrollView/InputScrollView';
 import {Row} from '../Stack/Stack';
 import {SyncBanner} from '../SyncBanner/SyncBanner';
 
@@ -16,7 +12,11 @@ export const Screen = ({header, footer, children}) => {
   const {top} = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the area of the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}>
       <View style={{height: top}} />
       <SyncBanner />
       {header}
@@ -39,13 +39,13 @@ export const ScreenContent = ({ref, onRefresh, style, children}) => {
   const styles = useStyles();
   const refreshProps = useRefresh(onRefresh);
   return (
-    <ScrollView
+    <InputScrollView
       ref={ref}
-      keyboardShouldPersistTaps="handled"
+
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, style]}>
       {children}
-    </ScrollView>
+    </InputScrollView>
   );
 };
 

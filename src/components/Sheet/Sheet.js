@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View, useWindowDimensions} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -10,6 +10,7 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, radii, spacing} from '../../theme';
 import {IconButton} from '../IconButton/IconButton';
+import {InputScrollView} from '../InputScrollView/InputScrollView';
 import {Overlay} from '../Overlay/Overlay';
 import {Row} from '../Stack/Stack';
 import {Text} from '../Text/Text';
@@ -64,11 +65,9 @@ const SheetPanel = ({title, onClose, isTall, footer, children}) => {
       {isTall ? (
         children
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+        <InputScrollView contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </InputScrollView>
       )}
       {footer && <View style={styles.content}>{footer}</View>}
     </Animated.View>
