@@ -31,6 +31,19 @@ const AUTO_OBSERVABLE = {
   message:
     'It throws on the #private fields that Babel compiles for the phone.',
 };
+const MISSING_IN_HERMES = [
+  {property: 'toSorted'},
+  {object: 'Array', property: 'fromAsync'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Object', property: 'groupBy'},
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+  },
+].map(restriction => ({
+  ...restriction,
+  message: 'Hermes does not implement it.',
+}));
 const declareGlobals = names =>
   Object.fromEntries(names.map(name => [name, 'readonly']));
 
@@ -61,7 +74,7 @@ module.exports = [
       'no-console': 'error',
       // A phone crashes on text outside <Text>, and Jest does not.
       'react-native/no-raw-text': 'error',
-
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
       'no-restricted-imports': [
         'error',
         {patterns: [DEV_IMPORTS, DEVICE_IMPORTS], paths: [AUTO_OBSERVABLE]},
