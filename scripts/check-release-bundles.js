@@ -10,15 +10,15 @@ const {
 } = require('./run-command');
 
 const MAX_BYTECODE_BYTES = 9_000_000;
-const HERMESC_PATHS = {
+const HERMESC_PATHS_BY_PLATFORM = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
-const HERMESC = path.join(
+const HERMESC_PATH = path.join(
   PROJECT_DIRECTORY,
   'node_modules/hermes-compiler/hermesc',
-  HERMESC_PATHS[process.platform],
+  HERMESC_PATHS_BY_PLATFORM[process.platform],
 );
 
 const formatMegabytes = byteCount => `${(byteCount / 1e6).toFixed(2)} MB`;
@@ -56,7 +56,7 @@ const checkSources = bundlePath => {
 
 const compileBundle = bundlePath => {
   const bytecodePath = `${bundlePath}.hbc`;
-  runCommand(HERMESC, [
+  runCommand(HERMESC_PATH, [
     '-O',
     '-w',
     '-emit-binary',

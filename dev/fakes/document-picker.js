@@ -8,7 +8,7 @@ const openFileInput = mimeTypes =>
     input.click();
   });
 
-/** Gives the file of `setNextFile`; otherwise opens the browser's picker, or cancels in Jest. */
+/** Returns the file of `setNextFile`; otherwise opens the browser's picker, or cancels in Jest. */
 export const createFakeDocumentPicker = () => {
   let nextFile = null;
   return {

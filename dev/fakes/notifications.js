@@ -8,7 +8,7 @@ export const createFakeNotifications = persistence => {
     persistence,
   );
   const {dispatchPress, onPress} = createPressDispatcher();
-  const listOthers = id =>
+  const listShownExcept = id =>
     state.shown.filter(notification => notification.id !== id);
 
   return {
@@ -16,7 +16,7 @@ export const createFakeNotifications = persistence => {
     setPermission: isPermitted => setState({isPermitted}),
     press(id) {
       const {data} = state.shown.find(notification => notification.id === id);
-      setState({shown: listOthers(id)});
+      setState({shown: listShownExcept(id)});
       dispatchPress({...data});
     },
 
@@ -30,7 +30,7 @@ export const createFakeNotifications = persistence => {
         );
       }
       if (state.isPermitted) {
-        setState({shown: [...listOthers(id), {id, title, body, data}]});
+        setState({shown: [...listShownExcept(id), {id, title, body, data}]});
       }
     },
     async cancelAll() {

@@ -1,11 +1,11 @@
 import {DeviceError} from '../../src/services/device/device-error';
 import {createFakeState} from './fake-state';
-import {drawShelfPicture} from './shelf-picture';
+import {drawShelfImage} from './shelf-image';
 
 const decodeDataUri = uri =>
   Uint8Array.from(atob(uri.split(',')[1]), byte => byte.charCodeAt(0));
 
-/** Persists only the paths, and draws each picture again from its path. */
+/** Persists only the paths, and draws each image again from its path. */
 export const createFakePhotos = persistence => {
   const [state, setState] = createFakeState(
     'photos',
@@ -16,7 +16,7 @@ export const createFakePhotos = persistence => {
 
   const getUri = path => {
     if (!uris.has(path)) {
-      uris.set(path, drawShelfPicture(path));
+      uris.set(path, drawShelfImage(path));
     }
     return uris.get(path);
   };
@@ -53,7 +53,7 @@ export const createFakePhotos = persistence => {
       return new File([bytes, padding], 'photo.jpg', {type: 'image/jpeg'});
     },
     async remove(path) {
-      setState({paths: state.paths.filter(other => other !== path)});
+      setState({paths: state.paths.filter(storedPath => storedPath !== path)});
     },
   };
 };

@@ -43,7 +43,7 @@ export const NotificationRouter = observer(() => {
   const account = useAccount();
   const workspace = useWorkspace();
   const {notifications, services} = account;
-  const tapped = notifications.tappedNotification;
+  const {tappedNotification} = notifications;
 
   useEffect(
     () => services.notifications.onPress(notifications.setTappedNotification),
@@ -57,12 +57,15 @@ export const NotificationRouter = observer(() => {
   }, [notifications, workspace]);
 
   useEffect(() => {
-    if (tapped?.orderId && tapped.membershipId !== workspace?.membership.id) {
-      switchWorkspace(navigation, account, tapped.membershipId);
-    } else if (tapped) {
-      openNotification(navigation, account, tapped);
+    if (
+      tappedNotification?.orderId &&
+      tappedNotification.membershipId !== workspace?.membership.id
+    ) {
+      switchWorkspace(navigation, account, tappedNotification.membershipId);
+    } else if (tappedNotification) {
+      openNotification(navigation, account, tappedNotification);
     }
-  }, [account, navigation, tapped, workspace]);
+  }, [account, navigation, tappedNotification, workspace]);
 
   return null;
 });

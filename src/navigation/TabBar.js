@@ -5,13 +5,13 @@ import {Icon, Text, Touchable} from '../components';
 import {createStyles, radii, shadows} from '../theme';
 import {TABS} from './tabs';
 
-const SPRING = {damping: 14, stiffness: 260, mass: 0.6};
+const SPRING_CONFIG = {damping: 14, stiffness: 260, mass: 0.6};
 
 const TabButton = ({name, isActive, onPress}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const springStyle = useAnimatedStyle(() => ({
-    transform: [{scale: withSpring(isActive ? 1 : 0.94, SPRING)}],
+    transform: [{scale: withSpring(isActive ? 1 : 0.94, SPRING_CONFIG)}],
   }));
   const color = isActive ? 'primary' : 'muted';
   const {icon} = TABS[name];

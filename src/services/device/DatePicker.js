@@ -6,7 +6,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {useEffect, useEffectEvent} from 'react';
 import {Platform} from 'react-native';
 
-// parseISO gives local midnight. `new Date` gives UTC, which is the day before in the west.
+// parseISO gives local midnight. `new Date` gives UTC, which is the previous day at a negative offset.
 const parseDates = ({value, min, max}) => ({
   value: parseISO(value),
   minimumDate: min ? parseISO(min) : undefined,

@@ -36,7 +36,7 @@ test('passes the dates as local midnight', () => {
   });
 });
 
-test('gives the local day of the chosen date', () => {
+test('reports the local day of the chosen date', () => {
   render(<DatePicker {...props} />);
 
   getNativeProps().onValueChange({}, new Date(2027, 0, 31, 23, 30));
@@ -72,7 +72,7 @@ describePlatform('android', () => {
 });
 
 describe('fake', () => {
-  test('gives a pressed day', () => {
+  test('reports a pressed day', () => {
     render(<FakeDatePicker {...props} />);
 
     fireEvent.press(screen.getByRole('button', {name: '2027-01-31'}));

@@ -35,7 +35,7 @@ describe.each([
   ['Mapbox adapter', createAdapter],
   ['fake', createFake],
 ])('%s', (_name, createComponent) => {
-  test('gives the id of a pressed pin', () => {
+  test('reports the id of a pressed pin', () => {
     const MapView = createComponent();
     const onPinPress = jest.fn();
     render(<MapView pins={PINS} onPinPress={onPinPress} />);
@@ -45,7 +45,7 @@ describe.each([
     expect(onPinPress).toHaveBeenCalledWith('shop-2');
   });
 
-  test('leaves out a pin without coordinates', () => {
+  test('omits a pin without coordinates', () => {
     const MapView = createComponent();
 
     render(<MapView pins={PINS} />);
@@ -95,7 +95,7 @@ test('shows the streets around center instead of the pins', () => {
   });
 });
 
-test('keeps the camera still when equal pins are passed again', () => {
+test('keeps the camera bounds when equal pins are passed again', () => {
   const MapView = createAdapter();
   render(<MapView pins={PINS} />);
   const {bounds} = getProps('Camera');
@@ -116,7 +116,7 @@ test('draws the line with the longitude first', () => {
   ]);
 });
 
-test('gives the coordinate of a press on the map', () => {
+test('returns the coordinate of a press on the map', () => {
   const MapView = createAdapter();
   const onPress = jest.fn();
   render(<MapView onPress={onPress} />);

@@ -12,7 +12,7 @@ const pickAsset = asset => {
   return createDocumentPicker().pick(OPTIONS);
 };
 
-test('gives the name, size and form part of the file', async () => {
+test('returns the name, size and form part of the file', async () => {
   expect(await pickAsset({...ASSET, mimeType: 'text/csv'})).toEqual({
     name: 'shops.csv',
     size: 4,
@@ -20,7 +20,7 @@ test('gives the name, size and form part of the file', async () => {
   });
 });
 
-test('gives a file of unknown type a content type', async () => {
+test('returns a file of unknown type a content type', async () => {
   const {formPart} = await pickAsset(ASSET);
 
   expect(formPart.type).toBe('application/octet-stream');
@@ -32,7 +32,7 @@ test('resolves with null when cancelled', async () => {
   expect(await createDocumentPicker().pick(OPTIONS)).toBeNull();
 });
 
-test('the fake gives its next file once', async () => {
+test('the fake returns its next file once', async () => {
   const picker = createFakeDocumentPicker();
   picker.setNextFile({name: 'shops.csv', content: 'name'});
 

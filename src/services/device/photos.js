@@ -76,7 +76,7 @@ const handlePickerResponse = async ({
 export const createPhotos = () => ({
   async capture() {
     // Without permission the iOS picker shows a black viewfinder and reports no error.
-    // Android hands over to the camera app, which needs none.
+    // Android delegates to the camera app, which needs none.
     if (Platform.OS === 'ios') {
       const status = await request(PERMISSIONS.IOS.CAMERA);
       if (status !== RESULTS.GRANTED) {
@@ -94,7 +94,7 @@ export const createPhotos = () => ({
 
   getUri,
 
-  /** The value for `FormData.append`. An upload of a missing file would look like no signal. */
+  /** The value for `FormData.append`. An upload of a missing file would fail as a network error. */
   async getFormPart(path) {
     if (!(await exists(getAbsolutePath(path)))) {
       throw new DeviceError('missing', `No photo at path ${path}`);

@@ -67,7 +67,7 @@ describe.each([
   ['image picker adapter', createAdapter],
   ['fake', createFake],
 ])('%s', (_name, createService) => {
-  test.each(['capture', 'pick'])('%s gives a relative path', async method => {
+  test.each(['capture', 'pick'])('%s returns a relative path', async method => {
     expect(await createService()[method]()).toMatch(/^photos\/[\w-]+\.jpg$/);
   });
 
@@ -79,7 +79,7 @@ describe.each([
     await expect(createService(code).capture()).rejects.toMatchObject({code});
   });
 
-  test('gives a JPEG form part', async () => {
+  test('returns a JPEG form part', async () => {
     const photos = createService();
 
     const {name, type} = await photos.getFormPart(await photos.capture());

@@ -5,24 +5,24 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 
-const service = 'shelfway.session';
+const KEYCHAIN_SERVICE = 'shelfway.session';
 
 export const createTokenStorage = () => ({
   /** @returns {Promise<string | null>} */
   async getToken() {
-    const credentials = await getGenericPassword({service});
+    const credentials = await getGenericPassword({service: KEYCHAIN_SERVICE});
     return credentials ? credentials.password : null;
   },
 
   async setToken(token) {
     // Readable while the screen is locked, because the queue also syncs in the background.
     await setGenericPassword('session', token, {
-      service,
+      service: KEYCHAIN_SERVICE,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
   },
 
   async clearToken() {
-    await resetGenericPassword({service});
+    await resetGenericPassword({service: KEYCHAIN_SERVICE});
   },
 });

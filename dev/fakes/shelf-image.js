@@ -36,8 +36,8 @@ const drawProduct = (context, left, bottom, variant) => {
   return 3 * (width + 4);
 };
 
-/** A JPEG data URI of a shop shelf. The same `path` always gives the same picture. */
-export const drawShelfPicture = path => {
+/** A JPEG data URI of a shop shelf. The same `path` always gives the same image. */
+export const drawShelfImage = path => {
   if (!globalThis.document) {
     return PLAIN_JPEG_URI;
   }
@@ -45,7 +45,9 @@ export const drawShelfPicture = path => {
   canvas.width = WIDTH;
   canvas.height = HEIGHT;
   const context = canvas.getContext('2d');
-  const variants = [...path].reverse().map(letter => letter.charCodeAt(0));
+  const variants = [...path]
+    .reverse()
+    .map(character => character.charCodeAt(0));
   let productIndex = 0;
 
   fillBox(context, '#D8CDBB', -4, -4, WIDTH + 8, HEIGHT + 8);
