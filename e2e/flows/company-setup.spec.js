@@ -85,7 +85,7 @@ test('a new customer gets from no account to an accepted order', async ({
       "Owner's name": 'Shop Owner',
       Phone: '08055500100',
     });
-    await chooseMany(admin, 'Distributors', ['Metro Traders']);
+    await admin.expectText('Metro Traders');
     await admin.press('Save');
     await inviteUser(admin, retailerEmail);
     await admin.press('Back');

@@ -4,7 +4,11 @@ import {Touchable} from '../Touchable/Touchable';
 
 /** The floating add button. The list under it takes `hasFloatingControl`. */
 export const AddButton = ({label, onPress}) => (
-  <Touchable scales label={label} onPress={onPress} style={useStyles().button}>
+  <Touchable
+    shrinksOnPress
+    label={label}
+    onPress={onPress}
+    style={useStyles().button}>
     <Icon name="plus" size={28} color="onPrimary" />
   </Touchable>
 );

@@ -55,7 +55,7 @@ export const Button = ({
     variant === 'link' ? 'label' : compact ? 'rowTitle' : 'button';
   return (
     <Touchable
-      scales
+      shrinksOnPress
       label={label}
       aria-busy={isBusy}
       hitSlop={compact ? 4 : 0}

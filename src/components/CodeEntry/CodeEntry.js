@@ -22,22 +22,22 @@ const ResendButton = ({onResend}) => {
     const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
-  const seconds = Math.ceil(
+  const remainingSeconds = Math.ceil(
     (RESEND_DELAY_MS - Math.max(0, now - sentAt)) / 1000,
   );
 
-  const resend = async () => {
+  const resendCode = async () => {
     if (await runWithToast(onResend, t('account.codeResent'))) {
       setSentAt(Date.now());
     }
   };
 
-  return seconds > 0 ? (
+  return remainingSeconds > 0 ? (
     <Text variant="caption" align="center" tabular style={styles.countdown}>
-      {t('account.resendIn', {seconds})}
+      {t('account.resendIn', {seconds: remainingSeconds})}
     </Text>
   ) : (
-    <Button variant="link" title={t('account.resend')} onPress={resend} />
+    <Button variant="link" title={t('account.resend')} onPress={resendCode} />
   );
 };
 
@@ -53,14 +53,14 @@ export const CodeEntry = ({onSubmit, onResend}) => {
         code.length === CODE_LENGTH || t('account.codeIncomplete'),
     },
   });
-  const submit = form.submitWith(({code}) => onSubmit(code));
+  const submitCode = form.submitWith(({code}) => onSubmit(code));
 
   const changeCode = text => {
     // A pasted message can hold spaces and words around the digits.
     const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
     field.onChange(code);
     if (code.length === CODE_LENGTH && code !== field.value) {
-      submit();
+      submitCode();
     }
   };
 
@@ -97,7 +97,7 @@ export const CodeEntry = ({onSubmit, onResend}) => {
       <SubmitButton
         control={form.control}
         title={t('account.verify')}
-        onPress={submit}
+        onPress={submitCode}
       />
       <ResendButton onResend={onResend} />
     </>

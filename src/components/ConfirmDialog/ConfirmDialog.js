@@ -21,7 +21,7 @@ export const ConfirmDialog = ({
   if (!isOpen) {
     return null;
   }
-  const confirm = async () => {
+  const confirmAndClose = async () => {
     await onConfirm();
     onClose();
   };
@@ -32,7 +32,11 @@ export const ConfirmDialog = ({
           {title}
         </Text>
         <Text style={styles.message}>{message}</Text>
-        <Button variant={variant} title={confirmTitle} onPress={confirm} />
+        <Button
+          variant={variant}
+          title={confirmTitle}
+          onPress={confirmAndClose}
+        />
         <Button
           variant="secondary"
           title={cancelTitle ?? t('common.cancel')}

@@ -34,14 +34,14 @@ export const PasswordField = props => (
 
 export const NewPasswordField = props => {
   const {t} = useTranslation();
-  const validate = ({length}) =>
+  const validateLength = ({length}) =>
     (length >= MIN_PASSWORD_LENGTH && length <= MAX_PASSWORD_LENGTH) ||
     t('errors.invalid_password');
   return (
     <PasswordField
       label={t('account.newPassword')}
       hint={t('account.passwordHint')}
-      rules={{validate}}
+      rules={{validate: validateLength}}
       autoComplete="new-password"
       {...props}
     />

@@ -29,7 +29,6 @@ export const FormScreen = ({
   headerAction,
   deletion,
   backIcon = 'close',
-  scrollRef,
   footerNotice,
   secondaryButton,
   submitTitle,
@@ -40,8 +39,7 @@ export const FormScreen = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isDirty, submitCount} = useFormState({control: form.control});
-  const ownScrollRef = useRef(null);
-  const contentRef = scrollRef ?? ownScrollRef;
+  const contentRef = useRef(null);
   const invalidFields = useErrorScrolling(contentRef, submitCount);
   const [blockedAction, setBlockedAction] = useState(null);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -53,7 +51,7 @@ export const FormScreen = ({
       : setBlockedAction(data.action),
   );
 
-  const submit = form.submitWith(async values => {
+  const submitForm = form.submitWith(async values => {
     const result = await onSubmit(values);
     if (result === false) {
       return;
@@ -96,7 +94,7 @@ export const FormScreen = ({
             <Button
               grow
               title={submitTitle ?? t('common.save')}
-              onPress={submit}
+              onPress={submitForm}
             />
           </Row>
         </Column>

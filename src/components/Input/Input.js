@@ -12,6 +12,7 @@ export const Input = ({
   label,
   icon,
   prefix,
+  suffix,
   isSecret,
   isClearable,
   isRaised,
@@ -42,6 +43,7 @@ export const Input = ({
         {...(isSecret && {autoCapitalize: 'none', autoCorrect: false})}
         {...props}
       />
+      {suffix && <Text color="muted">{suffix}</Text>}
       {isSecret && (
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}

@@ -52,23 +52,24 @@ export const OptimizeOrderControl = ({retailerIds, onChange}) => {
   const store = useWorkspaceStore(RouteOptimizationStore);
   const [result, setResult] = useState(null);
   const orderKey = buildOrderKey(retailerIds);
-  const latestOrderKey = useRef(orderKey);
+  const latestOrderKeyRef = useRef(orderKey);
   useEffect(() => {
-    latestOrderKey.current = orderKey;
+    latestOrderKeyRef.current = orderKey;
   }, [orderKey]);
 
-  const optimize = async () => {
+  const optimizeOrder = async () => {
     const route = await store.optimizeStops(retailerIds);
     // Applying the reply would undo an edit that was made during the request.
-    if (latestOrderKey.current === orderKey) {
+    if (latestOrderKeyRef.current === orderKey) {
       await onChange(route.retailerIds);
       setResult({...route, previousIds: retailerIds});
     }
   };
 
   if (result && buildOrderKey(result.retailerIds) === orderKey) {
-    const undo = () => runWithToast(() => onChange(result.previousIds));
-    return <OptimizationResult result={result} onUndo={undo} />;
+    const undoOptimization = () =>
+      runWithToast(() => onChange(result.previousIds));
+    return <OptimizationResult result={result} onUndo={undoOptimization} />;
   }
   return new Set(retailerIds).size < MIN_STOP_COUNT ? null : (
     <Button
@@ -76,7 +77,7 @@ export const OptimizeOrderControl = ({retailerIds, onChange}) => {
       variant="secondary"
       icon="map-marker-path"
       title={t('optimize.action')}
-      onPress={() => runWithToast(optimize)}
+      onPress={() => runWithToast(optimizeOrder)}
     />
   );
 };

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
 import {Card} from '../Card/Card';
-import {Icon} from '../Icon/Icon';
+import {ChoiceIcon} from '../ChoiceRow/ChoiceRow';
 import {Column, Row} from '../Stack/Stack';
 import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
@@ -30,12 +30,7 @@ export const OrderCard = ({
         {...(isCheckbox && {role: 'checkbox', 'aria-checked': isSelected})}
         onPress={onPress}
         style={styles.summary}>
-        {isCheckbox && (
-          <Icon
-            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            color={isSelected ? 'primary' : 'muted'}
-          />
-        )}
+        {isCheckbox && <ChoiceIcon role="checkbox" isSelected={isSelected} />}
         <Column grow gap={6}>
           <Row>
             <Text variant="rowTitle" numberOfLines={1} style={styles.grow}>

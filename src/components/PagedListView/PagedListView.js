@@ -1,24 +1,17 @@
 import {observer} from 'mobx-react-lite';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useColors} from '../../theme';
-import {getErrorMessage} from '../../utils/errors';
 import {ErrorState} from '../EmptyState/ErrorState';
 import {NoResults} from '../EmptyState/NoResults';
 import {List} from '../List/List';
-import {Notice} from '../Notice/Notice';
+import {RetryNotice} from '../Notice/RetryNotice';
 import {ResourceView} from '../ResourceView/ResourceView';
-import {Skeleton} from '../Skeleton/Skeleton';
+import {ListSkeleton, Skeleton} from '../Skeleton/Skeleton';
 
 const NextPageStatus = observer(({list}) => {
-  const {t} = useTranslation();
   const colors = useColors();
   return list.nextPageError ? (
-    <Notice
-      tone="warning"
-      text={getErrorMessage(list.nextPageError)}
-      action={{title: t('common.tryAgain'), onPress: list.loadMore}}
-    />
+    <RetryNotice error={list.nextPageError} onRetry={list.loadMore} />
   ) : (
     <ActivityIndicator color={colors.primary} />
   );
@@ -63,7 +56,7 @@ export const PagedListView = ({
   return (
     <ResourceView
       resource={list}
-      skeleton={<Skeleton hasTile={props.isGrouped} />}
+      skeleton={props.isGrouped ? <ListSkeleton /> : <Skeleton />}
       fallback={hasOwnContent ? <List items={[]} {...props} /> : undefined}>
       {renderContent}
     </ResourceView>

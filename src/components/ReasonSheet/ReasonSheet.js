@@ -20,7 +20,7 @@ export const ReasonSheet = ({
   const {t} = useTranslation();
   const form = useServerForm({reason: ''});
   const reason = useWatch({control: form.control, name: 'reason'});
-  const submit = form.submitWith(async values => {
+  const submitReason = form.submitWith(async values => {
     await onSubmit(values.reason.trim());
     onClose();
   });
@@ -41,10 +41,10 @@ export const ReasonSheet = ({
         }}
         label={t('common.reason')}
         maxLength={MAX_REASON_LENGTH}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitReason}
       />
       <FormError control={form.control} />
-      <Button variant={variant} title={submitTitle} onPress={submit} />
+      <Button variant={variant} title={submitTitle} onPress={submitReason} />
     </Sheet>
   );
 };

@@ -1,12 +1,12 @@
 import {Observer, observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useResourceWatch, useStores} from '../../hooks';
+import {useResourceWatch, useStores, useWorkspace} from '../../hooks';
 import {spacing} from '../../theme';
 import {formatAge} from '../../utils/dates';
 import {getErrorMessage} from '../../utils/errors';
 import {ErrorState} from '../EmptyState/ErrorState';
-import {Notice} from '../Notice/Notice';
+import {RetryNotice} from '../Notice/RetryNotice';
 import {Skeleton} from '../Skeleton/Skeleton';
 import {Text} from '../Text/Text';
 
@@ -28,10 +28,9 @@ export const StaleDataNotice = observer(({resource}) => {
     return null;
   }
   return (
-    <Notice
-      tone="warning"
+    <RetryNotice
       text={[getErrorMessage(resource.error), age].filter(Boolean).join(' · ')}
-      action={{title: t('common.tryAgain'), onPress: resource.load}}
+      onRetry={resource.load}
       style={styles.notice}
     />
   );
@@ -43,10 +42,17 @@ export const StaleDataNotice = observer(({resource}) => {
  */
 export const ResourceView = observer(
   ({resource, skeleton = <Skeleton />, fallback, children}) => {
+    const workspace = useWorkspace();
     useResourceWatch(resource);
+    const reloadScreen = () => {
+      // The screen's secondary resources, such as counts, have usually failed too.
+      workspace?.changes.publishAll();
+      return resource.load();
+    };
+
     if (resource.data === undefined && !fallback) {
       return resource.error ? (
-        <ErrorState error={resource.error} onRetry={resource.load} />
+        <ErrorState error={resource.error} onRetry={reloadScreen} />
       ) : (
         skeleton
       );

@@ -1,81 +1,26 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../Button/Button';
+import {ChoiceRow} from '../ChoiceRow/ChoiceRow';
 import {EmptyState} from '../EmptyState/EmptyState';
-import {NoResults} from '../EmptyState/NoResults';
-import {Icon} from '../Icon/Icon';
-import {List} from '../List/List';
-import {ListRow} from '../ListRow/ListRow';
-import {PagedListView} from '../PagedListView/PagedListView';
 import {Toolbar} from '../Screen/Screen';
-import {SearchField} from '../SearchField/SearchField';
 import {Segments} from '../Segments/Segments';
 import {Sheet} from '../Sheet/Sheet';
-
-const ICONS = {
-  checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
-  radio: ['circle-outline', 'check-circle'],
-};
+import {LocalChoices, ServerChoices} from './ChoiceLists';
 
 const describeByName = item => ({title: item.name});
-
-const ServerChoices = ({createList, ...props}) => {
-  const {t} = useTranslation();
-  const [list] = useState(createList);
-  return (
-    <>
-      <Toolbar>
-        <SearchField list={list} placeholder={t('common.search')} />
-      </Toolbar>
-      <PagedListView isGrouped list={list} {...props} />
-    </>
-  );
-};
-
-const LocalChoices = ({items, emptyState, renderItem}) => {
-  const {t} = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const query = searchText.trim();
-  const matches = items.filter(item =>
-    item.name.toLowerCase().includes(query.toLowerCase()),
-  );
-  const noMatches = query ? (
-    <NoResults query={query} onClear={() => setSearchText('')} />
-  ) : (
-    emptyState
-  );
-  return (
-    <>
-      <Toolbar>
-        <SearchField
-          placeholder={t('common.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </Toolbar>
-      {matches.length > 0 ? (
-        <List
-          isGrouped
-          items={matches}
-          scrollResetKey={query}
-          renderItem={renderItem}
-        />
-      ) : (
-        noMatches
-      )}
-    </>
-  );
-};
 
 /**
  * Chooses among records with an `id` and a `name`; mount it to open it. They come from `items`,
  * or from the PagedList that `createList` returns. `value` is a record or null, and with
  * `isMultiple` an array. `describeItem` returns the ListRow props of a record. A second tab lists
- * the chosen records of a PagedList, which can be on a later page or deleted.
+ * the chosen records of a PagedList, which can be on a later page or deleted. `emptyAction`,
+ * `{title, onPress}`, creates the first record.
  */
 export const SelectSheet = ({
   title,
   emptyMessage,
+  emptyAction,
   items,
   createList,
   describeItem = describeByName,
@@ -85,7 +30,6 @@ export const SelectSheet = ({
   onClose,
 }) => {
   const {t} = useTranslation();
-  const role = isMultiple ? 'checkbox' : 'radio';
   const selectedIds = new Set(
     isMultiple ? value.map(({id}) => id) : [value?.id],
   );
@@ -94,7 +38,7 @@ export const SelectSheet = ({
   const [reviewedItems, setReviewedItems] = useState(null);
   const localItems = reviewedItems ?? items;
 
-  const choose = item => {
+  const selectItem = item => {
     if (isMultiple) {
       onChange(
         selectedIds.has(item.id)
@@ -106,22 +50,17 @@ export const SelectSheet = ({
       onClose();
     }
   };
-  const renderItem = item => {
-    const isSelected = selectedIds.has(item.id);
-    return (
-      <ListRow
-        {...(reviewedItems ? describeByName(item) : describeItem(item))}
-        role={role}
-        aria-checked={isSelected}
-        trailing={
-          <Icon
-            name={ICONS[role][Number(isSelected)]}
-            color={isSelected ? 'primary' : 'muted'}
-          />
-        }
-        onPress={() => choose(item)}
-      />
-    );
+  const renderItem = item => (
+    <ChoiceRow
+      {...(reviewedItems ? describeByName(item) : describeItem(item))}
+      role={isMultiple ? 'checkbox' : 'radio'}
+      isSelected={selectedIds.has(item.id)}
+      onPress={() => selectItem(item)}
+    />
+  );
+  const runEmptyAction = () => {
+    onClose();
+    emptyAction.onPress();
   };
   const listProps = {
     renderItem,
@@ -131,8 +70,15 @@ export const SelectSheet = ({
         title={t(
           reviewedItems ? 'common.nothingChosen' : 'common.nothingToChoose',
         )}
-        message={reviewedItems ? undefined : emptyMessage}
-      />
+        message={reviewedItems ? undefined : emptyMessage}>
+        {emptyAction && !reviewedItems && (
+          <Button
+            icon="plus"
+            title={emptyAction.title}
+            onPress={runEmptyAction}
+          />
+        )}
+      </EmptyState>
     ),
   };
 

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {createStyles, radii, spacing} from '../../theme';
-import {Card} from '../Card/Card';
+import {Card, ListCard} from '../Card/Card';
 import {Column, Row} from '../Stack/Stack';
 
 /** A placeholder for a line of text, or with a larger `height` for a figure or a chart. */
@@ -38,25 +38,43 @@ export const SkeletonGroup = ({children}) => {
   );
 };
 
+const SkeletonRow = ({hasTile, style}) => {
+  const styles = useStyles();
+  return (
+    <Row gap={spacing.gap} style={style}>
+      {hasTile && <View style={styles.tile} />}
+      <Column grow>
+        <Row spread>
+          <SkeletonBar width="45%" />
+          <SkeletonBar width="20%" />
+        </Row>
+        <SkeletonBar width="65%" height={12} />
+      </Column>
+    </Row>
+  );
+};
+
 /** Placeholders in the shape of cards. `hasTile` adds the square that leads a row. */
-export const Skeleton = ({count = 6, hasTile}) => {
+export const Skeleton = ({count = 6, hasTile}) => (
+  <SkeletonGroup>
+    {Array.from({length: count}, (_, index) => (
+      <Card key={index}>
+        <SkeletonRow hasTile={hasTile} />
+      </Card>
+    ))}
+  </SkeletonGroup>
+);
+
+/** A placeholder in the shape of a ListCard with `count` rows. */
+export const ListSkeleton = ({count = 7}) => {
   const styles = useStyles();
   return (
     <SkeletonGroup>
-      {Array.from({length: count}, (_, index) => (
-        <Card key={index}>
-          <Row gap={spacing.gap}>
-            {hasTile && <View style={styles.tile} />}
-            <Column grow>
-              <Row spread>
-                <SkeletonBar width="45%" />
-                <SkeletonBar width="20%" />
-              </Row>
-              <SkeletonBar width="65%" height={12} />
-            </Column>
-          </Row>
-        </Card>
-      ))}
+      <ListCard>
+        {Array.from({length: count}, (_, index) => (
+          <SkeletonRow key={index} hasTile style={styles.listRow} />
+        ))}
+      </ListCard>
     </SkeletonGroup>
   );
 };
@@ -69,6 +87,7 @@ const useStyles = createStyles(colors => ({
     paddingTop: 4,
     overflow: 'hidden',
   },
+  listRow: {paddingVertical: spacing.gap},
   tile: {
     width: 48,
     height: 48,

@@ -3,7 +3,11 @@ import {typography, useColors} from '../../theme';
 
 const TITLE_VARIANTS = ['display', 'figure', 'title', 'button', 'rowTitle'];
 const TABULAR_DIGITS = {fontVariant: ['tabular-nums']};
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:[km]?g|m?l|[ckm]?m)\b)/gi;
 export const MAX_FONT_SCALE = 1.6;
+
+/** Keeps "500 g" on one line, so that a wrapped product name does not end in a lone unit. */
+const attachUnits = text => text.replace(SPACE_BEFORE_UNIT, '$1\u00A0');
 
 const getDefaultColor = variant => {
   if (variant === 'caption') {
@@ -19,6 +23,7 @@ export const Text = ({
   align,
   tabular,
   style,
+  children,
   ...props
 }) => {
   const colors = useColors();
@@ -31,7 +36,8 @@ export const Text = ({
         tabular && TABULAR_DIGITS,
         style,
       ]}
-      {...props}
-    />
+      {...props}>
+      {typeof children === 'string' ? attachUnits(children) : children}
+    </NativeText>
   );
 };

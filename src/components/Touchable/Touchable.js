@@ -1,10 +1,10 @@
 import {Pressable, StyleSheet} from 'react-native';
 
-/** A Pressable that shows the press: it dims, and with `scales` also shrinks slightly. */
+/** A Pressable that shows the press: it dims, and with `shrinksOnPress` also shrinks slightly. */
 export const Touchable = ({
   role = 'button',
   label,
-  scales,
+  shrinksOnPress,
   disabled,
   style,
   ...props
@@ -15,7 +15,7 @@ export const Touchable = ({
     disabled={disabled}
     style={({pressed}) => [
       style,
-      pressed && (scales ? styles.scaled : styles.dimmed),
+      pressed && (shrinksOnPress ? styles.scaled : styles.dimmed),
       disabled && styles.disabled,
     ]}
     {...props}

@@ -21,6 +21,16 @@ export class DistributorStore {
     });
   }
 
+  /** Resolves with the only active distributor, or null if there are none or several. */
+  async findSoleDistributor() {
+    const list = this.createList();
+    await list.load();
+    const distributors = list.items.filter(({active}) => active);
+    return distributors.length === 1 && !list.data.nextCursor
+      ? distributors[0]
+      : null;
+  }
+
   createDetail(distributorId) {
     return new Resource(this.#workspace, {
       cacheName: `distributor:${distributorId}`,

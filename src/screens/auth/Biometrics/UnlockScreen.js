@@ -20,7 +20,7 @@ const PasswordUnlock = observer(() => {
   const {lock, user} = useAccount();
   const identifier = user.email ?? user.phone;
   const form = useServerForm({password: ''});
-  const submit = form.submitWith(({password}) =>
+  const submitPassword = form.submitWith(({password}) =>
     session.signIn({identifier, password}),
   );
   const canPromptAgain =
@@ -41,13 +41,13 @@ const PasswordUnlock = observer(() => {
       <PasswordField
         control={form.control}
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitPassword}
       />
       <FormError control={form.control} />
       <SubmitButton
         control={form.control}
         title={t('biometrics.unlock')}
-        onPress={submit}
+        onPress={submitPassword}
       />
       {canPromptAgain && (
         <Button

@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {
   Card,
@@ -14,7 +15,16 @@ import {requiredRules} from '../../../utils/validation';
 
 const EXAMPLE_AMOUNT = 1234_50;
 
-const buildOption = id => ({id, name: id.replaceAll('_', ' ')});
+const buildCurrencyOption = id => ({
+  id,
+  name: `${i18next.t(`currencies.${id}`)} (${id})`,
+});
+
+/** Names 'America/New_York' as "New York, America". */
+const buildTimeZoneOption = id => ({
+  id,
+  name: id.replaceAll('_', ' ').split('/').reverse().join(', '),
+});
 
 const getPhoneTimeZone = () =>
   // Many phones report India's zone under its former name.
@@ -28,8 +38,8 @@ const CompanySetupScreen = () => {
   const phoneTimeZone = getPhoneTimeZone();
   const form = useServerForm({
     name: '',
-    currency: buildOption(CURRENCIES[0]),
-    timeZone: buildOption(phoneTimeZone),
+    currency: buildCurrencyOption(CURRENCIES[0]),
+    timeZone: buildTimeZoneOption(phoneTimeZone),
   });
 
   return (
@@ -59,9 +69,9 @@ const CompanySetupScreen = () => {
           control={form.control}
           name="currency"
           label={t('company.currency')}
-          items={CURRENCIES.map(buildOption)}
-          describeItem={({id}) => ({
-            title: id,
+          items={CURRENCIES.map(buildCurrencyOption)}
+          describeItem={({id, name}) => ({
+            title: name,
             subtitle: formatCurrency(EXAMPLE_AMOUNT, id),
           })}
         />
@@ -70,7 +80,9 @@ const CompanySetupScreen = () => {
           name="timeZone"
           label={t('company.timeZone')}
           hint={t('company.timeZoneHint')}
-          items={[...new Set([phoneTimeZone, ...TIME_ZONES])].map(buildOption)}
+          items={[...new Set([phoneTimeZone, ...TIME_ZONES])].map(
+            buildTimeZoneOption,
+          )}
         />
       </Card>
       <Notice text={t('company.permanent')} />

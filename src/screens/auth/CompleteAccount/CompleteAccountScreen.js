@@ -20,7 +20,7 @@ const CompleteAccountScreen = () => {
   const {user} = useAccount();
   const [isNew] = useState(user.name === '');
   const form = useServerForm({name: user.name, password: ''});
-  const submit = form.submitWith(async values => {
+  const submitForm = form.submitWith(async values => {
     try {
       await session.completeAccount(values);
     } catch (error) {
@@ -55,13 +55,13 @@ const CompleteAccountScreen = () => {
       <NewPasswordField
         control={form.control}
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <FormError control={form.control} />
       <SubmitButton
         control={form.control}
         title={t('account.continue')}
-        onPress={submit}
+        onPress={submitForm}
       />
       <SignOutButton variant="link" />
     </AuthLayout>

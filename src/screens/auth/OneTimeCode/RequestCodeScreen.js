@@ -12,7 +12,7 @@ const RequestCodeScreen = ({navigation, route}) => {
   const {purpose} = route.params;
   const form = useServerForm({identifier: route.params.identifier});
 
-  const submit = form.submitWith(async ({identifier}) => {
+  const requestCode = form.submitWith(async ({identifier}) => {
     await session.requestCode(identifier);
     navigation.navigate('EnterCode', {
       identifier,
@@ -28,13 +28,13 @@ const RequestCodeScreen = ({navigation, route}) => {
       <IdentifierField
         control={form.control}
         returnKeyType="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={requestCode}
       />
       <FormError control={form.control} />
       <SubmitButton
         control={form.control}
         title={t('signIn.sendCode')}
-        onPress={submit}
+        onPress={requestCode}
       />
     </AuthLayout>
   );

@@ -30,7 +30,7 @@ const SignInScreen = observer(({navigation}) => {
   const usesPassword = method === 'password';
   const otherLanguage = i18n.language === 'en' ? 'hi' : 'en';
 
-  const submit = form.submitWith(async ({identifier, password}) => {
+  const submitForm = form.submitWith(async ({identifier, password}) => {
     if (usesPassword) {
       await session.signIn({identifier, password});
     } else {
@@ -76,14 +76,14 @@ const SignInScreen = observer(({navigation}) => {
           control={form.control}
           {...(usesPassword
             ? linkToNextField(form, 'password')
-            : {onSubmitEditing: submit})}
+            : {onSubmitEditing: submitForm})}
         />
         {usesPassword && (
           <>
             <PasswordField
               control={form.control}
               returnKeyType="go"
-              onSubmitEditing={submit}
+              onSubmitEditing={submitForm}
             />
             <Button
               variant="link"
@@ -97,7 +97,7 @@ const SignInScreen = observer(({navigation}) => {
         <SubmitButton
           control={form.control}
           title={usesPassword ? t('signIn.action') : t('signIn.sendCode')}
-          onPress={submit}
+          onPress={submitForm}
         />
         <Row wrap gap={6} style={styles.signUp}>
           <Text color="muted">{t('signIn.newHere')}</Text>

@@ -5,12 +5,12 @@ import {
   EmptyState,
   Header,
   ListCard,
+  ListSkeleton,
   ResourceView,
   Screen,
   ScreenContent,
   SetUpCompanyButton,
   SignOutButton,
-  Skeleton,
   WorkspaceList,
 } from '../../../components';
 import {useAccount} from '../../../hooks';
@@ -28,7 +28,7 @@ const WorkspacePickerScreen = observer(() => {
       }>
       <ResourceView
         resource={memberships}
-        skeleton={<Skeleton hasTile count={3} />}>
+        skeleton={<ListSkeleton count={3} />}>
         {items =>
           items.length === 0 ? (
             <EmptyState

@@ -17,7 +17,7 @@ const AreaFormScreen = ({route}) => {
     parentId: parentId ? localizeArea({id: parentId, name: parentName}) : null,
   });
 
-  const save = async values => {
+  const saveArea = async values => {
     await store.saveArea(id, {
       name: values.name,
       parentId: values.parentId?.id,
@@ -36,7 +36,7 @@ const AreaFormScreen = ({route}) => {
       form={form}
       title={id ? t('areas.edit') : t('areas.new')}
       deletion={deletion}
-      onSubmit={save}>
+      onSubmit={saveArea}>
       <Card>
         <TextField
           control={form.control}

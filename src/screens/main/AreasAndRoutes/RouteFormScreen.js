@@ -39,7 +39,7 @@ const describeSalesUser = ({name, identifier}) => ({
   subtitle: identifier,
 });
 
-const RouteFormScreen = ({route}) => {
+const RouteFormScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const store = useWorkspaceStore(SalesRouteStore);
   const salesRoute = route.params?.salesRoute;
@@ -48,7 +48,7 @@ const RouteFormScreen = ({route}) => {
   );
   const {control} = form;
 
-  const save = async values => {
+  const saveRoute = async values => {
     await store.saveRoute(salesRoute?.id, {
       ...values,
       areaId: values.areaId?.id,
@@ -69,7 +69,7 @@ const RouteFormScreen = ({route}) => {
       form={form}
       title={salesRoute ? t('salesRoutes.edit') : t('salesRoutes.new')}
       deletion={deletion}
-      onSubmit={save}>
+      onSubmit={saveRoute}>
       <Card>
         <TextField
           control={control}
@@ -85,6 +85,10 @@ const RouteFormScreen = ({route}) => {
           rules={requiredRules}
           label={t('roles.sales')}
           emptyMessage={t('salesRoutes.noSalesUsers')}
+          emptyAction={{
+            title: t('members.invite'),
+            onPress: () => navigation.navigate('Invite'),
+          }}
           createList={() => store.createSalesUserList()}
           describeItem={describeSalesUser}
         />

@@ -1,21 +1,10 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Badge,
-  Card,
-  Column,
-  Divider,
-  IconText,
-  IconTile,
-  RecordList,
-  Row,
-  Text,
-} from '../../../components';
+import {Badge, IconText, RecordCard, RecordList} from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
 import {formatAreaName} from '../../../models/area/area';
 import {SalesRouteStore} from '../../../models/route/sales-route-store';
 import {WEEKDAYS, formatWeekday} from '../../../models/route/weekdays';
-import {spacing} from '../../../theme';
 
 const RouteCard = ({salesRoute, onPress}) => {
   const {t} = useTranslation();
@@ -25,28 +14,20 @@ const RouteCard = ({salesRoute, onPress}) => {
       ? t('salesRoutes.everyDay')
       : weekdays.map(formatWeekday).join(', ');
   return (
-    <Card onPress={onPress}>
-      <Row gap={spacing.gap}>
-        <IconTile icon="map-marker-path" />
-        <Column grow gap={1}>
-          <Text variant="rowTitle" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {days}
-          </Text>
-        </Column>
+    <RecordCard
+      icon="map-marker-path"
+      title={name}
+      subtitle={days}
+      badge={
         <Badge
           tone="primary"
           text={t('salesRoutes.shopCount', {count: stops.length})}
         />
-      </Row>
-      <Divider />
-      <Row wrap>
-        <IconText icon="account-outline" text={salesUserName} />
-        <IconText icon="map-marker-outline" text={formatAreaName(areaName)} />
-      </Row>
-    </Card>
+      }
+      onPress={onPress}>
+      <IconText icon="account-outline" text={salesUserName} />
+      <IconText icon="map-marker-outline" text={formatAreaName(areaName)} />
+    </RecordCard>
   );
 };
 

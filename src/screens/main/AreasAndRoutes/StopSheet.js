@@ -15,14 +15,14 @@ export const StopSheet = ({
   const {control, handleSubmit} = useForm({
     defaultValues: {position: String(index + 1)},
   });
-  const range = t('salesRoutes.positionRange', {max: stopCount});
+  const rangeText = t('salesRoutes.positionRange', {max: stopCount});
   const isInRange = text =>
     /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= stopCount;
-  const move = handleSubmit(({position}) => {
+  const moveStop = handleSubmit(({position}) => {
     onClose();
     onMove(Number(position) - 1);
   });
-  const remove = () => {
+  const removeStop = () => {
     onClose();
     onRemove();
   };
@@ -32,18 +32,18 @@ export const StopSheet = ({
       <TextField
         control={control}
         name="position"
-        rules={{validate: text => isInRange(text) || range}}
+        rules={{validate: text => isInRange(text) || rangeText}}
         label={t('salesRoutes.position')}
-        hint={range}
+        hint={rangeText}
         inputMode="numeric"
         selectTextOnFocus
-        onSubmitEditing={move}
+        onSubmitEditing={moveStop}
       />
-      <Button title={t('salesRoutes.move')} onPress={move} />
+      <Button title={t('salesRoutes.move')} onPress={moveStop} />
       <Button
         variant="danger"
         title={t('salesRoutes.removeStop')}
-        onPress={remove}
+        onPress={removeStop}
       />
     </Sheet>
   );

@@ -22,7 +22,7 @@ import {StopSheet} from './StopSheet';
 /** The field `retailerIds` of a route: its shops in visiting order, with a map. */
 export const StopsField = ({form}) => {
   const {t} = useTranslation();
-  const retailers = useWorkspaceStore(RetailerStore);
+  const retailerStore = useWorkspaceStore(RetailerStore);
   const {control, getValues} = form;
   const {field, fieldState} = useController({
     control,
@@ -84,7 +84,7 @@ export const StopsField = ({form}) => {
           title={t('salesRoutes.addShops')}
           emptyMessage={t('salesRoutes.noShops')}
           createList={() =>
-            retailers.createList({
+            retailerStore.createList({
               active: true,
               areaId: getValues('areaId')?.id,
             })

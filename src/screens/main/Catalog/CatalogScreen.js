@@ -1,28 +1,22 @@
-import {observer} from 'mobx-react-lite';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
-  AddButton,
   Badge,
-  Button,
   Column,
-  EmptyState,
   Header,
   ImportButton,
   ListRow,
-  PagedListView,
-  ProductThumbnail,
+  RecordList,
   Screen,
-  SearchField,
   Text,
-  Toolbar,
 } from '../../../components';
 import {useWorkspace, useWorkspaceStore} from '../../../hooks';
 import {ProductCatalogStore} from '../../../models/product/product-catalog-store';
 import {formatAmount} from '../../../utils/format-number';
+import {describeProduct} from './product-row';
 
-const CatalogScreen = observer(({navigation}) => {
+const CatalogScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {currency} = useWorkspace().membership;
   const store = useWorkspaceStore(ProductCatalogStore);
@@ -31,9 +25,7 @@ const CatalogScreen = observer(({navigation}) => {
 
   const renderProduct = product => (
     <ListRow
-      leading={<ProductThumbnail product={product} size={48} />}
-      title={product.name}
-      subtitle={`${product.sku} · ${product.brand}`}
+      {...describeProduct(product)}
       trailing={
         <Column gap={4} style={styles.price}>
           <Text variant="rowTitle">
@@ -54,35 +46,22 @@ const CatalogScreen = observer(({navigation}) => {
           action={<ImportButton kind="products" />}
         />
       }>
-      {!list.isEmpty && (
-        <Toolbar>
-          <SearchField list={list} placeholder={t('catalog.search')} />
-        </Toolbar>
-      )}
-      <PagedListView
-        list={list}
+      <RecordList
         isGrouped
-        hasFloatingControl
+        list={list}
+        searchPlaceholder={t('catalog.search')}
+        empty={{
+          title: t('catalog.emptyTitle'),
+          message: t('catalog.emptyMessage'),
+          children: <ImportButton hasTitle kind="products" />,
+        }}
+        addTitle={t('catalog.add')}
+        onAdd={() => openForm()}
         renderItem={renderProduct}
-        emptyState={
-          <EmptyState
-            title={t('catalog.emptyTitle')}
-            message={t('catalog.emptyMessage')}>
-            <Button
-              icon="plus"
-              title={t('catalog.add')}
-              onPress={() => openForm()}
-            />
-            <ImportButton hasTitle kind="products" />
-          </EmptyState>
-        }
       />
-      {!list.isEmpty && (
-        <AddButton label={t('catalog.add')} onPress={() => openForm()} />
-      )}
     </Screen>
   );
-});
+};
 
 const styles = StyleSheet.create({price: {alignItems: 'flex-end'}});
 

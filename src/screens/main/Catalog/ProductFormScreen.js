@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {
+  AmountField,
   Card,
   FormScreen,
   ListCard,
@@ -55,7 +56,7 @@ const ProductFormScreen = ({route}) => {
     label: PRODUCT_UNITS.includes(value) ? t(`units.${value}`) : value,
   }));
 
-  const save = async ({photo, ...values}) => {
+  const saveProduct = async ({photo, ...values}) => {
     const product = await store.saveProduct(id, {
       ...values,
       packSize: Number(values.packSize),
@@ -72,7 +73,7 @@ const ProductFormScreen = ({route}) => {
     <FormScreen
       form={form}
       title={id ? t('catalog.edit') : t('catalog.new')}
-      onSubmit={save}>
+      onSubmit={saveProduct}>
       <Card>
         <TextField
           control={control}
@@ -122,14 +123,13 @@ const ProductFormScreen = ({route}) => {
             {...linkToNextField(form, 'basePrice')}
           />
         </Row>
-        <TextField
+        <AmountField
           control={control}
           name="basePrice"
           rules={priceRules}
           label={t('catalog.price')}
           hint={t('catalog.priceHint')}
-          prefix={currency}
-          inputMode="decimal"
+          currency={currency}
         />
       </Card>
       <Card>

@@ -7,11 +7,11 @@ import {
   Header,
   ListCard,
   ListRow,
+  ListSkeleton,
   ResourceView,
   Screen,
   ScreenContent,
   Section,
-  Skeleton,
   Text,
 } from '../../../components';
 import {
@@ -60,9 +60,7 @@ const CompaniesScreen = ({navigation}) => {
           onPress={() => navigation.navigate('LinkCode')}
         />
       }>
-      <ResourceView
-        resource={companies}
-        skeleton={<Skeleton hasTile count={2} />}>
+      <ResourceView resource={companies} skeleton={<ListSkeleton count={2} />}>
         {items => (
           <ScreenContent onRefresh={companies.load}>
             <OwnBusinessSection

@@ -64,7 +64,7 @@ const IssuedCode = ({code, expiresAt}) => {
   const {sharing} = useServices();
   const {orgName} = useWorkspace().membership;
   const date = formatDate(expiresAt);
-  const share = () =>
+  const shareCode = () =>
     sharing.shareText({
       title: t('linkCode.title'),
       text: t('linkCode.shareText', {name: orgName, code, date}),
@@ -77,7 +77,7 @@ const IssuedCode = ({code, expiresAt}) => {
           grow
           icon="share-variant-outline"
           title={t('linkCode.share')}
-          onPress={() => runWithToast(share)}
+          onPress={() => runWithToast(shareCode)}
         />
       }>
       <EmptyState

@@ -10,8 +10,8 @@ export const AttentionCard = observer(({attention, currency}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {overdue, waitingOrders = []} = attention.data ?? {};
-  const [slowest] = waitingOrders;
-  if (!overdue?.retailerCount && !slowest) {
+  const [largestBacklog] = waitingOrders;
+  if (!overdue?.retailerCount && !largestBacklog) {
     return null;
   }
 
@@ -27,7 +27,7 @@ export const AttentionCard = observer(({attention, currency}) => {
           onPress={() => navigation.navigate('OverdueRetailers')}
         />
       )}
-      {slowest && (
+      {largestBacklog && (
         <ListRow
           leading={<IconTile icon="clock-alert-outline" tone="warning" />}
           title={t('dashboard.waiting', {
@@ -36,10 +36,10 @@ export const AttentionCard = observer(({attention, currency}) => {
           subtitle={
             waitingOrders.length > 1
               ? t('dashboard.waitingMostAt', {
-                  name: slowest.distributorName,
-                  orderCount: slowest.orderCount,
+                  name: largestBacklog.distributorName,
+                  orderCount: largestBacklog.orderCount,
                 })
-              : t('dashboard.waitingAt', {name: slowest.distributorName})
+              : t('dashboard.waitingAt', {name: largestBacklog.distributorName})
           }
           onPress={() => navigation.navigate('Orders', {statusFilter: 'new'})}
         />

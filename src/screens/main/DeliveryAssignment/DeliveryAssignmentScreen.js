@@ -14,6 +14,7 @@ import {
   Toolbar,
 } from '../../../components';
 import {useResourceWatch, useWorkspaceStore} from '../../../hooks';
+import {formatAreaName} from '../../../models/area/area';
 import {DeliveryPlanningStore} from '../../../models/delivery/delivery-planning-store';
 import {formatNumber} from '../../../utils/format-number';
 import {OrderSelectionLayout} from '../OrderSelection/OrderSelectionLayout';
@@ -80,7 +81,7 @@ const DeliveryAssignmentScreen = observer(({navigation}) => {
     return (
       <>
         {areaName !== list.items[index - 1]?.areaName && (
-          <AreaHeading name={areaName} onSelect={selectArea} />
+          <AreaHeading name={formatAreaName(areaName)} onSelect={selectArea} />
         )}
         <OpenOrderCard order={order} {...selection.getCardProps(order)} />
       </>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Notice, PlacedOrderCard} from '../../../components';
+import {translateReason} from '../../../models/reason/preset-reasons';
 import {formatDateTime} from '../../../utils/dates';
 
 /** An accepted or dispatched order, with its executive or its last failed attempt. */
@@ -16,7 +17,7 @@ export const OpenOrderCard = ({order, ...props}) => {
       {delivery?.status === 'failed' && (
         <Notice
           tone="warning"
-          text={`${delivery.failureReason} · ${formatDateTime(delivery.statusChangedAt)}`}
+          text={`${translateReason(delivery.failureReason)} · ${formatDateTime(delivery.statusChangedAt)}`}
         />
       )}
     </PlacedOrderCard>

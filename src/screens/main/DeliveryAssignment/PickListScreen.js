@@ -8,10 +8,10 @@ import {
   Header,
   List,
   ListRow,
+  ListSkeleton,
   ProductThumbnail,
   ResourceView,
   Screen,
-  Skeleton,
   Text,
   ValueRow,
 } from '../../../components';
@@ -93,7 +93,7 @@ const PickListScreen = observer(({route}) => {
           />
         )
       }>
-      <ResourceView resource={resource} skeleton={<Skeleton hasTile />}>
+      <ResourceView resource={resource} skeleton={<ListSkeleton />}>
         {({rows}) => (
           <List
             isGrouped

@@ -1,13 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
-  Column,
   IconTile,
-  Illustration,
+  IllustratedHeading,
   ListCard,
   ListRow,
   ScreenContent,
-  Text,
 } from '../../../components';
 import {runWithToast} from '../../../utils/toasts';
 
@@ -15,15 +13,13 @@ export const FileStep = ({flow}) => {
   const {t} = useTranslation();
   return (
     <ScreenContent style={styles.content}>
-      <Illustration icon="file-table-outline" tone="success" />
-      <Column gap={8} style={styles.intro}>
-        <Text variant="figure" role="heading" align="center">
-          {t('imports.fileTitle')}
-        </Text>
-        <Text color="muted" align="center">
-          {t(`imports.intros.${flow.kind}`)}
-        </Text>
-      </Column>
+      <IllustratedHeading
+        icon="file-table-outline"
+        tone="success"
+        title={t('imports.fileTitle')}
+        message={t(`imports.intros.${flow.kind}`)}
+        style={styles.intro}
+      />
       <ListCard>
         <ListRow
           leading={<IconTile icon="file-table-outline" tone="success" />}

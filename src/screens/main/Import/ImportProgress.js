@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
-import {EmptyState} from '../../../components';
-import {createStyles, useColors} from '../../../theme';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {EmptyState, ProgressBar} from '../../../components';
+import {useColors} from '../../../theme';
 
 /** A bar while the file is sent, then a spinner while the server works on it. */
 export const ImportProgress = ({isDryRun, sentFraction}) => {
   const {t} = useTranslation();
-  const styles = useStyles();
   const colors = useColors();
   const isSending = sentFraction < 1;
   const percent = Math.round(sentFraction * 100);
@@ -25,9 +24,8 @@ export const ImportProgress = ({isDryRun, sentFraction}) => {
             aria-label={title}
             aria-valuemin={0}
             aria-valuemax={100}
-            aria-valuenow={percent}
-            style={styles.track}>
-            <View style={[styles.fill, {width: `${percent}%`}]} />
+            aria-valuenow={percent}>
+            <ProgressBar progress={sentFraction} />
           </View>
         ) : (
           <ActivityIndicator aria-label={title} color={colors.primary} />
@@ -37,8 +35,6 @@ export const ImportProgress = ({isDryRun, sentFraction}) => {
   );
 };
 
-const useStyles = createStyles(colors => ({
+const styles = StyleSheet.create({
   indicator: {height: 24, justifyContent: 'center'},
-  track: {height: 8, borderRadius: 4, backgroundColor: colors.border},
-  fill: {height: '100%', borderRadius: 4, backgroundColor: colors.primary},
-}));
+});

@@ -43,7 +43,7 @@ const buildResult = overrides => ({
   ...overrides,
 });
 
-const press = async (user, name, role = 'button') =>
+const pressControl = async (user, name, role = 'button') =>
   user.press(await screen.findByRole(role, {name}));
 
 const chooseFile = async (reply, content = 'Item,Cost') => {
@@ -53,14 +53,14 @@ const chooseFile = async (reply, content = 'Item,Cost') => {
     routes: {[ROUTE]: reply},
   });
   context.services.documentPicker.setNextFile({name: 'list.csv', content});
-  await press(context.user, 'Choose a file');
+  await pressControl(context.user, 'Choose a file');
   return context;
 };
 
 test('the preview shows the default of a missing value', async () => {
   const {user} = await chooseFile(buildResult());
 
-  await press(user, 'Preview');
+  await pressControl(user, 'Preview');
 
   expect(
     await screen.findByLabelText('Brand · 1 row Sunfield Foods'),
@@ -69,9 +69,9 @@ test('the preview shows the default of a missing value', async () => {
 
 test('a refused row names its row, column and value', async () => {
   const {user} = await chooseFile(buildResult());
-  await press(user, 'Preview');
+  await pressControl(user, 'Preview');
 
-  await press(user, 'Refused 1', 'tab');
+  await pressControl(user, 'Refused 1', 'tab');
 
   expect(await screen.findByText('Row 3 · Cost “0”')).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test('a required field without a column blocks the preview', async () => {
     }),
   );
 
-  await press(user, 'Preview');
+  await pressControl(user, 'Preview');
 
   expect(
     await screen.findByText('Choose a column for each required field'),
@@ -103,7 +103,7 @@ test.each([
       buildResult({...NO_CHANGES, unchangedCount}),
     );
 
-    await press(user, 'Preview');
+    await pressControl(user, 'Preview');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
@@ -111,10 +111,10 @@ test.each([
 
 test('a preview without changes leads to another file', async () => {
   const {user, services} = await chooseFile(buildResult(NO_CHANGES));
-  await press(user, 'Preview');
+  await pressControl(user, 'Preview');
   services.documentPicker.setNextFile({name: 'next.csv', content: 'Item,Cost'});
 
-  await press(user, 'Choose another file');
+  await pressControl(user, 'Choose another file');
 
   expect(await screen.findByText('next.csv')).toBeOnTheScreen();
 });
@@ -124,7 +124,7 @@ test('choosing a sheet reads that sheet', async () => {
     buildResult({sheetNames: ['North', 'South'], sheetName: 'North'}),
   );
 
-  await press(user, 'South', 'radio');
+  await pressControl(user, 'South', 'radio');
 
   await screen.findByText('Which column holds what?');
   expect(server.listRequests(ROUTE)[1].body.get('sheetName')).toBe('South');
@@ -136,7 +136,7 @@ test('the template has the columns of the import', async () => {
     params: {kind: 'prices'},
   });
 
-  await press(user, /Share a template/);
+  await pressControl(user, /Share a template/);
 
   expect(services.sharing.state.shared[0].content).toBe(
     '\uFEFFSKU,Name,Price,In stock\r\n',
@@ -156,12 +156,12 @@ test('a file over 10 MB is not sent', async () => {
 
 test('a failed import keeps the preview', async () => {
   const {user, server} = await chooseFile(buildResult());
-  await press(user, 'Preview');
+  await pressControl(user, 'Preview');
   server.routes[ROUTE] = () => {
     throw buildRefusal(500, 'internal_error');
   };
 
-  await press(user, 'Import 1 row');
+  await pressControl(user, 'Import 1 row');
 
   expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
   expect(screen.getByText('Assam Tea')).toBeOnTheScreen();

@@ -12,20 +12,29 @@ import {
 } from '../../../models/member/member-store';
 import {showToast} from '../../../utils/toasts';
 
-/** Invites into `route.params`' organization, by default the workspace's own. */
+/**
+ * Invites into the organization in `route.params`, by default the workspace's own. The parameters
+ * `identifier` and `initialRole` fill the form in advance.
+ */
 const InviteScreen = ({route}) => {
   const {t} = useTranslation();
   const {membership} = useWorkspace();
   const store = useWorkspaceStore(MemberStore);
-  const {orgId, orgType, orgName, identifier} = route.params ?? membership;
+  const {orgId, orgType, orgName, identifier, initialRole} = {
+    ...membership,
+    ...route.params,
+  };
   const roles = ROLES_BY_ORG_TYPE[orgType];
   const defaultRole =
     orgId === membership.orgId && orgType === 'distributor'
       ? 'delivery'
       : roles[0];
-  const form = useServerForm({identifier: identifier ?? '', role: defaultRole});
+  const form = useServerForm({
+    identifier: identifier ?? '',
+    role: initialRole ?? defaultRole,
+  });
 
-  const invite = async values => {
+  const sendInvite = async values => {
     await store.invite({...values, orgId});
     showToast(t('members.invited'));
   };
@@ -36,7 +45,7 @@ const InviteScreen = ({route}) => {
       title={t('members.invite')}
       subtitle={orgName}
       submitTitle={t('members.sendInvite')}
-      onSubmit={invite}>
+      onSubmit={sendInvite}>
       <Card>
         <IdentifierField
           control={form.control}

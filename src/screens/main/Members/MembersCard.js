@@ -7,12 +7,11 @@ import {
   IconTile,
   ListCard,
   ListRow,
-  Notice,
+  RetryNotice,
   Section,
 } from '../../../components';
 import {useResourceWatch, useWorkspaceStore} from '../../../hooks';
 import {MemberStore} from '../../../models/member/member-store';
-import {getErrorMessage} from '../../../utils/errors';
 import {MemberRow} from './MemberRow';
 import {MemberSheet} from './MemberSheet';
 
@@ -28,13 +27,7 @@ export const MembersCard = observer(
 
     if (!list.data) {
       return (
-        list.error && (
-          <Notice
-            tone="warning"
-            text={getErrorMessage(list.error)}
-            action={{title: t('common.tryAgain'), onPress: list.load}}
-          />
-        )
+        list.error && <RetryNotice error={list.error} onRetry={list.load} />
       );
     }
     const {canInvite, nextCursor} = list.data;

@@ -2,13 +2,9 @@ import {observer} from 'mobx-react-lite';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  AddButton,
-  Button,
-  EmptyState,
   Header,
-  PagedListView,
+  RecordList,
   Screen,
-  SearchField,
   Segments,
   Toolbar,
 } from '../../../components';
@@ -30,7 +26,6 @@ const MembersScreen = observer(({navigation, route}) => {
     () => store.createList(FILTERS[filter]),
     [store, filter],
   );
-  const openInvite = () => navigation.navigate('Invite');
 
   return (
     <Screen
@@ -44,31 +39,22 @@ const MembersScreen = observer(({navigation, route}) => {
           value={filter}
           onChange={setFilter}
         />
-        <SearchField list={list} placeholder={t('members.search')} />
       </Toolbar>
-      <PagedListView
-        list={list}
+      <RecordList
         isGrouped
-        hasFloatingControl
+        list={list}
+        searchPlaceholder={t('members.search')}
+        empty={{
+          icon: 'email-outline',
+          title: t('members.noInvitesTitle'),
+          message: t('members.noInvitesMessage'),
+        }}
+        addTitle={t('members.invite')}
+        onAdd={() => navigation.navigate('Invite')}
         renderItem={member => (
           <MemberRow member={member} onManage={setManagedMember} />
         )}
-        emptyState={
-          <EmptyState
-            icon="email-outline"
-            title={t('members.noInvitesTitle')}
-            message={t('members.noInvitesMessage')}>
-            <Button
-              icon="plus"
-              title={t('members.invite')}
-              onPress={openInvite}
-            />
-          </EmptyState>
-        }
       />
-      {!list.isEmpty && (
-        <AddButton label={t('members.invite')} onPress={openInvite} />
-      )}
       {managedMember && (
         <MemberSheet
           member={managedMember}

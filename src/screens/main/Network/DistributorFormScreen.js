@@ -29,7 +29,7 @@ const DistributorFormScreen = ({navigation, route}) => {
   });
   const {control} = form;
 
-  const save = async values => {
+  const saveDistributor = async values => {
     const body = {
       name: values.name,
       phone: values.phone.trim() || null,
@@ -48,7 +48,7 @@ const DistributorFormScreen = ({navigation, route}) => {
     <FormScreen
       form={form}
       title={id ? t('distributors.edit') : t('distributors.new')}
-      onSubmit={save}
+      onSubmit={saveDistributor}
       onSaved={id ? undefined : openDetail}>
       <Card>
         <TextField

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -20,19 +21,20 @@ import {describeDistributor} from './party-rows';
 /** The distributors of `retailer`. With `isEditable`, they can be linked and unlinked. */
 export const LinkedDistributors = ({retailer, isEditable}) => {
   const {t} = useTranslation();
-  const retailers = useWorkspaceStore(RetailerStore);
-  const distributors = useWorkspaceStore(DistributorStore);
+  const navigation = useNavigation();
+  const retailerStore = useWorkspaceStore(RetailerStore);
+  const distributorStore = useWorkspaceStore(DistributorStore);
   const [isChoosing, setIsChoosing] = useState(false);
   const [unlinkTarget, setUnlinkTarget] = useState(null);
 
   const saveLinks = (distributorIds, successText) =>
     runWithToast(
-      () => retailers.updateRetailer(retailer.id, {distributorIds}),
+      () => retailerStore.updateRetailer(retailer.id, {distributorIds}),
       successText,
     );
-  const link = ({id, name}) =>
+  const linkDistributor = ({id, name}) =>
     saveLinks([...retailer.distributorIds, id], t('retailers.linked', {name}));
-  const unlink = ({id, name}) =>
+  const unlinkDistributor = ({id, name}) =>
     saveLinks(
       retailer.distributorIds.filter(linkedId => linkedId !== id),
       t('retailers.unlinked', {name}),
@@ -86,10 +88,14 @@ export const LinkedDistributors = ({retailer, isEditable}) => {
         <SelectSheet
           title={t('retailers.link')}
           emptyMessage={t('distributors.noneToChoose')}
-          createList={() => distributors.createList()}
+          emptyAction={{
+            title: t('distributors.add'),
+            onPress: () => navigation.navigate('DistributorForm'),
+          }}
+          createList={() => distributorStore.createList()}
           describeItem={describeChoice}
           value={null}
-          onChange={link}
+          onChange={linkDistributor}
           onClose={() => setIsChoosing(false)}
         />
       )}
@@ -99,7 +105,7 @@ export const LinkedDistributors = ({retailer, isEditable}) => {
           title={t('retailers.unlinkTitle', {name: unlinkTarget.name})}
           message={t('retailers.unlinkMessage')}
           confirmTitle={t('retailers.unlink')}
-          onConfirm={() => unlink(unlinkTarget)}
+          onConfirm={() => unlinkDistributor(unlinkTarget)}
           onClose={() => setUnlinkTarget(null)}
         />
       )}

@@ -14,7 +14,7 @@ import {useWorkspace} from '../../../hooks';
 export const PartyDetail = observer(({title, resource, onEdit, children}) => {
   const {t} = useTranslation();
   const {changes} = useWorkspace();
-  const refresh = () => {
+  const reloadSections = () => {
     changes.publish('order', 'member');
     return resource.load();
   };
@@ -32,7 +32,9 @@ export const PartyDetail = observer(({title, resource, onEdit, children}) => {
         resource={resource}
         skeleton={<Skeleton hasTile count={4} />}>
         {record => (
-          <ScreenContent onRefresh={refresh}>{children(record)}</ScreenContent>
+          <ScreenContent onRefresh={reloadSections}>
+            {children(record)}
+          </ScreenContent>
         )}
       </ResourceView>
     </Screen>

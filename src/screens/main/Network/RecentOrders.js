@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Notice, Section, Text} from '../../../components';
+import {Button, Card, RetryNotice, Section, Text} from '../../../components';
 import {useResourceWatch} from '../../../hooks';
-import {getErrorMessage} from '../../../utils/errors';
 import {PartyOrderCard, usePartyOrders} from './party-orders';
 
 const SHOWN_ORDER_COUNT = 3;
@@ -18,11 +17,7 @@ export const RecentOrders = observer(({name, retailerId, distributorId}) => {
   return (
     <Section title={t('network.recentOrders')}>
       {list.error && !list.data && (
-        <Notice
-          tone="warning"
-          text={getErrorMessage(list.error)}
-          action={{title: t('common.tryAgain'), onPress: list.load}}
-        />
+        <RetryNotice error={list.error} onRetry={list.load} />
       )}
       {(list.isEmpty || (!list.data && !list.error)) && (
         <Card>

@@ -20,11 +20,10 @@ import {
 } from '../../../hooks';
 import {localizeArea} from '../../../models/area/area';
 import {CompanyStore} from '../../../models/company/company-store';
-import {DistributorStore} from '../../../models/distributor/distributor-store';
 import {RetailerStore} from '../../../models/retailer/retailer-store';
 import {listIds} from '../../../utils/collections';
 import {showToast} from '../../../utils/toasts';
-import {describeDistributor} from './party-rows';
+import {DistributorsField} from './DistributorsField';
 
 const NEW_RETAILER = {name: '', ownerName: '', phone: '', category: 'grocery'};
 
@@ -51,7 +50,6 @@ const RetailerFormScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {role} = useWorkspace().membership;
   const store = useWorkspaceStore(RetailerStore);
-  const distributors = useWorkspaceStore(DistributorStore);
   // Saving again after a lost reply must not create a second shop.
   const [clientId] = useState(useServices().generateId);
   const {retailer = NEW_RETAILER, distributor} = route.params ?? {};
@@ -67,7 +65,7 @@ const RetailerFormScreen = ({navigation, route}) => {
   });
   const {control} = form;
 
-  const save = async ({
+  const saveRetailer = async ({
     areaId: area,
     distributorIds,
     companyIds,
@@ -92,7 +90,7 @@ const RetailerFormScreen = ({navigation, route}) => {
     <FormScreen
       form={form}
       title={id ? t('retailers.edit') : t('retailers.new')}
-      onSubmit={save}
+      onSubmit={saveRetailer}
       onSaved={id ? undefined : openDetail}>
       <Card>
         <RetailerNameField
@@ -104,17 +102,7 @@ const RetailerFormScreen = ({navigation, route}) => {
       </Card>
       {role === 'admin' && (
         <Card>
-          {!id && (
-            <SelectField
-              isMultiple
-              control={control}
-              name="distributorIds"
-              label={t('distributors.title')}
-              emptyMessage={t('distributors.noneToChoose')}
-              createList={() => distributors.createList()}
-              describeItem={describeDistributor}
-            />
-          )}
+          {!id && <DistributorsField form={form} />}
           <AreaField control={control} name="areaId" />
         </Card>
       )}

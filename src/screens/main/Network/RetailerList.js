@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, ListRow, RecordList} from '../../../components';
+import {Badge, ImportButton, ListRow, RecordList} from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
 import {RetailerStore} from '../../../models/retailer/retailer-store';
 import {describeRetailer} from './party-rows';
@@ -26,6 +26,7 @@ export const RetailerList = ({distributor}) => {
         icon: 'storefront-outline',
         title: t('retailers.emptyTitle'),
         message: t('retailers.emptyMessage'),
+        children: !distributor && <ImportButton hasTitle kind="retailers" />,
       }}
       addTitle={t('retailers.add')}
       onAdd={() => navigation.navigate('RetailerForm', {distributor})}

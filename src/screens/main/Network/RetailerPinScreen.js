@@ -64,7 +64,7 @@ const RetailerPinScreen = ({route}) => {
     }
   };
   const savePin = point => store.updateRetailer(retailer.id, point);
-  const save = async values => {
+  const submitPin = async values => {
     await savePin(parsePin(values));
     showToast(t('pin.saved'));
   };
@@ -81,7 +81,7 @@ const RetailerPinScreen = ({route}) => {
       title={t('pin.title')}
       subtitle={retailer.name}
       deletion={deletion}
-      onSubmit={save}>
+      onSubmit={submitPin}>
       {MapView.isAvailable() && (
         <>
           <MapView

@@ -2,7 +2,6 @@ import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  EmptyState,
   HomeHeader,
   PagedListView,
   PlacedOrderCard,
@@ -15,6 +14,7 @@ import {OrderFilters} from '../Orders/OrderFilters';
 import {OrderSelectionLayout} from '../OrderSelection/OrderSelectionLayout';
 import {SelectionBar} from '../OrderSelection/SelectionBar';
 import {useOrderSelection} from '../OrderSelection/use-order-selection';
+import {EmptyInbox} from './EmptyInbox';
 import {InboxOrderCard} from './InboxOrderCard';
 
 const SELECTABLE_FILTERS = ['new', 'accepted', 'dispatched'];
@@ -62,18 +62,7 @@ const OrderInboxScreen = observer(() => {
             <InboxOrderCard order={order} />
           )
         }
-        emptyState={
-          <EmptyState
-            icon="inbox-outline"
-            title={
-              statusFilter === 'new'
-                ? t('inbox.noNewTitle')
-                : t('inbox.emptyTitle')
-            }
-            message={t('inbox.emptyMessage')}
-            onRefresh={list.load}
-          />
-        }
+        emptyState={<EmptyInbox browser={browser} />}
       />
     </OrderSelectionLayout>
   );

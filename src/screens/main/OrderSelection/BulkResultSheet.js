@@ -1,6 +1,15 @@
+import i18next from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {Button, Column, IconTile, ListRow, Sheet} from '../../../components';
 import {getErrorMessage} from '../../../utils/errors';
+
+/** Returns a text such as "Accepted 2 of 3". */
+export const summarizeResults = (action, results) =>
+  i18next.t('selection.resultTitle', {
+    outcome: i18next.t(`selection.outcomes.${action}`),
+    done: results.filter(({error}) => !error).length,
+    total: results.length,
+  });
 
 /** `results` are `{order, error}`. Failures come first, since they need attention. */
 export const BulkResultSheet = ({action, results, onClose}) => {
@@ -11,11 +20,7 @@ export const BulkResultSheet = ({action, results, onClose}) => {
   return (
     <Sheet
       isOpen
-      title={t('selection.resultTitle', {
-        outcome,
-        done: successes.length,
-        total: results.length,
-      })}
+      title={summarizeResults(action, results)}
       onClose={onClose}
       footer={<Button title={t('common.done')} onPress={onClose} />}>
       <Column gap={0}>

@@ -5,7 +5,7 @@ import {
   buildOrderDelivery,
   buildOverview,
 } from '../../../../test/delivery-records';
-import {buildPage} from '../../../../test/fake-server';
+import {buildPage, buildRefusal} from '../../../../test/fake-server';
 import {describePlatform} from '../../../../test/platform';
 import {buildCompany, buildOrder} from '../../../../test/records';
 import {renderScreen} from '../../../../test/render-screen';
@@ -16,7 +16,7 @@ import OrdersScreen from '../Orders/OrdersScreen';
 
 const BULK_ROUTE = 'POST /orders/bulk-actions';
 
-const press = async (user, name, role = 'button') =>
+const pressControl = async (user, name, role = 'button') =>
   user.press(await screen.findByRole(role, {name}));
 
 const buildOrders = (...overridesList) =>
@@ -83,8 +83,8 @@ describe('the inbox', () => {
   test('applies the company filter to the list and the counts', async () => {
     const {user, server} = await renderInbox();
 
-    await press(user, 'Filter by company');
-    await press(user, /Sunfield Foods/, 'radio');
+    await pressControl(user, 'Filter by company');
+    await pressControl(user, /Sunfield Foods/, 'radio');
 
     const companyIds = ['GET /orders', 'GET /orders/counts'].map(
       name => server.listRequests(name).at(-1).params.companyId,
@@ -96,18 +96,40 @@ describe('the inbox', () => {
     const {user} = await renderInbox();
     await user.paste(screen.getByRole('searchbox'), 'Lakshmi');
 
-    await press(user, 'Accepted', 'radio');
+    await pressControl(user, 'Accepted', 'radio');
 
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('Lakshmi');
   });
 
-  test('shows the result of each order after a bulk action', async () => {
+  test('confirms a bulk action without failures in a toast', async () => {
+    const results = [{error: null}, {error: null}];
+    const {user} = await renderInbox({[BULK_ROUTE]: {results}});
+
+    await pressControl(user, 'Select');
+    await pressControl(user, 'Select all');
+    await pressControl(user, 'Accept 2');
+
+    expect(await screen.findByText('Accepted 2 of 2')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Done'})).toBeNull();
+  });
+
+  test('reloads the counts too when the list is tried again', async () => {
+    const {user, server} = await renderInbox({
+      'GET /orders': () => Promise.reject(buildRefusal(500, 'internal_error')),
+    });
+
+    await pressControl(user, 'Try again');
+
+    expect(server.listRequests('GET /orders/counts')).toHaveLength(2);
+  });
+
+  test('shows the result of each order when a bulk action fails for one', async () => {
     const results = [{error: null}, {error: {code: 'order_status_changed'}}];
     const {user} = await renderInbox({[BULK_ROUTE]: {results}});
 
-    await press(user, 'Select');
-    await press(user, 'Select all');
-    await press(user, 'Accept 2');
+    await pressControl(user, 'Select');
+    await pressControl(user, 'Select all');
+    await pressControl(user, 'Accept 2');
 
     expect(await screen.findByText('SF-000001 · Accepted')).toBeOnTheScreen();
     expect(
@@ -119,7 +141,7 @@ describe('the inbox', () => {
 describePlatform('android', () => {
   test('the back button ends the selection', async () => {
     const {user} = await renderInbox();
-    await press(user, 'Select');
+    await pressControl(user, 'Select');
 
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
@@ -151,10 +173,10 @@ describe('delivery assignment', () => {
       [BULK_ROUTE]: {results: [{error: null}]},
     });
 
-    await press(user, 'Select all in Market Road');
-    await press(user, 'Assign 1');
-    await press(user, /Metro Van 1/, 'radio');
-    await press(user, 'Assign');
+    await pressControl(user, 'Select all in Market Road');
+    await pressControl(user, 'Assign 1');
+    await pressControl(user, /Metro Van 1/, 'radio');
+    await pressControl(user, 'Assign');
 
     expect(server.listRequests(BULK_ROUTE)[0].body).toEqual({
       action: 'assign',
@@ -163,16 +185,39 @@ describe('delivery assignment', () => {
     });
   });
 
+  test('chooses the only executive in advance', async () => {
+    const {user} = await renderAssignment([{areaName: 'Lake View'}]);
+
+    await pressControl(user, 'Select all in Lake View');
+    await pressControl(user, 'Assign 1');
+
+    expect(
+      await screen.findByRole('radio', {name: /Metro Van 1/}),
+    ).toBeChecked();
+  });
+
+  test('leads to the invite form when there is no executive', async () => {
+    const {user} = await renderAssignment([{areaName: 'Lake View'}], {
+      'GET /deliveries/overview': {...buildOverview(), executives: []},
+    });
+    await pressControl(user, 'Select all in Lake View');
+    await pressControl(user, 'Assign 1');
+
+    await pressControl(user, 'Invite a user');
+
+    expect(screen.getByText('Send invite')).toBeOnTheScreen();
+  });
+
   test('closes the executive sheet while the list is still reloading', async () => {
     const {user, server} = await renderAssignment([{areaName: 'Lake View'}], {
       [BULK_ROUTE]: {results: [{error: null}]},
     });
-    await press(user, 'Select all in Lake View');
-    await press(user, 'Assign 1');
-    await press(user, /Metro Van 1/, 'radio');
+    await pressControl(user, 'Select all in Lake View');
+    await pressControl(user, 'Assign 1');
+    await pressControl(user, /Metro Van 1/, 'radio');
     server.routes['GET /deliveries/open-orders'] = () => new Promise(() => {});
 
-    await press(user, 'Assign');
+    await pressControl(user, 'Assign');
 
     expect(screen.queryByRole('button', {name: 'Assign'})).toBeNull();
   });
@@ -201,7 +246,7 @@ test('the pick list is shared as CSV with a byte order mark', async () => {
     },
   });
 
-  await press(user, 'Share as CSV');
+  await pressControl(user, 'Share as CSV');
 
   expect(services.sharing.state.shared).toEqual([
     {

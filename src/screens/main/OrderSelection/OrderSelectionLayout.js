@@ -5,9 +5,10 @@ import {StyleSheet} from 'react-native';
 import {Button, Screen} from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
 import {OrderBookStore} from '../../../models/order/order-book-store';
-import {runWithToast} from '../../../utils/toasts';
+import {listIds} from '../../../utils/collections';
+import {runWithToast, showToast} from '../../../utils/toasts';
 import {AssignSheet} from './AssignSheet';
-import {BulkResultSheet} from './BulkResultSheet';
+import {BulkResultSheet, summarizeResults} from './BulkResultSheet';
 
 /** A Screen whose footer acts on the selected orders. Each action takes those that allow it. */
 export const OrderSelectionLayout = ({selection, header, children}) => {
@@ -15,9 +16,9 @@ export const OrderSelectionLayout = ({selection, header, children}) => {
   const navigation = useNavigation();
   const store = useWorkspaceStore(OrderBookStore);
   const [ordersToAssign, setOrdersToAssign] = useState(null);
-  const [report, setReport] = useState(null);
+  const [bulkResult, setBulkResult] = useState(null);
 
-  const perform = async (action, orders, deliveryUserId) => {
+  const performBulkAction = async (action, orders, deliveryUserId) => {
     const results = await store.performBulkAction(
       action,
       orders,
@@ -26,12 +27,16 @@ export const OrderSelectionLayout = ({selection, header, children}) => {
     // iOS can drop a modal that opens in the same render as another one closes.
     setOrdersToAssign(null);
     await selection.finish();
-    setReport({action, results});
+    if (results.some(({error}) => error)) {
+      setBulkResult({action, results});
+    } else {
+      showToast(summarizeResults(action, results));
+    }
   };
   const openPickList = orders =>
-    navigation.navigate('PickList', {orderIds: orders.map(order => order.id)});
+    navigation.navigate('PickList', {orderIds: listIds(orders)});
   const performWithToast = action => orders =>
-    runWithToast(() => perform(action, orders));
+    runWithToast(() => performBulkAction(action, orders));
 
   const buttons = [
     {name: 'pickList', action: 'assign', handleOrders: openPickList},
@@ -72,13 +77,15 @@ export const OrderSelectionLayout = ({selection, header, children}) => {
       {ordersToAssign && (
         <AssignSheet
           title={t('assignment.assignOrders', {count: ordersToAssign.length})}
-          onAssign={({userId}) => perform('assign', ordersToAssign, userId)}
+          onAssign={({userId}) =>
+            performBulkAction('assign', ordersToAssign, userId)
+          }
           onClose={() => setOrdersToAssign(null)}
         />
       )}
       {/* iOS presents one modal at a time. */}
-      {report && !ordersToAssign && (
-        <BulkResultSheet {...report} onClose={() => setReport(null)} />
+      {bulkResult && !ordersToAssign && (
+        <BulkResultSheet {...bulkResult} onClose={() => setBulkResult(null)} />
       )}
     </Screen>
   );

@@ -15,7 +15,7 @@ export const useOrderSelection = list => {
     setSelection({list, ids: new Set(ids.slice(0, MAX_SELECTED_ORDER_COUNT))});
   };
   const add = orders => replaceWith([...selectedOrders, ...orders]);
-  const toggle = order =>
+  const toggleOrder = order =>
     isSelected(order)
       ? replaceWith(selectedOrders.filter(({id}) => id !== order.id))
       : add([order]);
@@ -33,6 +33,9 @@ export const useOrderSelection = list => {
     finish: () => list.load().then(stop),
     /** The OrderCard props that turn the card of `order` into a checkbox. */
     getCardProps: order =>
-      isActive && {isSelected: isSelected(order), onPress: () => toggle(order)},
+      isActive && {
+        isSelected: isSelected(order),
+        onPress: () => toggleOrder(order),
+      },
   };
 };

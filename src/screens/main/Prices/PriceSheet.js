@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {
+  AmountField,
   Button,
   FormError,
   Sheet,
-  TextField,
   ToggleField,
 } from '../../../components';
 import {useServerForm, useWorkspaceStore} from '../../../hooks';
@@ -22,7 +22,7 @@ export const PriceSheet = ({item, onClose}) => {
     price: item.isOverridden ? price : '',
     inStock,
   });
-  const submit = form.submitWith(async values => {
+  const submitPrice = form.submitWith(async values => {
     await store.updatePrice(productId, {
       price: normalizeTypedAmount(values.price) || null,
       inStock: values.inStock,
@@ -33,7 +33,7 @@ export const PriceSheet = ({item, onClose}) => {
 
   return (
     <Sheet isOpen title={name} onClose={onClose}>
-      <TextField
+      <AmountField
         isClearable
         control={form.control}
         name="price"
@@ -43,9 +43,8 @@ export const PriceSheet = ({item, onClose}) => {
           amount: formatAmount(basePrice, currency),
         })}
         placeholder={basePrice}
-        prefix={currency}
-        inputMode="decimal"
-        onSubmitEditing={submit}
+        currency={currency}
+        onSubmitEditing={submitPrice}
       />
       <ToggleField
         control={form.control}
@@ -54,7 +53,7 @@ export const PriceSheet = ({item, onClose}) => {
         subtitle={t('prices.inStockHint')}
       />
       <FormError control={form.control} />
-      <Button title={t('common.save')} onPress={submit} />
+      <Button title={t('common.save')} onPress={submitPrice} />
     </Sheet>
   );
 };

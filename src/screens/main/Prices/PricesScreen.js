@@ -7,7 +7,6 @@ import {
   Header,
   ImportButton,
   ListRow,
-  ProductThumbnail,
   RecordList,
   Screen,
   Text,
@@ -15,16 +14,15 @@ import {
 import {useWorkspaceStore} from '../../../hooks';
 import {PriceListStore} from '../../../models/price/price-list-store';
 import {formatAmount} from '../../../utils/format-number';
+import {describeProduct} from '../Catalog/product-row';
 import {PriceSheet} from './PriceSheet';
 
 const PriceRow = ({item, onPress}) => {
   const {t} = useTranslation();
-  const {name, sku, brand, price, basePrice, currency, inStock} = item;
+  const {price, basePrice, currency, inStock} = item;
   return (
     <ListRow
-      leading={<ProductThumbnail product={item} size={48} />}
-      title={name}
-      subtitle={`${sku} · ${brand}`}
+      {...describeProduct(item)}
       trailing={
         <Column gap={2} style={styles.prices}>
           <Text
@@ -63,7 +61,7 @@ const PricesScreen = () => {
         isGrouped
         list={list}
         searchPlaceholder={t('catalog.search')}
-        empty={{title: t('shop.emptyTitle'), message: t('shop.emptyMessage')}}
+        empty={{title: t('shop.emptyTitle'), message: t('prices.emptyMessage')}}
         renderItem={item => (
           <PriceRow item={item} onPress={() => setEditedItem(item)} />
         )}

@@ -15,13 +15,16 @@ const ChangePasswordScreen = () => {
   const account = useAccount();
   const form = useServerForm({currentPassword: '', password: ''});
 
-  const save = async values => {
+  const savePassword = async values => {
     await account.updateUser(values);
     showToast(t('profile.passwordChanged'));
   };
 
   return (
-    <FormScreen form={form} title={t('profile.changePassword')} onSubmit={save}>
+    <FormScreen
+      form={form}
+      title={t('profile.changePassword')}
+      onSubmit={savePassword}>
       <Card>
         <PasswordField
           control={form.control}

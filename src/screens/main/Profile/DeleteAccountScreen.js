@@ -13,7 +13,7 @@ const DeleteAccountScreen = observer(({navigation}) => {
   // Nobody could send these items after the deletion.
   const hasUnsentItems = syncQueue.items.length > 0;
 
-  const submit = form.submitWith(async ({currentPassword}) => {
+  const deleteAccount = form.submitWith(async ({currentPassword}) => {
     await session.deleteAccount(currentPassword);
     showToast(t('profile.deleted'));
   });
@@ -21,6 +21,7 @@ const DeleteAccountScreen = observer(({navigation}) => {
   return (
     <AuthLayout
       icon="account-remove-outline"
+      tone="danger"
       title={t('profile.deleteTitle')}
       message={t('profile.deleteMessage')}>
       {hasUnsentItems && (
@@ -43,7 +44,7 @@ const DeleteAccountScreen = observer(({navigation}) => {
         variant="danger"
         title={t('profile.deleteConfirm')}
         disabled={hasUnsentItems}
-        onPress={submit}
+        onPress={deleteAccount}
       />
     </AuthLayout>
   );

@@ -8,7 +8,7 @@ export const NameSheet = ({onClose}) => {
   const {t} = useTranslation();
   const account = useAccount();
   const form = useServerForm({name: account.user.name});
-  const submit = form.submitWith(async values => {
+  const submitName = form.submitWith(async values => {
     await account.updateUser(values);
     onClose();
   });
@@ -24,13 +24,13 @@ export const NameSheet = ({onClose}) => {
         autoCapitalize="words"
         autoComplete="name"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submitName}
       />
       <FormError control={form.control} />
       <SubmitButton
         control={form.control}
         title={t('common.save')}
-        onPress={submit}
+        onPress={submitName}
       />
     </Sheet>
   );

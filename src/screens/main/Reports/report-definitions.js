@@ -1,19 +1,8 @@
+import {formatAreaName} from '../../../models/area/area';
 import {STATUS_TONES} from '../../../models/order/order';
 import {formatCategory} from '../../../models/retailer/category';
 import {formatPercent} from '../../../utils/format-figures';
 
-/**
- * What the Report screen shows for each report. Its texts are under `reports.<name>`, and a
- * field's labels are `figures.<field>` and, in the table, `columns.<field>`.
- *
- * - `headline`: the fields of the totals above the chart. The first is compared with the
- *   previous period.
- * - `chartField` and `columns`: the fields of each row.
- * - `getName(row, t)`, `getCaption(row, t)`, `getTone(row)`: optional.
- * - `getDrillDown(row, filters)`: optional; the route and parameters that a row opens.
- *
- * Each function receives the row as the API returns it.
- */
 const SALES = {
   section: 'sales',
   headline: ['orderValue'],
@@ -28,8 +17,21 @@ const openSubareas = (name, row) => [
 ];
 
 // A distributor's coverage rows are shop categories, which have no id.
-const getCoverageName = row => (row.id ? row.name : formatCategory(row.name));
+const getCoverageName = row =>
+  row.id ? formatAreaName(row.name) : formatCategory(row.name);
 
+/**
+ * What the Report screen shows for each report. Its texts are under `reports.<name>`, and a
+ * field's labels are `figures.<field>` and, in the table, `columns.<field>`.
+ *
+ * - `headline`: the fields of the totals above the chart. The first is compared with the
+ *   previous period.
+ * - `chartField` and `columns`: the fields of each row.
+ * - `getName(row, t)`, `getCaption(row, t)`, `getTone(row)`: optional.
+ * - `getDrillDown(row, filters)`: optional; the route and parameters that a row opens.
+ *
+ * Each function receives the row as the API returns it.
+ */
 export const REPORT_DEFINITIONS = {
   'sales-by-product': {
     ...SALES,
@@ -42,6 +44,7 @@ export const REPORT_DEFINITIONS = {
     ...SALES,
     icon: 'map-outline',
     tone: 'success',
+    getName: row => formatAreaName(row.name),
     getDrillDown: row => row.hasSubareas && openSubareas('sales-by-area', row),
   },
   'sales-by-distributor': {

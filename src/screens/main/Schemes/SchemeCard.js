@@ -1,19 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {
-  Badge,
-  Card,
-  Column,
-  Divider,
-  IconText,
-  IconTile,
-  Row,
-  Text,
-} from '../../../components';
+import {Badge, IconText, RecordCard} from '../../../components';
 import {useWorkspace} from '../../../hooks';
 import {formatAreaNames} from '../../../models/area/area';
 import {parseScheme} from '../../../models/order/pricing';
 import {describeScheme} from '../../../models/scheme/scheme';
-import {spacing} from '../../../theme';
 import {formatDate} from '../../../utils/dates';
 
 const ICONS = {
@@ -38,29 +28,18 @@ export const SchemeCard = ({scheme, status, onPress}) => {
       : firstProduct.name;
 
   return (
-    <Card onPress={onPress}>
-      <Row gap={spacing.gap}>
-        <IconTile icon={ICONS[type]} tone={TONES[status]} />
-        <Column grow gap={1}>
-          <Text variant="rowTitle" numberOfLines={2}>
-            {name || productNames}
-          </Text>
-          {Boolean(name) && (
-            <Text variant="caption" numberOfLines={2}>
-              {productNames}
-            </Text>
-          )}
-        </Column>
-      </Row>
-      <Divider />
-      <Row wrap>
-        <Badge text={terms} tone={TONES[status]} />
-        <IconText
-          icon="calendar-outline"
-          text={`${formatDate(startDate)} – ${formatDate(endDate)}`}
-        />
-        <IconText icon="map-marker-outline" text={formatAreaNames(areas)} />
-      </Row>
-    </Card>
+    <RecordCard
+      icon={ICONS[type]}
+      tone={TONES[status]}
+      title={name || productNames}
+      subtitle={name && productNames}
+      onPress={onPress}>
+      <Badge text={terms} tone={TONES[status]} />
+      <IconText
+        icon="calendar-outline"
+        text={`${formatDate(startDate)} – ${formatDate(endDate)}`}
+      />
+      <IconText icon="map-marker-outline" text={formatAreaNames(areas)} />
+    </RecordCard>
   );
 };

@@ -5,7 +5,6 @@ import {
   Card,
   DateField,
   FormScreen,
-  ProductThumbnail,
   SelectField,
   TextField,
 } from '../../../components';
@@ -21,6 +20,7 @@ import {
 import {listIds} from '../../../utils/collections';
 import {getLocalDate} from '../../../utils/dates';
 import {showToast} from '../../../utils/toasts';
+import {describeProduct} from '../Catalog/product-row';
 import {SchemeTermsCard} from './SchemeTermsCard';
 
 const DEFAULT_DURATION_DAYS = 30;
@@ -37,17 +37,11 @@ const buildNewScheme = timeZone => ({
   endDate: getLocalDate(timeZone, addDays(new Date(), DEFAULT_DURATION_DAYS)),
 });
 
-const describeProduct = product => ({
-  leading: <ProductThumbnail product={product} size={40} />,
-  title: product.name,
-  subtitle: `${product.sku} · ${product.brand}`,
-});
-
 const SchemeFormScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {timeZone} = useWorkspace().membership;
   const store = useWorkspaceStore(SchemeStore);
-  const catalog = useWorkspaceStore(ProductCatalogStore);
+  const catalogStore = useWorkspaceStore(ProductCatalogStore);
   const scheme = route.params?.scheme ?? buildNewScheme(timeZone);
   const form = useServerForm({
     name: scheme.name,
@@ -62,7 +56,14 @@ const SchemeFormScreen = ({navigation, route}) => {
   });
   const {control} = form;
 
-  const save = ({name, productIds, areaIds, startDate, endDate, ...terms}) =>
+  const saveScheme = ({
+    name,
+    productIds,
+    areaIds,
+    startDate,
+    endDate,
+    ...terms
+  }) =>
     store.saveScheme(scheme.id, {
       ...serializeTerms(terms),
       name,
@@ -89,7 +90,7 @@ const SchemeFormScreen = ({navigation, route}) => {
       form={form}
       title={scheme.id ? t('schemes.edit') : t('schemes.new')}
       deletion={deletion}
-      onSubmit={save}
+      onSubmit={saveScheme}
       onSaved={showInList}>
       <SchemeTermsCard control={control} />
       <Card>
@@ -103,7 +104,11 @@ const SchemeFormScreen = ({navigation, route}) => {
           }}
           label={t('schemes.products')}
           emptyMessage={t('schemes.noProducts')}
-          createList={() => catalog.createList()}
+          emptyAction={{
+            title: t('catalog.add'),
+            onPress: () => navigation.navigate('ProductForm'),
+          }}
+          createList={() => catalogStore.createList()}
           describeItem={describeProduct}
         />
         <AreaField isMultiple control={control} name="areaIds" />

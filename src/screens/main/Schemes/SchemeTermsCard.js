@@ -1,6 +1,13 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Card, Notice, PickerField, Row, TextField} from '../../../components';
+import {
+  AmountField,
+  Card,
+  Notice,
+  PickerField,
+  Row,
+  TextField,
+} from '../../../components';
 import {useWorkspace} from '../../../hooks';
 import {
   SCHEME_TYPES,
@@ -17,6 +24,12 @@ export const SchemeTermsCard = ({control}) => {
   const {productIds: products, ...terms} = useWatch({control});
   const {type} = terms;
   const example = describeExample(terms, products[0], currency);
+  const valueFieldProps = {
+    grow: true,
+    control,
+    name: 'value',
+    rules: schemeValueRules,
+  };
 
   return (
     <Card>
@@ -30,15 +43,19 @@ export const SchemeTermsCard = ({control}) => {
         }))}
       />
       <Row gap={spacing.gap}>
-        {type !== 'bxgy' && (
+        {type === 'percent' && (
           <TextField
-            grow
-            control={control}
-            name="value"
-            rules={schemeValueRules}
-            label={t(`schemes.valueLabels.${type}`)}
-            prefix={type === 'flat' ? currency : '%'}
+            {...valueFieldProps}
+            label={t('schemes.valueLabels.percent')}
+            suffix="%"
             inputMode="decimal"
+          />
+        )}
+        {type === 'flat' && (
+          <AmountField
+            {...valueFieldProps}
+            label={t('schemes.valueLabels.flat')}
+            currency={currency}
           />
         )}
         <TextField

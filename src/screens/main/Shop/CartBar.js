@@ -15,7 +15,7 @@ export const CartBar = observer(({cart, onPress}) => {
     formatNetTotals(cart.totals),
   ];
   return (
-    <Touchable scales onPress={onPress} style={styles.bar}>
+    <Touchable shrinksOnPress onPress={onPress} style={styles.bar}>
       <Text variant="rowTitle" color="onInverse" style={styles.summary}>
         {summary.filter(Boolean).join(' · ')}
       </Text>

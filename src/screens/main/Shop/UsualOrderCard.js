@@ -40,7 +40,7 @@ const AddAllButton = observer(({cart, suggestions}) => {
     </Row>
   ) : (
     <Touchable
-      scales
+      shrinksOnPress
       hitSlop={4}
       label={t('suggestions.addAll')}
       onPress={() => cart.addLines(suggestions)}

@@ -5,13 +5,11 @@ import {StyleSheet} from 'react-native';
 import {
   Avatar,
   Badge,
-  EmptyState,
+  Button,
   Header,
   ListRow,
-  PagedListView,
+  RecordList,
   Screen,
-  SearchField,
-  Toolbar,
   getInitials,
 } from '../../../components';
 import {useWorkspace, useWorkspaceStore} from '../../../hooks';
@@ -83,25 +81,25 @@ const TeamActivityScreen = observer(({navigation}) => {
 
   return (
     <Screen header={<Header title={t('menu.TeamActivity')} />}>
-      {!members.isEmpty && (
-        <Toolbar>
-          <SearchField list={members} placeholder={t('team.search')} />
-        </Toolbar>
-      )}
-      <PagedListView
+      <RecordList
         isGrouped
         list={members}
+        searchPlaceholder={t('team.search')}
         keyExtractor={getMembershipId}
         header={map}
+        empty={{
+          icon: 'map-marker-account-outline',
+          title: t('team.emptyTitle'),
+          message: t(`team.emptyMessage.${membership.role}`),
+          children: (
+            <Button
+              icon="plus"
+              title={t('members.invite')}
+              onPress={() => navigation.navigate('Invite')}
+            />
+          ),
+        }}
         renderItem={renderMember}
-        emptyState={
-          <EmptyState
-            icon="map-marker-account-outline"
-            title={t('team.emptyTitle')}
-            message={t(`team.emptyMessage.${membership.role}`)}
-            onRefresh={members.load}
-          />
-        }
       />
     </Screen>
   );

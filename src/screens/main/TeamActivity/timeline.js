@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import {translateReason} from '../../../models/reason/preset-reasons';
 import {describeDistance, describeOutcome} from '../../../models/visit/visit';
 
 const describeVisit = visit => ({
@@ -24,7 +25,7 @@ const describeDelivery = delivery => {
     title: delivery.retailerName,
     details: [
       delivery.orderNumber,
-      delivery.failureReason ?? delivery.shortReason,
+      translateReason(delivery.failureReason ?? delivery.shortReason),
     ],
     photoUrl: delivery.photoUrl,
     tone: hasFailed ? 'danger' : 'success',
@@ -37,7 +38,7 @@ const describeSkip = skip => ({
   at: skip.skippedAt,
   icon: 'debug-step-over',
   title: skip.retailerName,
-  details: [skip.reason],
+  details: [translateReason(skip.reason)],
   tone: 'warning',
   badge: i18next.t('stopStatus.skipped'),
 });
