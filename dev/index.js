@@ -5,6 +5,7 @@ import {registerRootComponent} from 'expo';
 import {useFonts} from 'expo-font';
 import i18next from 'i18next';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import {App} from '../src/App';
 import {PushService} from '../src/services/push/push-service';
 import {createFakeServices} from './fakes/create-fake-services';
@@ -32,6 +33,7 @@ const services = createFakeServices({
 Object.assign(window, {
   fakeServices: services,
   getNativeProps,
+  hideToast: Toast.hide,
   i18next,
   setFontScale,
 });

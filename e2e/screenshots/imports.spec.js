@@ -1,7 +1,12 @@
 import {chooseCsvFile} from '../support/files';
 import {test} from '../support/fixtures';
 import {createNetwork} from '../support/network';
-import {photographScreen, photographState} from '../support/photograph';
+import {
+  photographOffline,
+  photographScreen,
+  photographState,
+} from '../support/photograph';
+import {holdRequests, isWrite} from '../support/requests';
 
 const LINES = [
   'Price list for January',
@@ -22,6 +27,7 @@ test('import', async ({openPhone}) => {
   await phone.openTab('Catalog');
   await phone.press('Import products');
   await photographScreen(phone, 'import-file');
+  await photographOffline(phone, 'import-file');
   await chooseCsvFile(phone, ['']);
   await phone.expectText('This file is empty');
   await photographState(phone, 'import-file-refused');
@@ -40,16 +46,17 @@ test('import', async ({openPhone}) => {
   await phone.press(/^Refused/, 'tab');
   await photographScreen(phone, 'import-preview-refused');
 
-  const heldRoute = new Promise(resolve =>
-    phone.page.route('**/imports/products', resolve),
-  );
+  const writes = await holdRequests(phone, isWrite);
   await phone.press(/^Import \d+ rows/);
   await photographState(phone, 'import-progress');
-  await (await heldRoute).continue();
+  await writes.fail();
+  await phone.expectText(/not available/);
+  await photographState(phone, 'import-failed');
+  await writes.release();
+  await phone.press(/^Import \d+ rows/);
   await phone.expectText('Import complete');
   await photographScreen(phone, 'import-done');
 
-  await phone.page.unroute('**/imports/products');
   await phone.press('Done');
   await phone.press('Import products');
   await chooseCsvFile(phone, LINES.slice(1, 2));

@@ -103,8 +103,8 @@ export class Phone {
     await this.page.reload();
   }
 
-  /** Restarts with the open workspace's cache removed, so that its screens load as at first. */
-  async restartWithoutCache() {
+  /** Removes the stored lists of the open workspace. */
+  async clearCache() {
     const {credentials} = await this.getFakeState('push');
     const keys = await this.callFake('storage', 'getAllKeys');
     await this.callFake(
@@ -112,6 +112,10 @@ export class Phone {
       'removeMany',
       keys.filter(key => key.startsWith(`cache:${credentials.membershipId}:`)),
     );
+  }
+
+  async restartWithoutCache() {
+    await this.clearCache();
     await this.restart();
   }
 

@@ -15,6 +15,14 @@ const setFontScale = ({page}, fontScale) =>
 const getSkeletons = ({page}) =>
   page.getByRole('progressbar', {name: 'Loading'});
 
+const waitForContent = async phone => {
+  await expect(getSkeletons(phone)).toHaveCount(0);
+  await phone.waitForResponses();
+};
+
+// A toast would otherwise cover the header of the next pictures.
+const hideToast = ({page}) => page.evaluate(() => window.hideToast());
+
 const savePicture = async (phone, name, variant) => {
   await phone.page.waitForTimeout(LAYOUT_DELAY_MS);
   await phone.page.screenshot({path: `screenshots/${name}.${variant}.png`});
@@ -29,7 +37,7 @@ export const photographState = async (phone, name) => {
 /** Saves the loaded screen in both themes, in Hindi, with 130% text and at 320 dp. */
 export const photographScreen = async (phone, name) => {
   const {page} = phone;
-  await expect(getSkeletons(phone)).toHaveCount(0);
+  await waitForContent(phone);
   await photographState(phone, name);
 
   await page.emulateMedia({colorScheme: 'dark'});
@@ -37,6 +45,7 @@ export const photographScreen = async (phone, name) => {
   await page.emulateMedia({colorScheme: 'light'});
 
   await setLanguage(phone, 'hi');
+  await waitForContent(phone);
   await savePicture(phone, name, 'hindi');
   await setLanguage(phone, 'en');
 
@@ -80,7 +89,6 @@ export const photographDataScreen = async (phone, name, openScreen) => {
   await phone.setConnected(false);
   await phone.setConnected(true);
   await phone.expectNoText('Try again');
-  await phone.waitForResponses();
   await photographScreen(phone, name);
   await photographOffline(phone, name);
 };
@@ -100,10 +108,35 @@ export const photographSubmission = async (phone, name, submit) => {
   await expect(busyControls).toHaveCount(0);
   await photographState(phone, `${name}-failed`);
   await writes.release();
+  await hideToast(phone);
+};
+
+/** Calls `submit` on a form with invalid input, and saves its messages. */
+export const photographInvalidForm = async (phone, name, submit) => {
+  await submit();
+  await expect(phone.page.getByRole('alert').first()).toBeVisible();
+  await photographState(phone, `${name}-invalid`);
+};
+
+/** Saves a list after a search without matches, then clears the search. */
+export const photographNoResults = async (phone, name) => {
+  await phone.page.getByRole('searchbox').last().fill('Zanzibar');
+  await phone.expectText('Clear search');
+  await photographState(phone, `${name}-no-results`);
+  await phone.press('Clear search');
+  await phone.expectNoText('Clear search');
+};
+
+/** Waits for the title of an empty state, and saves the screen with it. */
+export const photographEmptyState = async (phone, name, title) => {
+  await phone.expectText(title);
+  await photographState(phone, `${name}-empty`);
 };
 
 /** Waits for the toast that confirms an action, and saves the screen with it. */
 export const photographToast = async (phone, name, toastText) => {
   await phone.expectText(toastText);
+  await waitForContent(phone);
   await photographState(phone, `${name}-done`);
+  await hideToast(phone);
 };

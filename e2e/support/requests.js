@@ -2,11 +2,16 @@ import {API_URL} from './addresses';
 
 // The app needs these to restore its session and to know that it is online.
 const SESSION_PATHS = ['/health', '/me', '/memberships'];
+const READ_ONLY_POST_PATHS = ['/deliveries/pick-list'];
 
-export const isWrite = request => request.method() !== 'GET';
+const getPath = request => new URL(request.url()).pathname;
+
+export const isWrite = request =>
+  request.method() !== 'GET' &&
+  !READ_ONLY_POST_PATHS.includes(getPath(request));
 
 export const isScreenRead = request =>
-  !isWrite(request) && !SESSION_PATHS.includes(new URL(request.url()).pathname);
+  !isWrite(request) && !SESSION_PATHS.includes(getPath(request));
 
 /**
  * Leaves each API request that satisfies `isMatch` pending. `fail` answers these and later ones
