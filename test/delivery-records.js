@@ -30,7 +30,6 @@ export const buildStopLine = overrides => ({
 
 export const buildStop = overrides => ({
   ...buildOrderDelivery({statusChangedAt: new Date().toISOString()}),
-
   position: null,
   orderId: 'order-1',
   orderNumber: 'SF-000001',

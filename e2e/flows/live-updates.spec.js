@@ -12,7 +12,7 @@ const tapNotification = async (phone, title) => {
   await phone.callFake('notifications', 'press', (await findNotification()).id);
 };
 
-test("a retailer's screens follow the server, also after a loss of signal", async ({
+test("a retailer's screens follow the server, also after a reconnection", async ({
   openPhone,
 }) => {
   const network = await createNetwork();

@@ -20,7 +20,7 @@ const queueOrder = async (phone, productName, qty) => {
 const listNets = async actor =>
   (await actor.listItems('/orders')).map(order => order.net).reverse();
 
-test('the cart survives a restart with no signal', async ({openPhone}) => {
+test('the cart survives a restart offline', async ({openPhone}) => {
   const network = await createNetwork();
   await network.addProduct();
   const phone = await openShopOffline(openPhone, network.retailer);

@@ -9,7 +9,7 @@ const OIL = 'Sunflower Oil 1 L';
 const getLatestOrder = async ({retailer}) =>
   (await retailer.listItems('/orders'))[0];
 
-test('a retailer places the saved usual order in three taps with no signal', async ({
+test('a retailer places the saved usual order in three taps offline', async ({
   openPhone,
 }) => {
   const network = await createNetwork();

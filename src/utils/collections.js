@@ -28,7 +28,7 @@ export const memoize = compute => {
 };
 
 /** Chooses the same option for the same text on every phone. */
-export const pickByText = (options, text) =>
+export const pickByHash = (options, text) =>
   options[
     sumBy([...text], character => character.codePointAt(0)) % options.length
   ];

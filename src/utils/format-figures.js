@@ -11,7 +11,7 @@ const INDIAN_SCALES = {crore: 1e7, lakh: 1e5, thousand: 1e3};
 const SCALES = {billion: 1e9, million: 1e6, thousand: 1e3};
 const MIN_COMPACT_AMOUNT = 100_000;
 
-const abbreviate = (value, currency, formatScaledValue) => {
+const abbreviateNumber = (value, currency, formatScaledValue) => {
   const scales = Object.entries(currency === 'INR' ? INDIAN_SCALES : SCALES);
   const [name, scale] = scales.find(([, size]) => value >= size) ?? [];
   return name
@@ -29,13 +29,15 @@ export const formatWholeAmount = (amount, currency) =>
 export const formatCompactAmount = (amount, currency) =>
   amount < MIN_COMPACT_AMOUNT
     ? formatWholeAmount(amount, currency)
-    : abbreviate(amount, currency, value =>
+    : abbreviateNumber(amount, currency, value =>
         formatCurrency(Math.round(value * 100), currency, {trimZeros: true}),
       );
 
 /** Gives 60k for 60,000. `currency` selects lakhs or millions. */
 export const formatAxisValue = (value, currency) =>
-  abbreviate(value, currency, scaledValue => formatNumber(scaledValue, 2));
+  abbreviateNumber(value, currency, scaledValue =>
+    formatNumber(scaledValue, 2),
+  );
 
 /** The start of a range shorter than six months has no year. */
 export const formatDateRange = ({from, to}) => {

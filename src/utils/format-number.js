@@ -5,11 +5,11 @@ import {parseMoney} from './money';
 // Creating an Intl formatter is slow on a phone.
 const getFormatter = memoize(key => new Intl.NumberFormat(...JSON.parse(key)));
 
-const formatWith = (value, locale, options) =>
+const formatWithOptions = (value, locale, options) =>
   getFormatter(JSON.stringify([locale, options])).format(value);
 
 export const formatNumber = (value, maximumFractionDigits = 0) =>
-  formatWith(value, i18next.language, {maximumFractionDigits});
+  formatWithOptions(value, i18next.language, {maximumFractionDigits});
 
 /** With `trimZeros`, a whole amount has no decimals: ₹60 for ₹60.00. */
 export const formatCurrency = (minorUnits, currency, {trimZeros} = {}) => {
@@ -17,7 +17,7 @@ export const formatCurrency = (minorUnits, currency, {trimZeros} = {}) => {
   // Rupee amounts are grouped in lakhs and crores in every language.
   const locale =
     currency === 'INR' ? `${i18next.language}-IN` : i18next.language;
-  return formatWith(minorUnits / 100, locale, {
+  return formatWithOptions(minorUnits / 100, locale, {
     style: 'currency',
     currency,
     minimumFractionDigits: digitCount,

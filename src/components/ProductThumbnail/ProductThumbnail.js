@@ -1,13 +1,13 @@
 import {View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
 import {packColors} from '../../theme';
-import {pickByText} from '../../utils/collections';
+import {pickByHash} from '../../utils/collections';
 import {Photo} from '../Photo/Photo';
 import {PackShape} from './PackShape';
 
 /** The product's photo, or else a pack shape chosen by its unit and tinted by its brand. */
 export const ProductThumbnail = ({product, size = 56}) => {
-  const color = pickByText(packColors.bodies, product.brand);
+  const color = pickByHash(packColors.bodies, product.brand);
   const packShape = (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 56 56">

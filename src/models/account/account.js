@@ -8,7 +8,7 @@ import {Cache} from '../data/cache';
 import {ChangeFeed} from '../data/change-feed';
 import {fetchAllPages} from '../data/paged-list';
 import {Resource} from '../data/resource';
-import {NotificationAnnouncer} from '../notification/notification-announcer';
+import {NotificationPresenter} from '../notification/notification-presenter';
 import {NotificationStore} from '../notification/notification-store';
 import {ITEM_TYPES} from '../sync/item-types';
 import {SyncQueue} from '../sync/sync-queue';
@@ -55,7 +55,7 @@ export class Account {
     });
   }
 
-  /** Reopens the last workspace from storage alone, so that the app starts with no signal. */
+  /** Reopens the last workspace from storage alone, so that the app starts offline. */
   async restore({isLaunch}) {
     await Promise.all([
       this.lock.restore({isLaunch}),
@@ -79,7 +79,7 @@ export class Account {
         () => this.lock.isEnabled,
         () => this.reportPreferences(),
       ),
-      new NotificationAnnouncer(this).start(),
+      new NotificationPresenter(this).start(),
       this.services.backgroundFetch.subscribe(this.syncQueue.flush),
       reaction(
         () => this.connectivity.isOnline,

@@ -36,12 +36,14 @@ export class BiometricLock {
     return this.isAvailable && this.choice === null;
   }
 
-  get hasFailedTooOften() {
+  get hasReachedFailureLimit() {
     return this.failureCount >= MAX_FAILURE_COUNT;
   }
 
   get needsPassword() {
-    return this.prefersPassword || this.hasFailedTooOften || !this.isAvailable;
+    return (
+      this.prefersPassword || this.hasReachedFailureLimit || !this.isAvailable
+    );
   }
 
   /** `isLaunch` is false after a sign-in, which has just proved who the user is. */

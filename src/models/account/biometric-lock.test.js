@@ -11,13 +11,18 @@ const enableAndRestart = async prepareLaunch => {
   return (await restartStores(services)).session;
 };
 
-test('a launch is locked until the prompt is accepted', async () => {
+test('a launch is locked', async () => {
   const session = await enableAndRestart();
-  const stageAtLaunch = session.stage;
+
+  expect(session.stage).toBe('locked');
+});
+
+test('an accepted prompt opens the workspace', async () => {
+  const session = await enableAndRestart();
 
   await session.account.lock.unlock();
 
-  expect([stageAtLaunch, session.stage]).toEqual(['locked', 'workspace']);
+  expect(session.stage).toBe('workspace');
 });
 
 test('a phone whose biometrics were removed asks for the password', async () => {

@@ -12,7 +12,7 @@ export const localizeArea = area => ({
   name: formatAreaName(area.name),
 });
 
-/** The value of a multiple-choice field. The root alone is no choice, so ticking an area replaces it. */
+/** The value of a multiple-choice field. The root alone gives an empty selection. */
 export const listChosenAreas = areas =>
   areas.length === 1 && areas[0].name === ROOT_AREA_NAME
     ? []

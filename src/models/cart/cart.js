@@ -14,7 +14,7 @@ import {isOrderTooLarge, splitIntoOrders, sumByCurrency} from './cart-totals';
 
 /** What one shop is about to order from one distributor, priced on the phone. */
 export class Cart {
-  /** `{productId, name, qty}` by product id. The name outlasts the product's removal. */
+  /** `{productId, name, qty}` by product id. `name` is shown if the product leaves the catalog. */
   lines = new Map();
   note = '';
 

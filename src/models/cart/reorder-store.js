@@ -16,7 +16,7 @@ const ensureLoaded = async resource => {
   }
 };
 
-/** Resolves when `resource` has reloaded, or on a weak signal after REFRESH_TIMEOUT_MS. */
+/** Resolves when `resource` has reloaded, or on a slow connection after REFRESH_TIMEOUT_MS. */
 const refreshWithTimeout = resource =>
   new Promise(resolve => {
     const timer = setTimeout(resolve, REFRESH_TIMEOUT_MS);
@@ -36,7 +36,7 @@ export class ReorderStore {
     this.#shop = workspace.getStore(ShopStore);
   }
 
-  /** Splits the order's lines by today's catalog, or by the saved one when there is no signal. */
+  /** Splits the order's lines by today's catalog, or by the saved one when offline. */
   async planReorder(order) {
     const cart = await this.#loadCart(order);
     const lines = order.lines.map(line => ({

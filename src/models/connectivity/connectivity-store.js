@@ -2,7 +2,7 @@ import {action, actionBound, makeObservable, observable} from 'mobx';
 
 const PROBE_DELAY_MS = 10_000;
 
-/** Whether the server can be reached: a phone can have a signal that carries no data. */
+/** Whether the server can be reached: NetInfo can report a connection that carries no data. */
 export class ConnectivityStore {
   isConnected = true;
   isServerReachable = true;

@@ -9,6 +9,11 @@ export class ChangeFeed {
     return () => this.#subscriptions.delete(subscription);
   }
 
+  /** Calls `listener` on `publishAll` only. */
+  subscribeToRefresh(listener) {
+    return this.subscribe([], listener);
+  }
+
   publish(...changedTopics) {
     for (const {topics, listener} of [...this.#subscriptions]) {
       if (topics.some(topic => changedTopics.includes(topic))) {

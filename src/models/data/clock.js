@@ -9,12 +9,11 @@ export class Clock {
   #timer;
   #unsubscribe;
 
-  /** @param {import('./change-feed').ChangeFeed} changes */
-  constructor(changes) {
+  constructor({changes}) {
     makeObservable(this, {now: observableRef, update: actionBound});
     this.#timer = setInterval(this.update, UPDATE_INTERVAL_MS);
-    // Timers pause in the background, and a return to the foreground calls every subscriber.
-    this.#unsubscribe = changes.subscribe([], this.update);
+    // Timers pause in the background, and a return to the foreground is a refresh.
+    this.#unsubscribe = changes.subscribeToRefresh(this.update);
   }
 
   update() {

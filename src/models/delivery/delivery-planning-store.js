@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import * as deliveriesApi from '../../services/api/deliveries';
+import {shareCsv} from '../../utils/share-csv';
 import {PagedList} from '../data/paged-list';
 import {Resource} from '../data/resource';
 
@@ -45,10 +46,6 @@ export class DeliveryPlanningStore {
       orderIds,
       i18next.language,
     );
-    await services.sharing.shareFile({
-      fileName: 'pick-list.csv',
-      content,
-      mimeType: 'text/csv',
-    });
+    await shareCsv(services.sharing, 'pick-list.csv', content);
   }
 }

@@ -4,20 +4,19 @@ import {
   recordFailedAttempt,
   startRun,
 } from '../../services/api/deliveries';
+import {createPayloadSender} from '../sync/item-type-helpers';
 import {findCurrentStop, isOpen} from './delivery';
 
 const TOPICS = ['order'];
 
 /** @type {Record<string, import('../sync/item-types').ItemType>} */
-export const deliveryItemTypes = {
+export const DELIVERY_ITEM_TYPES = {
   delivery: {
-    send: (api, {payload, clientId}) =>
-      completeDelivery(api, {...payload, clientId}),
+    send: createPayloadSender(completeDelivery),
     topics: TOPICS,
   },
   failedAttempt: {
-    send: (api, {payload, clientId}) =>
-      recordFailedAttempt(api, {...payload, clientId}),
+    send: createPayloadSender(recordFailedAttempt),
     topics: TOPICS,
   },
   runStart: {

@@ -15,7 +15,7 @@ import {
   findCurrentStop,
   isOpen,
 } from './delivery';
-import {applyQueueItem, deliveryItemTypes} from './delivery-queue-items';
+import {applyQueueItem, DELIVERY_ITEM_TYPES} from './delivery-queue-items';
 
 const TOPICS = ['order'];
 
@@ -35,12 +35,12 @@ const expireRun = (date, stop) =>
 /** A delivery executive's stops for today, with the writes that are still on the phone. */
 export class DeliveryRunStore {
   #workspace;
+  #clock;
   #disposers;
 
   constructor(workspace) {
     this.#workspace = workspace;
-    this.clock = new Clock(workspace.changes);
-
+    this.#clock = workspace.getStore(Clock);
     this.resource = new Resource(workspace, {
       cacheName: 'deliveryStops',
       topics: TOPICS,
@@ -56,7 +56,7 @@ export class DeliveryRunStore {
           status: ['delivered', 'failed'],
         }),
     });
-    // Fills the cache, for a first visit to History with no signal.
+    // Fills the cache, for a first visit to History offline.
     this.history.load();
     makeObservable(this, {
       today: computedStruct,
@@ -66,20 +66,19 @@ export class DeliveryRunStore {
     });
     this.#disposers = [
       this.resource.watch(),
-      () => this.clock.dispose(),
       reaction(
         () => this.queuedItems,
-        (_items, previousItems) => this.#keepSentItems(previousItems),
+        (_items, previousItems) => this.#applySentItems(previousItems),
       ),
     ];
   }
 
   get today() {
-    return startOfDay(this.clock.now);
+    return startOfDay(this.#clock.now);
   }
 
   get queuedItems() {
-    return Object.keys(deliveryItemTypes).flatMap(type =>
+    return Object.keys(DELIVERY_ITEM_TYPES).flatMap(type =>
       this.#workspace.listQueuedItems(type),
     );
   }
@@ -272,8 +271,8 @@ export class DeliveryRunStore {
     };
   }
 
-  /** Without this, a sent stop would reopen if the signal failed before the next load. */
-  #keepSentItems(items) {
+  /** Without this, a sent stop would reopen if the connection failed before the next load. */
+  #applySentItems(items) {
     const {sentRecords} = this.#workspace.account.syncQueue;
     const sentItems = items.filter(item => sentRecords.has(item.clientId));
     if (sentItems.length > 0 && this.resource.data) {

@@ -165,7 +165,7 @@ describe('after a completion has failed with 409', () => {
     ]);
   });
 
-  test('the run is not out while an outdated list still has the stop', async () => {
+  test('the run is not out while a stale list still has the stop', async () => {
     const {store} = await openConflictedRun([buildStop({status: 'out'})]);
 
     expect(store.isOut).toBe(false);

@@ -1,11 +1,10 @@
 import {action, makeObservable, observable, observableRef} from 'mobx';
 import {importFile} from '../../services/api/imports';
+import {shareCsv} from '../../utils/share-csv';
 import {IMPORT_KINDS} from './import-kinds';
 
 // The server enforces the same limit; checking it here saves the upload.
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
-// Without the mark, Excel saves the filled template in a code page that has no Hindi.
-const BYTE_ORDER_MARK = '\uFEFF';
 // Android's file providers disagree on the type of a CSV file.
 const MIME_TYPES = [
   'text/csv',
@@ -72,11 +71,11 @@ export class ImportFlow {
   shareTemplate() {
     const {services, membership} = this.#workspace;
     const headers = IMPORT_KINDS[this.kind].headers[membership.role];
-    return services.sharing.shareFile({
-      fileName: `shelfway-${this.kind}.csv`,
-      content: `${BYTE_ORDER_MARK}${headers.join(',')}\r\n`,
-      mimeType: 'text/csv',
-    });
+    return shareCsv(
+      services.sharing,
+      `shelfway-${this.kind}.csv`,
+      `${headers.join(',')}\r\n`,
+    );
   }
 
   async chooseFile() {

@@ -1,5 +1,5 @@
 import {differenceInDays} from 'date-fns/differenceInDays';
-import * as ordersApi from '../../services/api/orders';
+import * as orderEndpoints from '../../services/api/orders';
 import {PagedList} from '../data/paged-list';
 import {Resource} from '../data/resource';
 import {buildOrderText} from './order-text';
@@ -26,7 +26,7 @@ export class OrderBookStore {
       cacheName: `orders:${JSON.stringify(filters)}`,
       topics: TOPICS,
       fetchPage: params =>
-        ordersApi.listOrders(this.#workspace.api, {...filters, ...params}),
+        orderEndpoints.listOrders(this.#workspace.api, {...filters, ...params}),
     });
   }
 
@@ -34,7 +34,7 @@ export class OrderBookStore {
     return new Resource(this.#workspace, {
       cacheName: DETAIL_CACHE_PREFIX + orderId,
       topics: TOPICS,
-      fetchData: () => ordersApi.getOrder(this.#workspace.api, orderId),
+      fetchData: () => orderEndpoints.getOrder(this.#workspace.api, orderId),
     });
   }
 
@@ -46,45 +46,56 @@ export class OrderBookStore {
   }
 
   acceptOrder(orderId) {
-    return this.#applyChange(ordersApi.acceptOrder, orderId);
+    return this.#applyChange(orderEndpoints.acceptOrder, orderId);
   }
 
   rejectOrder(orderId, reason) {
-    return this.#applyChange(ordersApi.rejectOrder, orderId, reason);
+    return this.#applyChange(orderEndpoints.rejectOrder, orderId, reason);
   }
 
   cancelOrder(orderId) {
-    return this.#applyChange(ordersApi.cancelOrder, orderId);
+    return this.#applyChange(orderEndpoints.cancelOrder, orderId);
   }
 
   dispatchOrder(orderId) {
-    return this.#applyChange(ordersApi.dispatchOrder, orderId);
+    return this.#applyChange(orderEndpoints.dispatchOrder, orderId);
   }
 
   assignOrder(orderId, deliveryUserId) {
-    return this.#applyChange(ordersApi.assignOrder, orderId, deliveryUserId);
+    return this.#applyChange(
+      orderEndpoints.assignOrder,
+      orderId,
+      deliveryUserId,
+    );
   }
 
   reduceOrderLines(orderId, lines) {
-    return this.#applyChange(ordersApi.reduceOrderLines, orderId, lines);
+    return this.#applyChange(orderEndpoints.reduceOrderLines, orderId, lines);
   }
 
   /** Each load prices the `{productId, qty}` entries that `listLines` returns at that time. */
   createReductionPreview(orderId, listLines) {
     return new Resource(this.#workspace, {
       fetchData: () =>
-        ordersApi.previewOrderLines(this.#workspace.api, orderId, listLines()),
+        orderEndpoints.previewOrderLines(
+          this.#workspace.api,
+          orderId,
+          listLines(),
+        ),
     });
   }
 
   /** Resolves with `{order, error}` for each of `orders`. */
   async performBulkAction(action, orders, deliveryUserId) {
     const orderIds = orders.map(order => order.id);
-    const {results} = await this.#applyChange(ordersApi.performBulkAction, {
-      action,
-      orderIds,
-      deliveryUserId,
-    });
+    const {results} = await this.#applyChange(
+      orderEndpoints.performBulkAction,
+      {
+        action,
+        orderIds,
+        deliveryUserId,
+      },
+    );
     return results.map(({error}, index) => ({order: orders[index], error}));
   }
 

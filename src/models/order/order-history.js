@@ -1,3 +1,4 @@
+import {isOpen} from '../delivery/delivery';
 import {getDisplayStatus} from './order';
 
 const COMPLETED_STATUSES = ['delivered', 'partially_delivered'];
@@ -5,8 +6,7 @@ const COMPLETED_STATUSES = ['delivered', 'partially_delivered'];
 export const findDeliveryProof = order =>
   order.deliveries.find(({status}) => status === 'delivered');
 
-export const findOpenDelivery = order =>
-  order.deliveries.find(({status}) => ['assigned', 'out'].includes(status));
+export const findOpenDelivery = order => order.deliveries.find(isOpen);
 
 /** An offline delivery reaches the server later than it happened, so its own time counts. */
 const listStatusEvents = order =>

@@ -6,7 +6,7 @@ import {OrderBookStore} from './order-book-store';
 const RECENT_ORDER_COUNT = 10;
 
 /**
- * Caches the details of the orders that a user is likely to open or repeat with no signal: the
+ * Caches the details of the orders that a user is likely to open or repeat offline: the
  * most recent ones and, for a sales executive, the last one of each of today's stops.
  */
 export class OrderPrefetchStore {

@@ -1,9 +1,9 @@
 import {createOrder} from '../../services/api/orders';
-import {sendPayloadWith} from '../sync/send-payload';
+import {createPayloadSender} from '../sync/item-type-helpers';
 
 /** @type {import('../sync/item-types').ItemType} */
-export const orderItemType = {
-  send: sendPayloadWith(createOrder),
+export const ORDER_ITEM_TYPE = {
+  send: createPayloadSender(createOrder),
   topics: ['order'],
 };
 

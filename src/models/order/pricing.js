@@ -1,4 +1,4 @@
-// Line pricing. The server has the same rules; test/vectors/pricing.json holds both to them.
+// Line pricing. The server has the same rules; both are tested against test/vectors/pricing.json.
 import {parseMoney, prorateHalfUp} from '../../utils/money';
 
 // 100%, in the hundredths of a percent that a scheme's value counts.

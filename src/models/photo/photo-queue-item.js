@@ -18,7 +18,7 @@ export const isPhotoQueued = (syncQueue, path) =>
   );
 
 /** @type {import('../sync/item-types').ItemType} */
-export const photoItemType = {
+export const PHOTO_ITEM_TYPE = {
   isBackground: true,
   topics: ['catalog', 'order', 'visit'],
   async send(api, {clientId, payload: {path, ...subject}}, services) {

@@ -8,7 +8,7 @@ const RECORD_ITEM = {
   payload: {bookedAt: '2027-01-04T04:30:00Z'},
 };
 
-/** Queues a record and its photo with no signal. */
+/** Queues a record and its photo offline. */
 const queueRecordWithPhoto = async routes => {
   const context = await createTestStores({
     role: 'sales',
@@ -60,7 +60,7 @@ test('waits while its record is refused', async () => {
   expect(server.listRequests('POST /photos')).toEqual([]);
 });
 
-test('fails without holding back its record', async () => {
+test('fails without blocking its record', async () => {
   const {queue, reconnect} = await queueRecordWithPhoto({
     'POST /photos': refuseRequest,
   });

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import * as reportsApi from '../../services/api/reports';
+import {shareCsv} from '../../utils/share-csv';
 import {debounceChanges} from '../data/debounce-changes';
 import {PagedList} from '../data/paged-list';
 import {Resource} from '../data/resource';
@@ -83,10 +84,6 @@ export class ReportStore {
   }
 
   #shareCsv(name, {from, to}, content) {
-    return this.#sharing.shareFile({
-      fileName: `${name}-${from}-${to}.csv`,
-      content,
-      mimeType: 'text/csv',
-    });
+    return shareCsv(this.#sharing, `${name}-${from}-${to}.csv`, content);
   }
 }

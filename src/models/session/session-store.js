@@ -6,7 +6,7 @@ import {clearAllCaches} from '../data/cache';
 
 const ACCOUNT_KEY = 'account';
 
-// Offline, the session cannot be revoked; the phone still forgets its token.
+// Offline, the session cannot be revoked; the phone still deletes its token.
 const revokeSession = account => authApi.signOut(account.api).catch(() => {});
 
 /** Who is signed in. The token is in the keychain, and the user's profile in storage. */
@@ -93,20 +93,20 @@ export class SessionStore {
   async deleteAccount(currentPassword) {
     const {account} = this;
     await authApi.deleteAccount(account.api, currentPassword);
-    await this.#forgetAccount(account);
+    await this.#clearAccountData(account);
   }
 
   /** Keeps the queued items, which are sent when the same user signs in again. */
   signOut() {
     revokeSession(this.account);
-    return this.#forgetAccount(this.account);
+    return this.#clearAccountData(this.account);
   }
 
   dispose() {
     this.account?.dispose();
   }
 
-  async #forgetAccount(account) {
+  async #clearAccountData(account) {
     await this.#closeAccount(account, {hasExpired: false});
     await clearAllCaches(this.#root.services.storage);
     await Image.clearDiskCache();

@@ -4,7 +4,7 @@ import {
 } from '../../../test/create-test-stores';
 import {buildPage, buildRefusal} from '../../../test/fake-server';
 
-test('a restart with no signal reopens the workspace', async () => {
+test('a restart offline reopens the workspace', async () => {
   const {services} = await createTestStores({role: 'distributor'});
   services.network.setConnected(false);
 

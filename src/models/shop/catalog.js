@@ -11,7 +11,6 @@ export class Catalog {
       companies.map(company => [company.id, company]),
     );
     this.companies = companies;
-    this.schemeCount = schemes.length;
     this.products = products.map(product => ({
       ...product,
       company: companiesById.get(product.companyId),

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import {action, makeObservable, observable, reaction, runInAction} from 'mobx';
 import {listDistributors} from '../../services/api/distributors';
-import {memoize} from '../../utils/collections';
+import {listIds, memoize} from '../../utils/collections';
 import {Cart} from '../cart/cart';
 import {Clock} from '../data/clock';
 import {fetchAllPages} from '../data/paged-list';
@@ -18,13 +18,11 @@ export class ShopStore {
   distributorIdsByRetailerId = new Map();
 
   #workspace;
-  #clock;
   #carts = new Map();
   #disposers;
 
   constructor(workspace) {
     this.#workspace = workspace;
-    this.#clock = new Clock(workspace.changes);
     this.distributors = new Resource(workspace, {
       cacheName: 'distributors',
       topics: ['distributor'],
@@ -45,11 +43,11 @@ export class ShopStore {
           entry &&
           runInAction(() => this.distributorIdsByRetailerId.merge(entry.value)),
       );
-    this.#disposers = [this.distributors.watch(), () => this.#clock.dispose()];
+    this.#disposers = [this.distributors.watch()];
     if (workspace.membership.role === 'retailer') {
       this.#disposers.push(
         reaction(
-          () => this.activeDistributors.map(({id}) => id),
+          () => listIds(this.activeDistributors),
           distributorIds => this.prefetchCatalogs(distributorIds),
         ),
       );
@@ -67,7 +65,7 @@ export class ShopStore {
     return {id: orgId, name: orgName};
   }
 
-  /** Saves catalogs ahead of need, since the signal can be gone when the order is taken. */
+  /** Caches the catalogs, since the phone can be offline when the order is taken. */
   prefetchCatalogs(distributorIds) {
     return Promise.all(
       distributorIds.map(id => this.getCatalogResource(id).load()),
@@ -84,7 +82,7 @@ export class ShopStore {
     const distributors = this.listDistributorsOf(retailer);
     const chosenId = this.distributorIdsByRetailerId.get(retailer.id);
     // Ids are time-ordered, so a new distributor does not displace the usual one as the default.
-    const [oldestId] = distributors.map(({id}) => id).sort();
+    const [oldestId] = listIds(distributors).sort();
     const findDistributor = distributorId =>
       distributors.find(({id}) => id === distributorId);
     return findDistributor(chosenId) ?? findDistributor(oldestId);
@@ -147,7 +145,7 @@ export class ShopStore {
     return new Cart(this.#workspace, {
       ...options,
       catalogResource,
-      clock: this.#clock,
+      clock: this.#workspace.getStore(Clock),
     });
   }
 }

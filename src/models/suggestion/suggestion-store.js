@@ -1,6 +1,6 @@
 import {reaction} from 'mobx';
 import {listSuggestedOrders} from '../../services/api/suggestions';
-import {groupBy} from '../../utils/collections';
+import {groupBy, listIds} from '../../utils/collections';
 import {Resource} from '../data/resource';
 import {ShopStore} from '../shop/shop-store';
 
@@ -18,7 +18,7 @@ export class SuggestionStore {
     if (workspace.membership.role === 'retailer') {
       const shop = workspace.getStore(ShopStore);
       this.#stopPrefetching = reaction(
-        () => shop.activeDistributors.map(({id}) => id),
+        () => listIds(shop.activeDistributors),
         distributorIds =>
           this.prefetch([{id: shop.ownRetailer.id, distributorIds}]),
       );
@@ -51,10 +51,7 @@ export class SuggestionStore {
     return Promise.allSettled(
       [...groupBy(links, link => link.distributorId)].map(
         ([distributorId, group]) =>
-          this.#saveOrders(
-            distributorId,
-            group.map(({id}) => id),
-          ),
+          this.#saveOrders(distributorId, listIds(group)),
       ),
     );
   }

@@ -1,14 +1,17 @@
 import {createRetailer} from '../../services/api/retailers';
 import {convertSurvey, createSurvey} from '../../services/api/surveys';
-import {getParentClientId, sendPayloadWith} from '../sync/send-payload';
+import {
+  getParentClientId,
+  createPayloadSender,
+} from '../sync/item-type-helpers';
 
 /** @type {Record<string, import('../sync/item-types').ItemType>} */
 export const SURVEY_ITEM_TYPES = {
-  survey: {send: sendPayloadWith(createSurvey), topics: ['survey']},
+  survey: {send: createPayloadSender(createSurvey), topics: ['survey']},
   conversion: {
-    send: sendPayloadWith(convertSurvey),
+    send: createPayloadSender(convertSurvey),
     topics: ['survey', 'retailer'],
     getCountKey: getParentClientId,
   },
-  retailer: {send: sendPayloadWith(createRetailer), topics: ['retailer']},
+  retailer: {send: createPayloadSender(createRetailer), topics: ['retailer']},
 };

@@ -6,7 +6,7 @@ import {
   observableShallow,
   runInAction,
 } from 'mobx';
-import {Backoff} from './backoff';
+import {Backoff} from '../../utils/backoff';
 import {QueueStorage} from './queue-storage';
 
 const MAX_SERVER_ERROR_COUNT = 5;

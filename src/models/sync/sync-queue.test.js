@@ -184,7 +184,7 @@ test('discarding an item discards its dependents', async () => {
   expect(await storage.getAllKeys()).toEqual([]);
 });
 
-test('a photo that times out does not hold back a later order', async () => {
+test('a photo that times out does not block a later order', async () => {
   const {sent, enqueueAndFlush} = createQueue({errors: {photo: NETWORK_ERROR}});
 
   await enqueueAndFlush(buildItem('photo', {type: 'photo'}), buildItem('a'));

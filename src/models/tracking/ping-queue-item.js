@@ -3,7 +3,7 @@ import {createPings} from '../../services/api/tracking';
 const MAX_BATCH_SIZE = 500;
 
 /** @type {import('../sync/item-types').ItemType} */
-export const pingsItemType = {
+export const PINGS_ITEM_TYPE = {
   isBackground: true,
   topics: [],
   send: (api, item) => createPings(api, item.payload),

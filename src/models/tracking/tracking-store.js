@@ -8,6 +8,7 @@ import {
   runInAction,
 } from 'mobx';
 import {AppState} from 'react-native';
+import {Clock} from '../data/clock';
 import {enqueuePing} from './ping-queue-item';
 import {createWorkSource} from './work-sources';
 
@@ -53,8 +54,8 @@ export class TrackingStore {
         fireImmediately: true,
       }),
       // The permission can change while the app is in the background.
-      workspace.changes.subscribe([], this.#scheduleUpdate),
-      workspace.services.backgroundFetch.subscribe(this.catchUp),
+      workspace.changes.subscribeToRefresh(this.#scheduleUpdate),
+      workspace.services.backgroundFetch.subscribe(this.#handleBackgroundFetch),
     ];
   }
 
@@ -63,8 +64,8 @@ export class TrackingStore {
     return this.#source.getActivity();
   }
 
-  /** For a background fetch: takes a ping if one is due, and sends the queue. */
-  catchUp = async () => {
+  /** Takes a ping if one is due, and sends the queue. */
+  #handleBackgroundFetch = async () => {
     const {account, services} = this.#workspace;
     await this.#restored;
     if (this.#isPingDue(new Date())) {
@@ -119,7 +120,8 @@ export class TrackingStore {
   }
 
   #isPingDue(time) {
-    this.#source.update?.();
+    // Timers pause in the background, and work ends at midnight.
+    this.#workspace.getStore(Clock).update();
     if (this.activity === null || this.#isDisposed) {
       return false;
     }

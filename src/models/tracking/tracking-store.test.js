@@ -66,7 +66,7 @@ test('pings only until check-out when the day was not started', async () => {
   ]);
 });
 
-test("a forgotten day stops pinging at the company's midnight", async () => {
+test("a day that is left open stops pinging at the company's midnight", async () => {
   jest.setSystemTime(new Date('2027-01-04T18:22:00Z'));
   const {server} = await startDay();
 
@@ -147,7 +147,7 @@ test('a delivery executive pings only while deliveries are out', async () => {
   expect(listPingTimes(server)).toEqual(['04:40', '04:45']);
 });
 
-test('a forgotten run stops pinging at midnight', async () => {
+test('a run that is left open stops pinging at midnight', async () => {
   jest.setSystemTime(new Date(2027, 0, 4, 23, 52));
   const {server, workspace} = await createTestStores({
     role: 'delivery',

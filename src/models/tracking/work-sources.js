@@ -5,7 +5,6 @@ import {SalesDayStore} from '../visit/sales-day-store';
  * @typedef {object} WorkSource
  * @property {Promise<void>} restored Resolves when the state saved on the phone has been read.
  * @property {() => ?string} getActivity The activity of a ping, or null outside work. Observable.
- * @property {() => void} [update] Catches up with the clock, since timers stop in the background.
  */
 
 const createSalesSource = workspace => {
@@ -13,7 +12,6 @@ const createSalesSource = workspace => {
   return {
     restored: day.restored,
     getActivity: () => day.activity,
-    update: () => day.updateDate(),
   };
 };
 
@@ -22,7 +20,6 @@ const createDeliverySource = workspace => {
   return {
     restored: run.resource.restore(),
     getActivity: () => (run.isOut ? 'delivery' : null),
-    update: run.clock.update,
   };
 };
 

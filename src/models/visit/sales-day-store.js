@@ -1,9 +1,10 @@
 import i18next from 'i18next';
-import {action, computed, makeObservable, observable, reaction} from 'mobx';
+import {computed, makeObservable, reaction} from 'mobx';
 import {getSalesDay, listSalesRetailers} from '../../services/api/visits';
 import {sumBy} from '../../utils/collections';
 import {getLocalDate} from '../../utils/dates';
 import {parseMoney} from '../../utils/money';
+import {Clock} from '../data/clock';
 import {PagedList} from '../data/paged-list';
 import {Resource} from '../data/resource';
 import {MyOrdersStore} from '../order/my-orders-store';
@@ -18,43 +19,38 @@ import {
 } from './day-records';
 import {WriteJournal} from './write-journal';
 
-const DATE_CHECK_INTERVAL_MS = 30_000;
-
 const findOpenRecord = (records, endField) =>
   records.at(-1)?.[endField] ? undefined : records.at(-1);
 
 /** A sales executive's shops and today's progress, correct with or without a connection. */
 export class SalesDayStore {
   #workspace;
+  #clock;
   #journal;
   #disposers;
 
   constructor(workspace) {
     this.#workspace = workspace;
     this.#journal = new WriteJournal(workspace, JOURNAL_TYPES);
-    this.today = getLocalDate(workspace.membership.timeZone);
+    this.#clock = workspace.getStore(Clock);
     this.resource = new Resource(workspace, {
       cacheName: 'salesDay',
       topics: ['route', 'retailer'],
       fetchData: () => this.#fetchDay(),
     });
     makeObservable(this, {
-      today: observable,
+      today: computed,
       records: computed,
       retailersById: computed,
       routes: computed,
       stops: computed,
-      updateDate: action,
     });
     /** Resolves when the state saved on the phone has been read. */
     this.restored = this.#journal.restore().then(() => this.resource.restore());
-    const timer = setInterval(() => this.updateDate(), DATE_CHECK_INTERVAL_MS);
     const myOrders = workspace.getStore(MyOrdersStore);
     this.#disposers = [
-      () => clearInterval(timer),
       () => this.#journal.dispose(),
       this.resource.watch(),
-      workspace.changes.subscribe([], () => this.updateDate()),
       reaction(() => this.today, this.resource.load),
       reaction(
         () => this.resource.data,
@@ -63,9 +59,13 @@ export class SalesDayStore {
       // The day is too large to reload for every 'order' change.
       reaction(
         () => myOrders.list.data,
-        () => this.#hasOutdatedOrder(myOrders) && this.resource.load(),
+        () => this.#hasStaleOrder(myOrders) && this.resource.load(),
       ),
     ];
+  }
+
+  get today() {
+    return getLocalDate(this.#workspace.membership.timeZone, this.#clock.now);
   }
 
   get records() {
@@ -165,10 +165,6 @@ export class SalesDayStore {
     });
   }
 
-  updateDate() {
-    this.today = getLocalDate(this.#workspace.membership.timeZone);
-  }
-
   listSavedData() {
     const {data, updatedAt} = this.resource;
     if (!data) {
@@ -186,7 +182,7 @@ export class SalesDayStore {
   }
 
   /** Whether one of today's orders has been rejected, cancelled or repriced. */
-  #hasOutdatedOrder(myOrders) {
+  #hasStaleOrder(myOrders) {
     return this.records.orders.some(({clientId, net}) => {
       const order = myOrders.findOrder(clientId);
       return order && (isVoid(order) || order.net !== net);

@@ -48,7 +48,7 @@ test.each([
   },
 );
 
-test('an open visit survives a restart with no signal', async () => {
+test('an open visit survives a restart offline', async () => {
   const context = await openSalesDay();
   context.services.network.setConnected(false);
   await context.visits.checkIn(retailer);
@@ -58,7 +58,7 @@ test('an open visit survives a restart with no signal', async () => {
   expect(day.openVisit.retailerName).toBe('Lakshmi Stores');
 });
 
-test('a visit that was sent after the last load survives a restart with no signal', async () => {
+test('a visit that was sent after the last load survives a restart offline', async () => {
   const context = await openSalesDay();
   await visitShop(context);
   context.services.network.setConnected(false);
@@ -192,7 +192,7 @@ test('a visit supersedes a skip', async () => {
   expect(context.day.stops[0].status).toBe('visited');
 });
 
-test("the next day's route starts at the company's midnight with no signal", async () => {
+test("the next day's route starts at the company's midnight offline", async () => {
   const routes = [
     {id: 'route-2', name: 'Tuesday', weekdays: [2], retailerIds: [retailer.id]},
   ];

@@ -1,12 +1,15 @@
 import {updateRetailer} from '../../services/api/retailers';
 import * as visitsApi from '../../services/api/visits';
-import {getParentClientId, sendPayloadWith} from '../sync/send-payload';
+import {
+  getParentClientId,
+  createPayloadSender,
+} from '../sync/item-type-helpers';
 
 const setRetailerPin = (api, {retailerId, lat, lng}) =>
   updateRetailer(api, retailerId, {lat, lng});
 
 const buildType = (sendRequest, options) => ({
-  send: sendPayloadWith(sendRequest),
+  send: createPayloadSender(sendRequest),
   topics: ['visit'],
   ...options,
 });

@@ -1,4 +1,5 @@
 import {calculateDistanceM, hasPin} from '../../utils/distance';
+import {Clock} from '../data/clock';
 import {buildPhotoItem} from '../photo/photo-queue-item';
 import {SalesDayStore} from './sales-day-store';
 
@@ -46,7 +47,7 @@ export class VisitStore {
   async checkIn(retailer) {
     const position =
       await this.#workspace.services.location.getCurrentPosition();
-    this.#day.updateDate();
+    this.#workspace.getStore(Clock).update();
     if (this.#day.openVisit || this.#isCheckingIn) {
       return;
     }

@@ -11,7 +11,7 @@ const CACHE_NAME = 'writeJournal';
 
 /**
  * The writes that the cached server data may not include yet: those in the queue, and those
- * sent since the last load. Without the second kind, a sent visit would vanish until a reload.
+ * sent since the last load. Without the second kind, a sent visit would be missing until a reload.
  */
 export class WriteJournal {
   retainedItems = [];
@@ -32,7 +32,7 @@ export class WriteJournal {
     });
     this.#disposeReaction = reaction(
       () => this.queuedItems,
-      (_items, previousItems) => this.#followQueue(previousItems),
+      (_items, previousItems) => this.#handleQueueChange(previousItems),
     );
   }
 
@@ -81,7 +81,7 @@ export class WriteJournal {
   }
 
   /** Retains every queued item, and drops those that the user discarded. */
-  #followQueue(previousItems) {
+  #handleQueueChange(previousItems) {
     const {syncQueue} = this.#workspace.account;
     const discardedClientIds = previousItems
       .map(item => item.clientId)

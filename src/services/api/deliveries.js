@@ -1,4 +1,4 @@
-import {CSV_CONFIG, restoreByteOrderMark} from './csv';
+import {CSV_CONFIG} from './request-configs';
 
 /** @returns {Promise<import('./schema').PageDeliveryStop>} */
 export const listStops = (api, params) => api.get('/deliveries/stops', params);
@@ -33,10 +33,8 @@ export const getPickList = (api, orderIds) =>
 
 /** @returns {Promise<string>} */
 export const getPickListCsv = (api, orderIds, locale) =>
-  api
-    .post(
-      '/deliveries/pick-list',
-      {orderIds, locale, format: 'csv'},
-      CSV_CONFIG,
-    )
-    .then(restoreByteOrderMark);
+  api.post(
+    '/deliveries/pick-list',
+    {orderIds, locale, format: 'csv'},
+    CSV_CONFIG,
+  );

@@ -1,3 +1,5 @@
+import {MULTIPART_CONFIG} from './request-configs';
+
 // A workbook of 50,000 rows takes far longer to send and read than an ordinary request.
 const IMPORT_TIMEOUT_MS = 180_000;
 
@@ -22,8 +24,7 @@ export const importFile = (api, kind, fields, onProgress) => {
     .filter(([, value]) => value !== null)
     .forEach(([name, value]) => form.append(name, String(value)));
   return SENDERS[kind](api, form, {
-    // Under the client's default type, axios would convert the form to JSON.
-    headers: {'Content-Type': 'multipart/form-data'},
+    ...MULTIPART_CONFIG,
     timeout: IMPORT_TIMEOUT_MS,
     onUploadProgress: ({progress = 0}) => onProgress(progress),
   });

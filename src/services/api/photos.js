@@ -1,6 +1,7 @@
+import {MULTIPART_CONFIG} from './request-configs';
+
 const UPLOAD_CONFIG = {
-  // Under the client's default type, axios would convert the form to JSON.
-  headers: {'Content-Type': 'multipart/form-data'},
+  ...MULTIPART_CONFIG,
   timeout: 30_000,
 };
 

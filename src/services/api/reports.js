@@ -1,4 +1,4 @@
-import {CSV_CONFIG, restoreByteOrderMark} from './csv';
+import {CSV_CONFIG} from './request-configs';
 
 /** @returns {Promise<import('./schema').DashboardRead>} */
 export const getDashboard = (api, period) => api.get('/dashboard', {period});
@@ -15,19 +15,15 @@ export const getReport = (api, name, params) =>
   api.get(`/reports/${name}`, params);
 
 export const getReportCsv = (api, name, params) =>
-  api
-    .get(`/reports/${name}`, {...params, format: 'csv'}, CSV_CONFIG)
-    .then(restoreByteOrderMark);
+  api.get(`/reports/${name}`, {...params, format: 'csv'}, CSV_CONFIG);
 
 /** @returns {Promise<import('./schema').PageUncoveredRetailer>} */
 export const listUncoveredRetailers = (api, params) =>
   api.get('/reports/coverage/uncovered-retailers', params);
 
 export const getUncoveredRetailersCsv = (api, params) =>
-  api
-    .get(
-      '/reports/coverage/uncovered-retailers',
-      {...params, format: 'csv'},
-      CSV_CONFIG,
-    )
-    .then(restoreByteOrderMark);
+  api.get(
+    '/reports/coverage/uncovered-retailers',
+    {...params, format: 'csv'},
+    CSV_CONFIG,
+  );

@@ -1,8 +1,8 @@
-import {Backoff} from '../../models/sync/backoff';
+import {Backoff} from '../../utils/backoff';
 import {REQUEST_TIMEOUT_MS} from '../api/client';
 
 // The server sends a heartbeat every 25 seconds.
-const SILENCE_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
 // The session has ended, or the membership has.
 const REFUSAL_CLOSE_CODES = [4401, 4403];
 
@@ -16,7 +16,7 @@ export class PushService {
   #url;
   #credentials = null;
   #socket = null;
-  #silenceTimer = null;
+  #idleTimer = null;
   #backoff = new Backoff();
   #handlers = new Set();
 
@@ -50,11 +50,11 @@ export class PushService {
     socket.onmessage = ({data}) => this.#handleMessage(JSON.parse(data));
     socket.onclose = ({code}) => this.#handleClose(code);
     this.#socket = socket;
-    this.#expectMessageWithin(REQUEST_TIMEOUT_MS);
+    this.#restartIdleTimer(REQUEST_TIMEOUT_MS);
   }
 
   #disconnect() {
-    clearTimeout(this.#silenceTimer);
+    clearTimeout(this.#idleTimer);
     if (this.#socket) {
       Object.assign(this.#socket, {
         onopen: null,
@@ -67,14 +67,14 @@ export class PushService {
   }
 
   /** A mobile network can drop a connection without closing it. */
-  #expectMessageWithin(timeoutMs) {
-    clearTimeout(this.#silenceTimer);
-    this.#silenceTimer = setTimeout(() => this.#handleClose(), timeoutMs);
+  #restartIdleTimer(timeoutMs) {
+    clearTimeout(this.#idleTimer);
+    this.#idleTimer = setTimeout(() => this.#handleClose(), timeoutMs);
   }
 
   #handleMessage(message) {
     this.#backoff.reset();
-    this.#expectMessageWithin(SILENCE_TIMEOUT_MS);
+    this.#restartIdleTimer(IDLE_TIMEOUT_MS);
     if (message.type !== 'heartbeat') {
       this.#emit(message);
     }

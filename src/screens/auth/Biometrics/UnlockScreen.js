@@ -24,7 +24,8 @@ const PasswordUnlock = observer(() => {
     session.signIn({identifier, password}),
   );
   const canPromptAgain =
-    lock.isAvailable && (!connectivity.isOnline || !lock.hasFailedTooOften);
+    lock.isAvailable &&
+    (!connectivity.isOnline || !lock.hasReachedFailureLimit);
 
   return (
     <AuthLayout

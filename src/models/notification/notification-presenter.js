@@ -8,7 +8,7 @@ const MAX_SHOWN_COUNT = 5;
 const MAX_KNOWN_ID_COUNT = 50;
 
 /** Shows each new unread notification once in the phone's notification tray. */
-export class NotificationAnnouncer {
+export class NotificationPresenter {
   #account;
   #knownIds;
   #isStopped = false;
@@ -18,7 +18,7 @@ export class NotificationAnnouncer {
     this.#knownIds = new Resource(account, {
       cacheName: 'knownNotificationIds',
       topics: ['notification'],
-      fetchData: knownIds => this.#announceNewNotifications(knownIds),
+      fetchData: knownIds => this.#showNewNotifications(knownIds),
     });
   }
 
@@ -35,7 +35,7 @@ export class NotificationAnnouncer {
   }
 
   /** `knownIds` is undefined after a sign-in, when nothing counts as new. */
-  async #announceNewNotifications(knownIds) {
+  async #showNewNotifications(knownIds) {
     const {items} = await listNotifications(this.#account.api, {
       limit: MAX_SHOWN_COUNT,
     });

@@ -7,7 +7,7 @@ export class Backoff {
   #timer = null;
 
   schedule(callback) {
-    // A random start keeps the phones from returning to a restarted server together.
+    // Jitter keeps the clients of a restarted server from retrying at the same time.
     const nextDelayMs = this.#delayMs
       ? this.#delayMs * 2
       : FIRST_DELAY_MS * (1 + Math.random());

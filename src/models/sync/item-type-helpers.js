@@ -1,5 +1,5 @@
 /** Returns the `send` of an item type whose request body is its payload and clientId. */
-export const sendPayloadWith = sendRequest => (api, item) =>
+export const createPayloadSender = sendRequest => (api, item) =>
   sendRequest(api, {...item.payload, clientId: item.clientId});
 
 /** The `getCountKey` of an item that the user sees as part of the record it depends on. */
