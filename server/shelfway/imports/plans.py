@@ -24,7 +24,7 @@ RecordRow = Row[*tuple[Any, ...]]
 
 @dataclass
 class ImportPlan:
-    # Parent tables come first. The rows of one table have the same keys, which makes one batch.
+    # Parent tables come first. A row sets every required column, as defaults are not applied.
     inserts: dict[type[Base], list[ColumnValues]] = field(default_factory=lambda: defaultdict(list))
     updates: dict[type[Base], list[ColumnValues]] = field(default_factory=lambda: defaultdict(list))
     # The (company id, distributor id) arguments of `publish_catalog_event`.
@@ -72,12 +72,10 @@ def find_changes(record: RecordRow, row: ParsedRow, columns: Mapping[str, str]) 
     }
 
 
-def build_update(
-    record: RecordRow, columns: Mapping[str, str], changes: ColumnValues
-) -> ColumnValues:
-    """Return the values of all `columns` after `changes`, with the id and the name key."""
-    values = {column: getattr(record, column) for column in columns.values()} | changes
-    return values | {"id": record.id, "name_key": values["name"].casefold()}
+def build_update(record: RecordRow, changes: ColumnValues) -> ColumnValues:
+    """Add the id and the name key to `changes`. Other columns keep any edit since the snapshot."""
+    name_key = {"name_key": changes["name"].casefold()} if "name" in changes else {}
+    return {"id": record.id} | changes | name_key
 
 
 def index_by_text(

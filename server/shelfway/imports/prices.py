@@ -14,6 +14,7 @@ from shelfway.imports.schemas import RowAction
 from shelfway.memberships.models import ActiveMembership
 
 COLUMNS = {"price": "price", "inStock": "in_stock"}
+NEW_ITEM_VALUES = {"price": None, "in_stock": True}
 
 
 class PricePlanner:
@@ -50,20 +51,18 @@ class PricePlanner:
         if not changes:
             return
         is_new = product.in_stock is None
-        item = {
-            "distributor_id": self.distributor_id,
-            "product_id": product.id,
-            "price": product.price,
-            "in_stock": is_new or product.in_stock,
-        } | changes
-        (self.plan.inserts if is_new else self.plan.updates)[PriceListItem].append(item)
+        key = {"distributor_id": self.distributor_id, "product_id": product.id}
+        if is_new:
+            self.plan.inserts[PriceListItem].append(key | NEW_ITEM_VALUES | changes)
+        else:
+            self.plan.updates[PriceListItem].append(key | changes)
         self.plan.changed_catalogs.add((product.company_id, self.distributor_id))
         self.plan.record_action(
             row,
             RowAction.CREATE if is_new else RowAction.UPDATE,
             name=product.name,
             key=product.sku,
-            price=format_money(item["price"] or product.base_price),
+            price=format_money(changes.get("price", product.price) or product.base_price),
             previous_price=format_money(product.price or product.base_price),
             currency=product.currency,
             changed_fields=[name for name, column in COLUMNS.items() if column in changes],

@@ -106,7 +106,7 @@ class ProductPlanner:
     def add_update(self, row: ParsedRow, product: RecordRow) -> None:
         changes = find_changes(product, row, COLUMNS)
         if changes:
-            self.plan.updates[Product].append(build_update(product, COLUMNS, changes))
+            self.plan.updates[Product].append(build_update(product, changes))
             self.record_action(
                 row,
                 RowAction.UPDATE,

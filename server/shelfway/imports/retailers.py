@@ -136,6 +136,7 @@ class RetailerPlanner:
                 "retailer_id": retailer_id,
                 "area_id": values.get("area", root_area_id),
                 "category": category,
+                "active": True,
             }
             for company_id, root_area_id in self.root_area_ids.items()
         )
@@ -160,14 +161,9 @@ class RetailerPlanner:
             record = self.session.get_one(Retailer, retailer.id)
             check_can_edit_details(self.session, self.membership, record, changes)
         if changes:
-            plan.updates[Retailer].append(build_update(retailer, self.columns, changes))
+            plan.updates[Retailer].append(build_update(retailer, changes))
         if link_changes:
-            link = {
-                "company_id": self.membership.org_id,
-                "retailer_id": retailer.id,
-                "category": retailer.category,
-                "area_id": retailer.area_id,
-            }
+            link = {"company_id": self.membership.org_id, "retailer_id": retailer.id}
             plan.updates[CompanyRetailer].append(link | link_changes)
         changed_fields = [
             name
@@ -189,6 +185,6 @@ class RetailerPlanner:
         """Plan the link unless it exists, and return whether it was planned."""
         if distributor_id is None or (distributor_id, retailer_id) in self.distributor_links:
             return False
-        link = {"distributor_id": distributor_id, "retailer_id": retailer_id}
+        link = {"distributor_id": distributor_id, "retailer_id": retailer_id, "active": True}
         self.plan.inserts[DistributorRetailer].append(link)
         return True

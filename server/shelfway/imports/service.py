@@ -1,8 +1,9 @@
-from sqlalchemy import func, insert, select, update
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from shelfway.catalog.events import publish_catalog_event
 from shelfway.core.database import Database
+from shelfway.imports.batches import prepare_batches
 from shelfway.imports.errors import MissingColumnsError
 from shelfway.imports.parsing import ParsedFile, RefusedRow
 from shelfway.imports.plans import ImportPlan
@@ -40,23 +41,20 @@ def run_import(
     with database.begin_read() as session:
         record_count = session.scalar(count_records)
         plan = build_plan(session)
-    if plan.action_counts and not is_dry_run:
-        with database.begin_write(partition_id=membership.org_id) as session:
-            # A record created since the snapshot can be one that the plan inserts.
-            if session.scalar(count_records) != record_count:
-                plan = build_plan(session)
-            apply_plan(session, plan)
+    if is_dry_run or not plan.action_counts:
+        return build_result(file, plan)
+    dialect = database.write_engine.dialect
+    batches = prepare_batches(plan, dialect)
+    with database.begin_write(partition_id=membership.org_id) as session:
+        # A record created since the snapshot can be one that the plan inserts.
+        if session.scalar(count_records) != record_count:
+            plan = build_plan(session)
+            batches = prepare_batches(plan, dialect)
+        for execute_batch in batches:
+            execute_batch(session)
+        for company_id, distributor_id in plan.changed_catalogs:
+            publish_catalog_event(session, company_id, distributor_id)
     return build_result(file, plan)
-
-
-def apply_plan(session: Session, plan: ImportPlan) -> None:
-    for model, rows in plan.inserts.items():
-        if rows:
-            session.connection().execute(insert(model), rows)
-    for model, rows in plan.updates.items():
-        session.execute(update(model), rows)
-    for company_id, distributor_id in plan.changed_catalogs:
-        publish_catalog_event(session, company_id, distributor_id)
 
 
 def build_result(file: ParsedFile, plan: ImportPlan) -> ImportResult:

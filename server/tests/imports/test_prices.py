@@ -2,6 +2,8 @@ from functools import partial
 
 import pytest
 
+from shelfway.imports import service
+from shelfway.imports.batches import prepare_batches
 from tests.support.spreadsheets import get_counts, import_lines
 
 
@@ -55,3 +57,16 @@ def test_name_resolves_a_sku_of_two_companies(network, import_prices):
     network.add_competitor().add_product(sku="P-01", name="Soap")
 
     assert import_prices("SKU,Name,Price", "P-01,Soap,30")["rows"][0]["name"] == "Soap"
+
+
+def test_edit_between_planning_and_writing_is_kept(network, import_prices, monkeypatch):
+    import_prices("SKU,Price", "P-01,125")
+
+    def edit_and_prepare_batches(*arguments):
+        network.distributor.put(f"/price-list/{network.product_id}", {"inStock": False})
+        return prepare_batches(*arguments)
+
+    monkeypatch.setattr(service, "prepare_batches", edit_and_prepare_batches)
+    import_prices("SKU,Price", "P-01,130")
+
+    assert list_prices(network) == [("130.00", False)]
