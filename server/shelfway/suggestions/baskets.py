@@ -20,6 +20,8 @@ BEST_SELLER_COUNT = 5
 class PastOrder:
     company_id: UUID
     order_date: date
+    # The company's time zone, in which `order_date` is.
+    time_zone: str
     net: int
     currency: str
     quantities: dict[UUID, int]
@@ -36,7 +38,7 @@ class Popularity:
 def build_usual_basket(
     history: Sequence[PastOrder],
     available_ids: Container[UUID],
-    popularity: Popularity,
+    popularity_scores: Mapping[UUID, float],
     today: date,
 ) -> list[Suggestion]:
     """Suggest, for each company, as many products as the largest of its recent orders held."""
@@ -44,7 +46,7 @@ def build_usual_basket(
     for company_id in dict.fromkeys(order.company_id for order in history):
         orders = [order for order in history if order.company_id == company_id]
         size = max(len(order.quantities) for order in orders[:RECENT_ORDER_COUNT])
-        ranked_ids = rank_products([order.quantities for order in orders], popularity.scores)
+        ranked_ids = rank_products([order.quantities for order in orders], popularity_scores)
         basket += [
             build_suggestion(product_id, orders, today)
             for product_id in ranked_ids[: min(size, MAX_BASKET_SIZE)]

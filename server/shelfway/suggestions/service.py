@@ -1,3 +1,4 @@
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import select
@@ -6,16 +7,21 @@ from sqlalchemy.orm import Session
 from shelfway.catalog.models import Product
 from shelfway.catalog.price_lists import select_products_on_sale
 from shelfway.catalog.products import build_search_filter
-from shelfway.core.clock import get_current_time
+from shelfway.core.clock import get_current_time, get_local_date
 from shelfway.core.errors import InvalidValueError
 from shelfway.core.pagination import Page
-from shelfway.core.queries import check_ids_visible, group_rows
+from shelfway.core.queries import AnySelect, check_ids_visible, group_rows
 from shelfway.distributors.service import get_distributor
 from shelfway.memberships.models import ActiveMembership
 from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Retailer
 from shelfway.retailers.scope import select_visible_retailers
 from shelfway.suggestions import baskets
-from shelfway.suggestions.history import load_histories, load_popularity
+from shelfway.suggestions.baskets import Popularity
+from shelfway.suggestions.history import (
+    count_orders_by_area,
+    load_histories,
+    load_popularity_scores,
+)
 from shelfway.suggestions.schemas import SuggestedOrder, Suggestion, SuggestionQuery
 
 
@@ -50,7 +56,6 @@ def suggest_orders(
     check_ids_visible(session, retailers, Retailer, retailer_ids, field="retailerIds")
 
     histories = load_histories(session, membership, distributor_id, retailer_ids)
-    pack_sizes_by_company = load_available_pack_sizes(session, membership, distributor_id)
     supplied_ids = find_supplied_ids(session, distributor_id, retailer_ids)
     company_links = group_rows(
         session,
@@ -58,35 +63,57 @@ def suggest_orders(
             CompanyRetailer.retailer_id.in_(retailer_ids)
         ),
     )
-    popularity = load_popularity(session, distributor_id)
-    today = get_current_time().date()
+    scores = load_popularity_scores(session, distributor_id)
+    products = select_products_on_sale(membership, distributor_id)
+    items: dict[UUID, list[Suggestion]] = {retailer_id: [] for retailer_id in retailer_ids}
 
-    def suggest_order(retailer_id: UUID) -> SuggestedOrder:
-        links = company_links[retailer_id]
-        inactive_company_ids = {link.company_id for link in links if not link.active}
-        pack_sizes: dict[UUID, int] = {}
-        if retailer_id in supplied_ids:
-            for company_id in pack_sizes_by_company.keys() - inactive_company_ids:
-                pack_sizes |= pack_sizes_by_company[company_id]
-        items = baskets.build_usual_basket(histories[retailer_id], pack_sizes, popularity, today)
-        if not items:
-            area_ids = [link.area_id for link in links]
-            items = baskets.build_best_seller_basket(popularity, area_ids, pack_sizes)
-        return SuggestedOrder(
+    past_orders = chain.from_iterable(histories.values())
+    bought_ids = {product_id for order in past_orders for product_id in order.quantities}
+    pack_sizes_by_company = load_pack_sizes(session, products.where(Product.id.in_(bought_ids)))
+    for retailer_id in supplied_ids & histories.keys():
+        history = histories[retailer_id]
+        pack_sizes = merge_pack_sizes(pack_sizes_by_company, company_links[retailer_id])
+        today = get_local_date(get_current_time(), history[0].time_zone)
+        items[retailer_id] = baskets.build_usual_basket(history, pack_sizes, scores, today)
+
+    # Only a shop without a usual basket needs the whole catalog, for its best sellers.
+    if remaining_ids := [retailer_id for retailer_id in supplied_ids if not items[retailer_id]]:
+        pack_sizes_by_company = load_pack_sizes(session, products)
+        area_ids = {link.area_id for links in company_links.values() for link in links}
+        popularity = Popularity(count_orders_by_area(session, distributor_id, area_ids), scores)
+        for retailer_id in remaining_ids:
+            links = company_links[retailer_id]
+            items[retailer_id] = baskets.build_best_seller_basket(
+                popularity,
+                [link.area_id for link in links],
+                merge_pack_sizes(pack_sizes_by_company, links),
+            )
+
+    return [
+        SuggestedOrder(
             retailer_id=retailer_id,
             distributor_id=distributor_id,
-            items=items,
+            items=items[retailer_id],
             habits=baskets.describe_habits(histories[retailer_id]),
         )
+        for retailer_id in retailer_ids
+    ]
 
-    return [suggest_order(retailer_id) for retailer_id in retailer_ids]
+
+def merge_pack_sizes(
+    pack_sizes_by_company: dict[UUID, dict[UUID, int]], links: list[CompanyRetailer]
+) -> dict[UUID, int]:
+    """Merge the companies, except those that have deactivated the shop of `links`."""
+    inactive_company_ids = {link.company_id for link in links if not link.active}
+    pack_sizes: dict[UUID, int] = {}
+    for company_id in pack_sizes_by_company.keys() - inactive_company_ids:
+        pack_sizes |= pack_sizes_by_company[company_id]
+    return pack_sizes
 
 
-def load_available_pack_sizes(
-    session: Session, membership: ActiveMembership, distributor_id: UUID
-) -> dict[UUID, dict[UUID, int]]:
-    """Map each company to the pack size of each of its products that is on sale and in stock."""
-    products = select_products_on_sale(membership, distributor_id).subquery()
+def load_pack_sizes(session: Session, priced_products: AnySelect) -> dict[UUID, dict[UUID, int]]:
+    """Map each company to the pack size of each of its `priced_products` that is in stock."""
+    products = priced_products.subquery()
     rows = session.execute(
         select(products.c.company_id, products.c.id, products.c.pack_size).where(
             products.c.in_stock

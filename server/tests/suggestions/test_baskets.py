@@ -1,7 +1,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from shelfway.suggestions.baskets import PastOrder, Popularity, build_usual_basket, describe_habits
+from shelfway.suggestions.baskets import PastOrder, build_usual_basket, describe_habits
 from shelfway.suggestions.ranking import rank_products
 
 TODAY = date(2026, 3, 31)
@@ -9,11 +9,11 @@ COMPANY_ID, OIL, TEA, SALT = (UUID(int=number) for number in range(4))
 
 
 def build_order(days_ago, quantities, net=100_00):
-    return PastOrder(COMPANY_ID, TODAY - timedelta(days=days_ago), net, "INR", quantities)
+    return PastOrder(COMPANY_ID, TODAY - timedelta(days=days_ago), "UTC", net, "INR", quantities)
 
 
 def build_basket(*history):
-    return build_usual_basket(history, {OIL, TEA, SALT}, Popularity({}, {}), TODAY)
+    return build_usual_basket(history, {OIL, TEA, SALT}, {}, TODAY)
 
 
 def test_frequent_product_ranks_above_a_single_recent_purchase():
