@@ -1,7 +1,10 @@
 """Keeps current the statistics by which SQLite chooses indexes. PostgreSQL does so itself.
 
-`PRAGMA optimize` samples each index, and so underrates the rows of a large company.
+`PRAGMA optimize`, with the recommended `analysis_limit` of at most 1,000, would take a company
+and a distributor to have equally many orders, and so choose the company's index for both.
 """
+
+from collections.abc import Sequence
 
 from sqlalchemy import func, inspect, select, text
 from sqlalchemy.orm import Session
@@ -9,7 +12,8 @@ from sqlalchemy.orm import Session
 from shelfway.core.database import Database
 from shelfway.core.models import Base
 
-# ANALYZE holds the write lock while it reads a table's indexes, so it waits for this growth.
+# The rows that ANALYZE reads of one index, during which it holds the write lock.
+ANALYSIS_LIMIT = 200_000
 GROWTH_FACTOR = 2
 # Statistics of a smaller table lead to scans, which are slow once an import has filled it.
 MIN_ROW_COUNT = 1000
@@ -27,9 +31,10 @@ def update_statistics(database: Database) -> list[str]:
             if session.scalars(select(func.count()).select_from(table)).one()
             >= max(MIN_ROW_COUNT, GROWTH_FACTOR * analyzed_counts.get(table.name, 0))
         ]
-    for table_name in table_names:
+        targets = [name for table_name in table_names for name in list_targets(session, table_name)]
+    for name in targets:
         with database.begin_write() as session:
-            session.execute(text(f"ANALYZE {table_name}"))
+            analyze_target(session, name)
     if table_names:
         # A connection keeps the statistics that it loaded when it opened.
         database.read_engine.dispose()
@@ -39,7 +44,21 @@ def update_statistics(database: Database) -> list[str]:
 def refresh_statistics(session: Session) -> None:
     """Analyze again each table that has statistics, since a migration may have added an index."""
     for table_name in get_analyzed_row_counts(session):
-        session.execute(text(f"ANALYZE {table_name}"))
+        analyze_target(session, table_name)
+
+
+def list_targets(session: Session, table_name: str) -> Sequence[str]:
+    """List the table's indexes, so that writes can run between them, or else the table itself."""
+    # The primary key of a clustered table can be analyzed only with the table.
+    if not Base.metadata.tables[table_name].dialect_options["sqlite"]["with_rowid"]:
+        return [table_name]
+    query = text("SELECT name FROM pragma_index_list(:table_name)")
+    return session.scalars(query, {"table_name": table_name}).all()
+
+
+def analyze_target(session: Session, name: str) -> None:
+    session.execute(text(f"PRAGMA analysis_limit={ANALYSIS_LIMIT}"))
+    session.execute(text(f"ANALYZE {name}"))
 
 
 def get_analyzed_row_counts(session: Session) -> dict[str, int]:
