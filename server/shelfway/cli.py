@@ -17,12 +17,12 @@ from shelfway.core.backups import BackupError, create_backup
 from shelfway.core.database import Database
 from shelfway.core.errors import DomainError
 from shelfway.core.logs import configure_logging
+from shelfway.core.search_indexes import rebuild_search_indexes
 from shelfway.core.settings import Settings, StorageSettings
 from shelfway.main import create_api, create_app
 from shelfway.messaging.senders import SmtpMailSender, create_sms_sender
 from shelfway.migrations.runner import migrate_database
 from shelfway.reports.summaries import rebuild_summaries
-from shelfway.retailers.search import rebuild_search_index
 
 # Longer than a proxy's usual 60 s, so that the proxy closes an idle connection first.
 KEEP_ALIVE_SECONDS = 75
@@ -74,7 +74,7 @@ def run_rebuild_summaries(_arguments: argparse.Namespace) -> None:
     migrate_database(database_url)
     with Database(database_url).begin_write() as session:
         rebuild_summaries(session)
-        rebuild_search_index(session)
+        rebuild_search_indexes(session)
 
 
 def run_export_openapi(arguments: argparse.Namespace) -> None:
@@ -106,7 +106,7 @@ def create_parser() -> argparse.ArgumentParser:
     company.set_defaults(run=run_create_company)
 
     rebuild = commands.add_parser(
-        "rebuild-summaries", help="recompute the summary tables and the shop search index"
+        "rebuild-summaries", help="recompute the summary tables and the search indexes"
     )
     rebuild.set_defaults(run=run_rebuild_summaries)
 

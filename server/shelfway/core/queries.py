@@ -29,10 +29,6 @@ AnyResult = Result[*tuple[Any, ...]]
 IdOrParameter = UUID | BindParameter[UUID]
 
 
-def is_sqlite(session: Session) -> bool:
-    return session.get_bind().dialect.name == "sqlite"
-
-
 def execute_core(
     session: Session,
     statement: Executable,

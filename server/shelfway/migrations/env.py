@@ -7,9 +7,9 @@ from sqlalchemy import TypeDecorator, Uuid, event
 import shelfway.main  # noqa: F401  (registers every model)
 from shelfway.core.database import Database
 from shelfway.core.models import Base
+from shelfway.core.search_indexes import is_search_table
 from shelfway.core.settings import StorageSettings
 from shelfway.core.table_statistics import refresh_statistics
-from shelfway.retailers.search import SEARCH_INDEX_NAME
 
 
 def render_item(kind: str, item: object, _context: object) -> str | Literal[False]:
@@ -22,8 +22,7 @@ def render_item(kind: str, item: object, _context: object) -> str | Literal[Fals
 
 
 def include_name(name: str | None, kind: str, _parent_names: object) -> bool:
-    """Hide the search index and FTS5's shadow tables from autogenerate, as they have no model."""
-    return not (kind == "table" and name and name.startswith(SEARCH_INDEX_NAME))
+    return not (kind == "table" and name and is_search_table(name))
 
 
 def disable_foreign_keys(connection: sqlite3.Connection, _record: object) -> None:

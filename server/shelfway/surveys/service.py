@@ -1,10 +1,11 @@
-from sqlalchemy import Select, false, or_, select
+from sqlalchemy import Select, false, or_, select, union_all
 from sqlalchemy.orm import Session
 
 from shelfway.companies.models import Company
 from shelfway.core.clock import get_local_date, resolve_device_time
 from shelfway.core.pagination import Page, PageQuery, fetch_page
-from shelfway.core.queries import get_one
+from shelfway.core.queries import get_one, narrow_to_candidates
+from shelfway.core.search_indexes import SURVEY_BRAND_INDEX, SURVEY_INDEX, can_use_search_index
 from shelfway.events import topics
 from shelfway.events.publishing import EventType, publish_event
 from shelfway.memberships.models import ActiveMembership, Role
@@ -15,6 +16,8 @@ from shelfway.surveys.brands import get_own_brands, index_by_key
 from shelfway.surveys.errors import SurveyConvertedError
 from shelfway.surveys.models import Survey, SurveyBrand
 from shelfway.surveys.schemas import ConversionCreate, SurveyCreate, SurveyRead
+
+MAX_CANDIDATE_COUNT = 1000
 
 
 def select_visible_surveys(membership: ActiveMembership) -> Select[Survey]:
@@ -31,17 +34,31 @@ def list_surveys(
     session: Session, membership: ActiveMembership, query: PageQuery
 ) -> Page[SurveyRead]:
     statement = select_visible_surveys(membership)
-    if search_key := query.search.casefold():
-        statement = statement.where(
-            or_(
-                Survey.shop_name_key.contains(search_key, autoescape=True),
-                Survey.brands.any(SurveyBrand.name_key.contains(search_key, autoescape=True)),
-            )
-        )
+    if query.search:
+        statement = filter_by_search(session, statement, query.search.casefold())
     rows, next_cursor = fetch_page(
         session, statement, query, [Survey.surveyed_at, Survey.id], descending=True
     )
     return Page(items=[SurveyRead.model_validate(row[0]) for row in rows], next_cursor=next_cursor)
+
+
+def filter_by_search(
+    session: Session, statement: Select[Survey], search_key: str
+) -> Select[Survey]:
+    """Keep the surveys whose shop name or one of whose brands contains `search_key`."""
+    statement = statement.where(
+        or_(
+            Survey.shop_name_key.contains(search_key, autoescape=True),
+            Survey.brands.any(SurveyBrand.name_key.contains(search_key, autoescape=True)),
+        )
+    )
+    if not can_use_search_index(session, search_key):
+        return statement
+    survey_ids = union_all(
+        SURVEY_INDEX.join_matches(select(Survey.id), shop_name_key=search_key),
+        SURVEY_BRAND_INDEX.join_matches(select(SurveyBrand.survey_id), name_key=search_key),
+    )
+    return narrow_to_candidates(session, statement, Survey.id, survey_ids, MAX_CANDIDATE_COUNT)
 
 
 def create_survey(session: Session, membership: ActiveMembership, body: SurveyCreate) -> Survey:

@@ -4,10 +4,11 @@ from alembic.script import ScriptDirectory
 from sqlalchemy import MetaData, create_engine, func, insert, select
 from sqlalchemy.orm import Session
 
+from shelfway.core.search_indexes import is_search_table
 from shelfway.migrations.runner import create_alembic_config, migrate_database
 from shelfway.reports.models import ClosedOrderCounts
 from shelfway.retailers.models import Retailer
-from shelfway.retailers.search import SEARCH_INDEX_NAME, filter_by_search
+from shelfway.retailers.search import filter_by_search
 from tests.support.route_table.records import Records
 from tests.support.route_table.tenants import create_tenant
 
@@ -20,8 +21,11 @@ def list_revisions(database_url):
 def reflect_tables(connection):
     metadata = MetaData()
     metadata.reflect(connection)
-    internal_names = ("alembic_version", SEARCH_INDEX_NAME)
-    return [table for table in metadata.sorted_tables if not table.name.startswith(internal_names)]
+    return [
+        table
+        for table in metadata.sorted_tables
+        if table.name != "alembic_version" and not is_search_table(table.name)
+    ]
 
 
 def count_rows(connection):

@@ -1,5 +1,8 @@
+import time_machine
+
 from tests.support.actors import expect_json
 from tests.support.bodies import build_retailer
+from tests.support.network import create_network
 
 
 def list_suggestions(network, actor=None, retailer_id=None):
@@ -153,3 +156,16 @@ def test_sales_user_gets_no_habits_from_orders_of_others(network):
     network.admin.create("/routes", route | {"retailerIds": retailer_ids})
 
     assert query_habits(network, sales, retailer_ids) == [None]
+
+
+def test_product_is_due_by_the_date_in_the_company_time_zone(api):
+    with time_machine.travel("2027-01-04T06:00:00Z") as clock:
+        network = create_network(api)
+        network.place_order()
+        clock.move_to("2027-01-05T06:00:00Z")
+        network.place_order()
+        network.place_order(lines=[{"productId": network.add_product()["id"], "qty": 1}])
+        # 7 January in Asia/Kolkata, two days after a product with an interval of one day.
+        clock.move_to("2027-01-06T20:00:00Z")
+
+        assert [item["reasonCode"] for item in list_suggestions(network)] == ["due"]

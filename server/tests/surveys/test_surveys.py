@@ -69,6 +69,15 @@ def test_admin_searches_surveys_by_brand(network, scout):
     assert [survey["shopName"] for survey in surveys] == ["Lotus Mart"]
 
 
+def test_admin_searches_surveys_by_shop_name(network, scout):
+    scout.create("/surveys", build_survey(shopName="कमल किराना भंडार"))
+    scout.create("/surveys", build_survey())
+
+    surveys = network.admin.list_items("/surveys", search="किराना")
+
+    assert [survey["shopName"] for survey in surveys] == ["कमल किराना भंडार"]
+
+
 def test_conversion_takes_name_and_pin_from_the_survey(scout):
     survey = scout.create("/surveys", build_survey())
 
