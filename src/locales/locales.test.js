@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import openApi from '../../server/openapi.json';
 import {readSourceFiles} from '../../test/source-files';
+import {BUNDLES} from './bundles';
 import './i18n';
 
 const flattenTexts = (texts, prefix = '') =>
@@ -27,6 +28,12 @@ const listMissingKeys = keys =>
 
 test('Hindi has the keys and placeholders of English', () => {
   expect(listPlaceholdersByKey('hi')).toEqual(listPlaceholdersByKey('en'));
+});
+
+test('no key is in two bundles', () => {
+  const keys = BUNDLES.flatMap(({en}) => flattenTexts(en).map(([key]) => key));
+
+  expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
 });
 
 test('every literal key in the source has a text', () => {

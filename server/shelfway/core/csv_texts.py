@@ -42,9 +42,9 @@ HINDI_TEXTS = {
     "Top-shelf share (%)": "टॉप शेल्फ़ (%)",
     "Total units": "कुल नग",
     "Unit": "इकाई",
-    "Units": "यूनिट",
-    "Units delivered": "पहुँची यूनिट",
-    "Units ordered (completed orders)": "मँगाई यूनिट (पूरे हुए ऑर्डर)",
+    "Units": "नग",
+    "Units delivered": "पहुँचे नग",
+    "Units ordered (completed orders)": "मँगाए नग (पूरे हुए ऑर्डर)",
     "Visits": "विज़िट",
     # Order statuses
     "Accepted": "स्वीकार",

@@ -174,7 +174,7 @@ def test_status_csv_uses_display_text(network):
 def test_hindi_csv_has_hindi_headers(network):
     lines = list_csv_lines(network.admin, "sales-by-product", locale="hi")
 
-    assert lines[0] == "प्रोडक्ट,SKU,यूनिट,ऑर्डर मूल्य (INR)"
+    assert lines[0] == "प्रोडक्ट,SKU,नग,ऑर्डर मूल्य (INR)"
 
 
 def test_hindi_csv_translates_statuses_and_flags(network):

@@ -51,7 +51,7 @@ test('a mocked location is flagged', async () => {
 
   await press(user, 'Check in');
 
-  expect(await screen.findByText('Mock location')).toBeOnTheScreen();
+  expect(await screen.findByText('Fake location')).toBeOnTheScreen();
 });
 
 test('a shop without a pin takes the position of the check-in', async () => {
@@ -98,7 +98,7 @@ test('a visited stop whose order is void says so', async () => {
 
   await renderSalesScreen({visits: [visit]});
 
-  expect(screen.getByText('Order cancelled or refused')).toBeOnTheScreen();
+  expect(screen.getByText('Order cancelled or rejected')).toBeOnTheScreen();
 });
 
 test('a started day shows that tracking is on', async () => {

@@ -75,7 +75,7 @@ describe('an area that was deleted while the form was open', () => {
 
   test('is refused at its field', async () => {
     const refusal = buildRefusal(404, 'not_found', {
-      fields: {areaIds: 'This record was not found'},
+      fields: {areaIds: 'This is no longer available'},
       fieldErrors: {areaIds: {code: 'not_found'}},
     });
     const {user} = await openScheme({
@@ -85,7 +85,7 @@ describe('an area that was deleted while the form was open', () => {
 
     await pressButton(user, 'Save');
 
-    expect(screen.getByText('This record was not found')).toBeOnTheScreen();
+    expect(screen.getByText('This is no longer available')).toBeOnTheScreen();
   });
 
   test('can be unticked', async () => {
