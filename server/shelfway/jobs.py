@@ -13,10 +13,10 @@ from shelfway.messaging.messenger import Messenger
 from shelfway.messaging.outbox import send_due_messages
 from shelfway.notifications.service import delete_old_notifications
 from shelfway.tracking.pings import delete_expired_pings
-from shelfway.visits.jobs import close_forgotten_work, record_planned_stops
+from shelfway.visits.jobs import auto_close_visits_and_workdays, record_planned_stops
 
 JOB_INTERVALS: dict[Job, timedelta] = {
-    close_forgotten_work: timedelta(minutes=5),
+    auto_close_visits_and_workdays: timedelta(minutes=5),
     record_planned_stops: timedelta(minutes=5),
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_pings: timedelta(hours=1),

@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import pytest
 import structlog
+import time_machine
 from fastapi.testclient import TestClient
 from sqlalchemy import create_engine, make_url
 
@@ -97,6 +98,13 @@ def override_state(app):
     yield set_value
     for name, value in original_values.items():
         setattr(app.state, name, value)
+
+
+@pytest.fixture
+def clock():
+    """Monday 4 January at 17:30 in Asia/Kolkata."""
+    with time_machine.travel("2027-01-04T12:00:00Z") as traveller:
+        yield traveller
 
 
 @pytest.fixture

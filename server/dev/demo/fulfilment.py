@@ -26,7 +26,7 @@ class Step(Enum):
     ACCEPT = auto()
     DISPATCH = auto()
     ASSIGN = auto()
-    ASSIGN_SECOND_VAN = auto()
+    ASSIGN_SECOND_EXECUTIVE = auto()
     START = auto()
     FAIL = auto()
     DELIVER = auto()
@@ -36,13 +36,13 @@ class DemoFulfilment:
     def __init__(self, network: DemoNetwork) -> None:
         self.network = network
         self.session = network.session
-        self.vans = {SHARED_DISTRIBUTOR_NAME: network.delivery}
+        self.executives = {SHARED_DISTRIBUTOR_NAME: network.delivery}
         for name, login in DISTRIBUTOR_LOGINS.items():
-            if name not in self.vans:
-                self.vans[name] = self.add_van(name, f"{login}-van", 1)
-        self.second_van = self.add_van(SHARED_DISTRIBUTOR_NAME, "delivery2", 2)
+            if name not in self.executives:
+                self.executives[name] = self.add_executive(name, f"{login}-van", 1)
+        self.second_executive = self.add_executive(SHARED_DISTRIBUTOR_NAME, "delivery2", 2)
 
-    def add_van(self, distributor_name: str, login: str, number: int) -> ActiveMembership:
+    def add_executive(self, distributor_name: str, login: str, number: int) -> ActiveMembership:
         distributor = self.network.distributors[distributor_name]
         name = f"{distributor_name.split()[0]} Van {number}"
         return self.network.add_member(distributor, Role.DELIVERY, login, name)
@@ -52,7 +52,7 @@ class DemoFulfilment:
     ) -> None:
         session = self.session
         distributor = self.network.distributors[shop.distributor_name]
-        van = self.vans[shop.distributor_name]
+        executive = self.executives[shop.distributor_name]
         match step:
             case Step.CANCEL:
                 orders.cancel_order(session, placer, order_id)
@@ -64,21 +64,21 @@ class DemoFulfilment:
                 orders.accept_order(session, distributor, order_id)
             case Step.DISPATCH:
                 orders.dispatch_order(session, distributor, order_id)
-            case Step.ASSIGN | Step.ASSIGN_SECOND_VAN:
-                assignee = van if step is Step.ASSIGN else self.second_van
-                executive = session.get_one(Membership, assignee.id)
-                deliveries.assign_order(session, distributor, order_id, executive=executive)
+            case Step.ASSIGN | Step.ASSIGN_SECOND_EXECUTIVE:
+                assignee = executive if step is Step.ASSIGN else self.second_executive
+                membership = session.get_one(Membership, assignee.id)
+                deliveries.assign_order(session, distributor, order_id, executive=membership)
             case Step.START:
-                delivery = deliveries.get_open_delivery(session, self.second_van, order_id)
-                deliveries.start_run(session, self.second_van, [delivery.id])
+                delivery = deliveries.get_open_delivery(session, self.second_executive, order_id)
+                deliveries.start_run(session, self.second_executive, [delivery.id])
             case Step.FAIL:
                 body = FailedAttemptCreate(
                     client_id=uuid4(), order_id=order_id, reason="Shop closed"
                 )
-                deliveries.record_failed_attempt(session, van, body)
+                deliveries.record_failed_attempt(session, executive, body)
             case Step.DELIVER:
                 body = self.build_delivery(shop, session.get_one(Order, order_id))
-                deliveries.complete_delivery(session, van, body)
+                deliveries.complete_delivery(session, executive, body)
 
     def backfill_deliveries(
         self, shops_by_order: dict[UUID, DemoShop], *, step_duration: timedelta
@@ -96,21 +96,21 @@ class DemoFulfilment:
         rebuild_summaries(self.session)
 
     def backfill_delivery(self, shop: DemoShop, order: Order, step_duration: timedelta) -> None:
-        van = self.vans[shop.distributor_name]
+        executive = self.executives[shop.distributor_name]
         distributor = self.network.distributors[shop.distributor_name]
         accepted_at, dispatched_at, delivered_at = (
             order.booked_at + step_count * step_duration for step_count in (1, 3, 4)
         )
         delivery = Delivery(
             order_id=order.id,
-            delivery_user_id=van.user_id,
-            membership_id=van.id,
+            delivery_user_id=executive.user_id,
+            membership_id=executive.id,
             created_at=dispatched_at,
         )
         body = self.build_delivery(shop, order)
         deliveries.apply_completion(order, delivery, body, delivered_at=delivered_at)
         self.session.add(delivery)
-        order.delivery_user_id = van.user_id
+        order.delivery_user_id = executive.user_id
         order.history += [
             OrderStatusChange(
                 status=OrderStatus.ACCEPTED, at=accepted_at, user_id=distributor.user_id
@@ -118,7 +118,7 @@ class DemoFulfilment:
             OrderStatusChange(
                 status=OrderStatus.DISPATCHED, at=dispatched_at, user_id=distributor.user_id
             ),
-            OrderStatusChange(status=order.status, at=delivered_at, user_id=van.user_id),
+            OrderStatusChange(status=order.status, at=delivered_at, user_id=executive.user_id),
         ]
 
     def build_delivery(self, shop: DemoShop, order: Order) -> DeliveryCreate:

@@ -7,7 +7,7 @@ from shelfway.notifications.models import Notification
 from shelfway.notifications.service import delete_old_notifications
 
 
-def age_notifications(session: Session, now: datetime) -> None:
+def mark_old_notifications_read(session: Session, now: datetime) -> None:
     """Leave unread only what the demo's recent orders produced."""
     delete_old_notifications(session)
     session.execute(

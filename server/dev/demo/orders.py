@@ -22,9 +22,9 @@ BACKFILL_AGE = timedelta(days=5)
 
 DISPATCH_STEPS = [Step.ACCEPT, Step.DISPATCH]
 # The shared distributor's open work: (order count, oldest age in hours, steps so far).
-CURRENT_WORK = [
+OPEN_ORDER_GROUPS = [
     (8, 24, [*DISPATCH_STEPS, Step.ASSIGN]),
-    (3, 22, [*DISPATCH_STEPS, Step.ASSIGN_SECOND_VAN, Step.START]),
+    (3, 22, [*DISPATCH_STEPS, Step.ASSIGN_SECOND_EXECUTIVE, Step.START]),
     (1, 26, [*DISPATCH_STEPS, Step.ASSIGN, Step.FAIL]),
     (3, 20, DISPATCH_STEPS),
     (3, 6, [Step.ACCEPT]),
@@ -142,7 +142,7 @@ def plan_current_orders(network: DemoNetwork, now: datetime) -> list[PlannedOrde
         and not (has_never_ordered(index) or has_stopped_ordering(index))
     )
     plans = []
-    for order_count, age_hours, steps in CURRENT_WORK:
+    for order_count, age_hours, steps in OPEN_ORDER_GROUPS:
         for index in range(order_count):
             quantities = {
                 product.id: choose_quantity(generator, product)

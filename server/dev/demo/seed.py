@@ -6,7 +6,7 @@ from sqlalchemy import delete
 
 from dev.demo.delivery_trails import seed_delivery_trails
 from dev.demo.network import TIME_ZONE, DemoNetwork
-from dev.demo.notifications import age_notifications
+from dev.demo.notifications import mark_old_notifications_read
 from dev.demo.orders import HISTORY_DAYS, seed_orders
 from dev.demo.routes import seed_routes
 from dev.demo.schemes import seed_schemes
@@ -32,7 +32,7 @@ def seed_demo_data(settings: StorageSettings) -> None:
         seed_visits(network, routes, now)
         seed_delivery_trails(network, now)
         seed_surveys(network, now)
-        age_notifications(session, now)
+        mark_old_notifications_read(session, now)
         # Every demo invite is already accepted.
         session.execute(delete(OutboxMessage))
     database.close()

@@ -23,6 +23,10 @@ def get_day_start(local_date: date, time_zone: str) -> datetime:
     return datetime.combine(local_date, time.min, ZoneInfo(time_zone))
 
 
+def get_day_end(local_date: date, time_zone: str) -> datetime:
+    return get_day_start(local_date + timedelta(days=1), time_zone)
+
+
 def resolve_device_time(instant: datetime | None) -> datetime:
     """Return a phone's timestamp, or the current time if it is missing or implausibly late."""
     now = get_current_time()

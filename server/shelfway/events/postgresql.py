@@ -1,10 +1,10 @@
 """Carries events between server processes through LISTEN and NOTIFY."""
 
-import logging
 import threading
 from collections.abc import Callable
 from typing import Any
 
+import structlog
 from pydantic import TypeAdapter
 from sqlalchemy import Connection, Engine, text
 from sqlalchemy.orm import Session
@@ -18,7 +18,7 @@ NOTIFY_STATEMENT = text(
     f"SELECT pg_notify('{CHANNEL}', payload) FROM unnest(CAST(:payloads AS text[])) AS payload"
 )
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger()
 
 
 def notify_listeners(session: Session, events: list[Event]) -> None:
@@ -57,7 +57,7 @@ class EventListener:
                 # Reading alone does not detect a connection that the network dropped.
                 connection.exec_driver_sql("SELECT 1")
         except Exception:
-            logger.exception("The LISTEN connection of channel %s failed", CHANNEL)
+            logger.exception("listen_connection_failed", channel=CHANNEL)
         finally:
             # A connection that still listens must not return to the pool.
             connection.invalidate()

@@ -125,8 +125,10 @@ def detect_unusual_days(aggregates: Aggregates) -> Iterator[Finding]:
 def detect_scheme_uplift(aggregates: Aggregates) -> Iterator[Finding]:
     for scheme in aggregates.schemes:
         sample = scheme.comparison
-        is_certain = is_significant(score_pairs(sample), test_count=len(aggregates.schemes))
-        if sample.change >= MIN_SEGMENT_CHANGE and is_certain:
+        is_significant_change = is_significant(
+            score_pairs(sample), test_count=len(aggregates.schemes)
+        )
+        if sample.change >= MIN_SEGMENT_CHANGE and is_significant_change:
             yield Finding(
                 FindingKind.SCHEME_UPLIFT,
                 money_at_stake=abs(scheme.value_change),

@@ -45,7 +45,7 @@ class SmtpMailSender:
                 hostname=settings.smtp_host,
                 port=settings.smtp_port,
                 username=settings.smtp_username,
-                password=reveal_secret(settings.smtp_password),
+                password=unwrap_secret(settings.smtp_password),
                 use_tls=settings.smtp_security == "tls",
                 start_tls=settings.smtp_security == "starttls",
                 timeout=SEND_TIMEOUT_SECONDS,
@@ -75,8 +75,8 @@ class HttpGatewaySmsSender:
 def create_sms_sender(settings: Settings) -> SmsSender | None:
     if settings.sms_gateway_url is None:
         return None
-    return HttpGatewaySmsSender(settings.sms_gateway_url, reveal_secret(settings.sms_gateway_token))
+    return HttpGatewaySmsSender(settings.sms_gateway_url, unwrap_secret(settings.sms_gateway_token))
 
 
-def reveal_secret(secret: SecretStr | None) -> str | None:
+def unwrap_secret(secret: SecretStr | None) -> str | None:
     return secret.get_secret_value() if secret else None

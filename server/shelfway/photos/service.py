@@ -110,5 +110,4 @@ def set_photo_url(
     session: Session, subject: PhotoSubject, record: SubjectRecord, url: str | None
 ) -> None:
     record.photo_url = url
-    if subject.publish_change:
-        subject.publish_change(session, record)
+    subject.publish_change(session, record)

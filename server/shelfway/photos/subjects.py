@@ -23,7 +23,7 @@ class PhotoSubject:
     select_visible: Callable[[ActiveMembership], Select[Any]]
     uploader_role: Role
     is_replaceable: bool
-    publish_change: Callable[[Session, Any], None] | None = None
+    publish_change: Callable[[Session, Any], None]
 
 
 PHOTO_SUBJECTS = {

@@ -133,7 +133,7 @@ def filter_by_name(statement: AnySelect, search: str) -> AnySelect:
 def list_overdue_retailers(
     session: Session, scope: ReportScope, query: PageQuery
 ) -> Page[schemas.OverdueRetailer]:
-    """List first the shops that became overdue last, which are the easiest to win back."""
+    """List first the shops that became overdue last, which are the easiest to recover."""
     statement = filter_by_name(dashboard.select_overdue_retailers(scope), query.search)
     sort_columns = (ReorderPattern.overdue_date, ReorderPattern.retailer_id)
     rows, next_cursor = fetch_page(session, statement, query, sort_columns, descending=True)

@@ -55,6 +55,11 @@ def apply_double_bridge(tour: list[int], generator: Random) -> tuple[list[int], 
     return tour[:b] + tour[d:] + tour[c:d] + tour[b:c], cut_nodes
 
 
+def list_nearest_nodes(distances: DistanceMatrix, node: int) -> list[int]:
+    other_nodes = (other for other in range(len(distances)) if other != node)
+    return sorted(other_nodes, key=distances[node].__getitem__)[:NEIGHBOR_COUNT]
+
+
 class LocalSearch:
     """Shortens `tour` by moves that join a node to one of its nearest neighbors.
 
@@ -63,12 +68,7 @@ class LocalSearch:
 
     def __init__(self, distances: DistanceMatrix) -> None:
         self.distances = distances
-        self.neighbors = [
-            sorted((other for other in range(len(row)) if other != node), key=row.__getitem__)[
-                :NEIGHBOR_COUNT
-            ]
-            for node, row in enumerate(distances)
-        ]
+        self.neighbors = [list_nearest_nodes(distances, node) for node in range(len(distances))]
 
     def set_tour(self, tour: list[int]) -> None:
         self.tour = tour

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from itertools import pairwise
 from uuid import UUID
 
@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session, aliased
 from shelfway.auth.models import User
 from shelfway.companies.models import Company
 from shelfway.companies.service import select_visible_companies
-from shelfway.core.clock import get_current_time, get_day_start, get_local_date
+from shelfway.core.clock import get_current_time, get_day_end, get_day_start, get_local_date
 from shelfway.core.distance import calculate_distance_m
 from shelfway.core.pagination import Page, PageQuery, fetch_page
 from shelfway.core.queries import get_one
@@ -74,7 +74,7 @@ def read_team_day(
     today = get_local_date(get_current_time(), time_zone)
     work_date = work_date or today
     start = get_day_start(work_date, time_zone)
-    end = get_day_start(work_date + timedelta(days=1), time_zone)
+    end = get_day_end(work_date, time_zone)
     pings = session.scalars(
         select(LocationPing)
         .where(LocationPing.membership_id == member.id)

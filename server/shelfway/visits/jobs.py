@@ -1,12 +1,12 @@
 """The scheduled jobs of sales days. A repeated run changes nothing."""
 
-from datetime import date, datetime, timedelta
+from datetime import date
 
 from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
 from shelfway.companies.models import Company
-from shelfway.core.clock import get_current_time, get_day_start, get_local_date
+from shelfway.core.clock import get_current_time, get_day_end, get_local_date
 from shelfway.memberships.models import Membership, MembershipStatus, Role
 from shelfway.retailers.models import CompanyRetailer
 from shelfway.sales_routes.models import RouteStop, SalesRoute
@@ -14,7 +14,7 @@ from shelfway.visits.events import publish_visit_event
 from shelfway.visits.models import PlannedStop, Visit, Workday
 
 
-def close_forgotten_work(session: Session) -> None:
+def auto_close_visits_and_workdays(session: Session) -> None:
     """Close each visit and workday that is still open at the end of its company's day."""
     now = get_current_time()
     for model, end_column in ((Visit, Visit.check_out_at), (Workday, Workday.ended_at)):
@@ -24,10 +24,6 @@ def close_forgotten_work(session: Session) -> None:
             if day_end <= now:
                 setattr(record, end_column.key, day_end)
                 publish_visit_event(session, record)
-
-
-def get_day_end(local_date: date, time_zone: str) -> datetime:
-    return get_day_start(local_date + timedelta(days=1), time_zone)
 
 
 def record_planned_stops(session: Session) -> None:

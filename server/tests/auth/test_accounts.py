@@ -1,9 +1,5 @@
-from datetime import timedelta
-
-import time_machine
-
-from shelfway.core.clock import get_current_time
 from tests.support.actors import expect_json
+from tests.support.clock import advance_time
 
 PHONE = "+919845012345"
 PASSWORD = "first-password"
@@ -27,9 +23,7 @@ def test_invite_to_an_added_phone_reaches_the_account(api, network):
     user = api.sign_in()
     add_contact(api, user, PHONE)
 
-    network.admin.create(
-        "/invites", {"identifier": PHONE, "role": "sales", "orgId": network.admin.org_id}
-    )
+    network.admin.create_invite("sales", identifier=PHONE)
 
     assert [item["status"] for item in user.list_items("/memberships")] == ["invited"]
 
@@ -57,7 +51,7 @@ def test_second_email_address_is_refused(api):
 def test_first_password_can_be_set_after_the_reset_window(api):
     user = api.sign_in()
 
-    with time_machine.travel(get_current_time() + timedelta(hours=1)):
+    with advance_time(hours=1):
         assert user.patch("/me", {"password": PASSWORD}).status_code == 200
 
 
@@ -66,7 +60,7 @@ def test_password_reset_is_refused_after_ten_minutes(api):
     first_session.patch("/me", {"password": PASSWORD})
     user = api.sign_in(first_session.identifier)
 
-    with time_machine.travel(get_current_time() + timedelta(minutes=10)):
+    with advance_time(minutes=10):
         assert user.patch("/me", {"password": "second-password"}).status_code == 422
 
 

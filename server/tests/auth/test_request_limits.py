@@ -1,11 +1,8 @@
-from datetime import timedelta
-
 import time_machine
 
-from shelfway.core.clock import get_current_time
+from tests.support.actors import COMPANY
+from tests.support.clock import advance_time
 from tests.support.servers import count_status_codes
-
-COMPANY = {"name": "Sunfield Foods", "currency": "INR", "timeZone": "Asia/Kolkata"}
 
 
 def create_companies(user, count):
@@ -26,7 +23,7 @@ def test_limit_ends_with_its_window(api):
     user = api.sign_in()
     create_companies(user, 31)
 
-    with time_machine.travel(get_current_time() + timedelta(minutes=15)):
+    with advance_time(minutes=15):
         assert create_companies(user, 1) == {201: 1}
 
 

@@ -1,17 +1,9 @@
-from datetime import timedelta
-
-import time_machine
-
 from shelfway.auth import passwords
-from shelfway.core.clock import get_current_time
 from shelfway.messaging.messenger import Messenger
 from tests.support.actors import expect_json
+from tests.support.clock import advance_time
 
 EMAIL = "owner@example.com"
-
-
-def advance_time(**duration):
-    return time_machine.travel(get_current_time() + timedelta(**duration))
 
 
 def test_identifier_case_does_not_matter(api):

@@ -8,7 +8,7 @@ from shelfway.companies.models import Company
 from shelfway.core.rate_limits import RateLimitCounter
 from tests.support.actors import generate_email
 from tests.support.servers import connect_actor, create_http_client, create_server
-from tests.support.smtp import wait_until
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture(scope="module")

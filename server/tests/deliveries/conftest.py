@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.deliveries import add_executive, send_out_order
+from tests.support.deliveries import add_executive, create_assigned_order
 
 
 @pytest.fixture
@@ -11,4 +11,4 @@ def executive(network):
 @pytest.fixture
 def order(network, executive):
     """Ten units of P-01, dispatched and assigned to `executive`."""
-    return send_out_order(network, executive)
+    return create_assigned_order(network, executive)

@@ -10,9 +10,9 @@ from tests.support.deliveries import (
     add_executive,
     build_delivery,
     build_failed_attempt,
+    create_assigned_order,
     get_order,
     post_assignment,
-    send_out_order,
 )
 
 
@@ -20,7 +20,7 @@ from tests.support.deliveries import (
 def order_with_free_units(network, executive):
     """Twenty-five units under buy 10, get 1."""
     network.add_scheme(type="bxgy", minQty=10, freeQty=1)
-    return send_out_order(network, executive, qty=25)
+    return create_assigned_order(network, executive, qty=25)
 
 
 def build_free_unit_delivery(order, qty, free_qty):
@@ -59,7 +59,7 @@ def test_refused_delivery_changes_nothing(network, executive, order):
 
 def test_short_delivery_prorates_the_net(network, executive):
     network.add_scheme(value="10")
-    order = send_out_order(network, executive, qty=10)
+    order = create_assigned_order(network, executive, qty=10)
 
     executive.create("/deliveries", build_delivery(order, 8, shortReason="Damaged"))
 

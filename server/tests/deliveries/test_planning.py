@@ -4,9 +4,9 @@ from tests.support.actors import expect_json
 from tests.support.deliveries import (
     add_executive,
     build_failed_attempt,
+    create_assigned_order,
     get_order,
     post_assignment,
-    send_out_order,
 )
 from tests.support.network import create_network
 
@@ -81,7 +81,7 @@ def test_failed_list_gives_the_reason(network, executive, order, accepted_order)
 
 
 def test_assigned_list_is_filtered_by_executive(network, executive, order):
-    send_out_order(network, add_executive(network))
+    create_assigned_order(network, add_executive(network))
 
     items = list_open_orders(network, state="assigned", deliveryUserId=executive.user_id)
 
@@ -89,8 +89,8 @@ def test_assigned_list_is_filtered_by_executive(network, executive, order):
 
 
 def test_overview_counts_orders_by_assignment_state(network, executive, order, accepted_order):
-    send_out_order(network, executive)
-    send_out_order(network, executive)
+    create_assigned_order(network, executive)
+    create_assigned_order(network, executive)
     executive.create("/deliveries/failed-attempts", build_failed_attempt(order))
 
     overview = get_overview(network)
@@ -105,8 +105,8 @@ def test_overview_counts_orders_by_assignment_state(network, executive, order, a
 def test_load_separates_waiting_stops_from_those_out(network, executive, order):
     delivery_id = get_order(executive, order)["deliveries"][0]["id"]
     executive.post("/deliveries/start", {"deliveryIds": [delivery_id]})
-    send_out_order(network, executive)
-    send_out_order(network, executive)
+    create_assigned_order(network, executive)
+    create_assigned_order(network, executive)
 
     [load] = get_overview(network)["executives"]
 

@@ -26,3 +26,16 @@ def test_another_company_of_the_distributor_cannot_read_the_photo(network, photo
 
 def test_another_executive_cannot_read_the_photo(network, photo_url):
     assert add_executive(network).get(photo_url).status_code == 404
+
+
+@pytest.mark.usefixtures("photo_url")
+def test_photo_cannot_be_replaced(executive, order):
+    delivery_id = order["deliveries"][0]["id"]
+
+    response = upload_photo(executive, subjectType="delivery", subjectId=delivery_id)
+
+    assert expect_json(response, 422)["code"] == "photo_locked"
+
+
+def test_photo_cannot_be_removed(executive, photo_url):
+    assert expect_json(executive.delete(photo_url), 422)["code"] == "photo_locked"

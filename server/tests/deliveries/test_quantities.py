@@ -1,18 +1,13 @@
-import json
-from pathlib import Path
-
 import pytest
 
 from shelfway.core.money import format_money, parse_money
 from shelfway.deliveries.quantities import calculate_delivered_net, calculate_earned_free_qty
-from tests.orders.test_pricing import build_terms
-
-VECTORS = json.loads((Path(__file__).parents[3] / "test/vectors/delivery.json").read_text())
+from tests.support.vectors import build_scheme_terms, load_vectors
 
 
-@pytest.mark.parametrize("case", VECTORS["cases"], ids=lambda case: case["name"])
+@pytest.mark.parametrize("case", load_vectors("delivery")["cases"], ids=lambda case: case["name"])
 def test_delivered_line_matches_shared_vector(case):
-    scheme = case["scheme"] and build_terms(0, case["scheme"])
+    scheme = case["scheme"] and build_scheme_terms(0, case["scheme"])
 
     free_qty = calculate_earned_free_qty(case["deliveredQty"], scheme)
     net = calculate_delivered_net(

@@ -2,12 +2,13 @@ from datetime import UTC, datetime, timedelta
 
 import time_machine
 
+from tests.support.clock import advance_time
 from tests.support.deliveries import (
     add_executive,
     build_delivery,
     build_failed_attempt,
+    create_assigned_order,
     post_assignment,
-    send_out_order,
 )
 
 
@@ -21,7 +22,7 @@ def start_run(executive):
 
 def test_stop_has_the_lines_and_scheme_needed_offline(network, executive):
     network.add_scheme(type="bxgy", minQty=10, freeQty=1)
-    send_out_order(network, executive, qty=25)
+    create_assigned_order(network, executive, qty=25)
 
     [[line]] = list_stop_values(executive, "lines")
 
@@ -45,10 +46,10 @@ def test_reassigned_stop_moves_to_the_new_executive(network, executive, order):
 
 
 def test_finished_stop_leaves_the_run_after_a_day(network, executive, order):
-    send_out_order(network, executive)
+    create_assigned_order(network, executive)
     executive.create("/deliveries", build_delivery(order))
 
-    with time_machine.travel(datetime.now(UTC) + timedelta(hours=25)):
+    with advance_time(hours=25):
         assert list_stop_values(executive, "orderNumber") == ["SF-000002"]
 
 
@@ -86,7 +87,7 @@ def test_starting_the_stop_of_a_colleague_returns_404(network, executive, order)
 
 
 def test_sequence_sets_each_position(network, executive, order):
-    send_out_order(network, executive)
+    create_assigned_order(network, executive)
 
     executive.put("/deliveries/sequence", {"deliveryIds": list_stop_values(executive, "id")[::-1]})
 
@@ -94,9 +95,9 @@ def test_sequence_sets_each_position(network, executive, order):
 
 
 def test_history_lists_the_latest_result_first(network, executive, order):
-    executive.create("/deliveries", build_delivery(send_out_order(network, executive)))
+    executive.create("/deliveries", build_delivery(create_assigned_order(network, executive)))
     executive.create("/deliveries/failed-attempts", build_failed_attempt(order))
-    send_out_order(network, executive)
+    create_assigned_order(network, executive)
 
     history = executive.list_items("/deliveries", status=["delivered", "failed"])
 

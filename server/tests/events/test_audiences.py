@@ -2,7 +2,7 @@ from dataclasses import replace
 
 import pytest
 
-from tests.support.deliveries import add_executive, post_assignment, send_out_order
+from tests.support.deliveries import add_executive, create_assigned_order, post_assignment
 from tests.support.field import create_sales_team
 from tests.support.network import Network, create_network
 from tests.support.photos import upload_photo
@@ -53,7 +53,7 @@ def test_staff_receive_no_order_of_others(api, network, role, inviter):
 
 def test_previous_executive_receives_a_reassignment(network):
     executive, colleague = add_executive(network), add_executive(network)
-    order = send_out_order(network, executive)
+    order = create_assigned_order(network, executive)
 
     ids = collect_events(executive, lambda: post_assignment(network, order, colleague), "order")
 

@@ -9,7 +9,7 @@ from sqlalchemy import func, select
 from shelfway.orders.models import Order, OrderLine
 from shelfway.reports.models import DailySales
 from tests.support.servers import connect_actor, create_server
-from tests.support.smtp import wait_until
+from tests.support.waiting import wait_until
 
 KILL_COUNT = 20
 CLIENT_COUNT = 8

@@ -27,9 +27,7 @@ def smtp_port(app, admin, override_settings, override_state):
 
 
 def test_invite_is_delivered_once_after_smtp_returns(app, database, admin, smtp_port):
-    admin.create(
-        "/invites", {"identifier": "rep@example.com", "role": "sales", "orgId": admin.org_id}
-    )
+    admin.create_invite("sales", identifier="rep@example.com")
     send_due_messages(database, app.state.messenger)
 
     with run_smtp_server(smtp_port) as recipients:

@@ -20,7 +20,8 @@ from tests.support.actors import generate_email
 from tests.support.databases import delete_all_rows
 from tests.support.server_process import find_free_port
 from tests.support.servers import count_status_codes, create_http_client, create_server
-from tests.support.smtp import WAIT_TIMEOUT_SECONDS, run_smtp_server, wait_until
+from tests.support.smtp import run_smtp_server
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 
 pytestmark = pytest.mark.skipif(
     not os.environ.get("DATABASE_URL", "").startswith("postgresql"),
@@ -147,7 +148,7 @@ def test_each_invite_is_mailed_once(clients, api, database, mail_recipients):
             return session.scalar(select(OutboxMessage.id)) is None
 
     for email in emails:
-        admin.create("/invites", {"identifier": email, "role": "sales", "orgId": admin.org_id})
+        admin.create_invite("sales", identifier=email)
     wait_until(is_outbox_empty)
 
     assert [mail_recipients.count(email) for email in emails] == [1] * 30

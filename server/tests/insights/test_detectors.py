@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-import time_machine
 
 from benchmarks.insights import analyze_company, list_alarms, list_expected_alarms
 from benchmarks.simulated_company import Problem, SimulatedCompany
@@ -15,7 +14,7 @@ from shelfway.insights.significance import (
     summarize_pairs,
 )
 from tests.support.actors import expect_json
-from tests.support.deliveries import add_executive, build_delivery, send_out_order
+from tests.support.deliveries import add_executive, build_delivery, create_assigned_order
 from tests.support.reports import list_placeholders, place_orders, post_insight
 
 SEED = 1
@@ -27,19 +26,18 @@ def get_item(network, kind):
 
 
 @pytest.fixture
-def scheme_network(network):
+def scheme_network(network, clock):
     """Two orders a day of 5 units for a week, then of 10 units at 10% off for a week."""
     network.add_scheme(name="Oil festival", startDate="2027-01-11")
-    with time_machine.travel("2027-01-04T12:00:00Z") as clock:
-        for qty in [5] * 7 + [10] * 7:
-            network.place_order(qty)
-            network.place_order(qty)
-            clock.shift(timedelta(days=1))
-        yield network
+    for qty in [5] * 7 + [10] * 7:
+        network.place_order(qty)
+        network.place_order(qty)
+        clock.shift(timedelta(days=1))
+    return network
 
 
 @pytest.mark.parametrize("problem", Problem, ids=lambda problem: problem.name)
-def test_severe_planted_problem_is_found(problem):
+def test_severe_injected_problem_is_detected(problem):
     company = SimulatedCompany(SEED, problem, severity=1)
 
     assert list_alarms(company) & list_expected_alarms(company)
@@ -93,7 +91,7 @@ def test_forecast_is_the_mean_of_the_last_whole_weeks(scheme_network):
 def test_only_distributor_is_compared_with_the_normal_fill_rate(network):
     executive = add_executive(network)
     for _ in range(6):
-        order = send_out_order(network, executive, qty=10)
+        order = create_assigned_order(network, executive, qty=10)
         executive.create("/deliveries", build_delivery(order, 6, shortReason="Out of stock"))
     place_orders(network, 14)
 

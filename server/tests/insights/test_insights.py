@@ -7,9 +7,9 @@ from shelfway.insights.engine import generate_findings
 from shelfway.insights.findings import Finding, FindingKind
 from shelfway.insights.rendering import load_texts
 from tests.support.actors import expect_json
-from tests.support.deliveries import add_executive, build_delivery, send_out_order
+from tests.support.deliveries import add_executive, build_delivery, create_assigned_order
 from tests.support.field import build_survey, create_sales_team
-from tests.support.reports import add_shop, list_placeholders, place_orders, post_insight
+from tests.support.reports import list_placeholders, place_orders, post_insight
 
 
 @pytest.mark.parametrize("order_count", [5, 19])
@@ -70,7 +70,7 @@ def test_finding_links_to_its_report_for_the_period(network):
 def test_finding_on_a_subarea_names_the_area_of_its_report(network, monkeypatch):
     north_id = network.admin.create("/areas", {"name": "North"})["id"]
     hills_id = network.admin.create("/areas", {"name": "Hills", "parentId": north_id})["id"]
-    place_orders(add_shop(network, areaId=hills_id), 20)
+    place_orders(network.add_retailer(areaId=hills_id), 20)
     monkeypatch.setattr(
         service,
         "generate_findings",
@@ -132,7 +132,7 @@ def test_no_name_or_phone_number_reaches_either_engine(api, network, chat_server
     team, executive = create_sales_team(network), add_executive(network)
     team.sales.patch("/me", {"name": "Route Seller"})
     team.check_in()
-    executive.create("/deliveries", build_delivery(send_out_order(network, executive)))
+    executive.create("/deliveries", build_delivery(create_assigned_order(network, executive)))
     scout = api.add_member(network.admin, "scout")
     scout.create("/surveys", build_survey())
     scout.create("/surveys", build_survey(surveyedAt="2026-12-01T12:00:00Z"))

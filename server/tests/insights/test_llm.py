@@ -17,6 +17,10 @@ def build_reply(detail="20 orders from 2026-12-06 came to ₹12,000.", item_coun
     return json.dumps({"items": [item] * item_count})
 
 
+def build_completion(content):
+    return {"choices": [{"message": {"content": content}}]}
+
+
 @pytest.fixture(autouse=True)
 def orders(network):
     return place_orders(network, 20)
@@ -27,7 +31,7 @@ def generate_insight(network):
 
 
 def test_model_writes_the_findings_and_names_replace_its_labels(network, chat_server):
-    chat_server.content = build_reply()
+    chat_server.response_body = build_completion(build_reply())
 
     insight = generate_insight(network)
 
@@ -50,7 +54,7 @@ def test_request_names_the_model_and_the_language_of_the_user(network, chat_serv
 
 
 def test_reader_of_another_language_gets_the_built_in_findings(network, chat_server):
-    chat_server.content = build_reply()
+    chat_server.response_body = build_completion(build_reply())
     generate_insight(network)
 
     assert network.admin.list_items("/insights", locale="hi")[0]["engine"] == "built_in"
@@ -69,19 +73,20 @@ def test_reader_of_another_language_gets_the_built_in_findings(network, chat_ser
     ],
 )
 def test_unusable_reply_falls_back_to_the_built_in_engine(network, chat_server, content):
-    chat_server.content = content
+    chat_server.response_body = build_completion(content)
 
     assert generate_insight(network)["engine"] == "built_in"
 
 
 def test_server_error_falls_back_to_the_built_in_engine(network, chat_server):
-    chat_server.content, chat_server.status_code = build_reply(), 500
+    chat_server.response_body = build_completion(build_reply())
+    chat_server.status_code = 500
 
     assert generate_insight(network)["engine"] == "built_in"
 
 
 def test_late_reply_falls_back_to_the_built_in_engine(network, chat_server, override_settings):
-    chat_server.content = build_reply()
+    chat_server.response_body = build_completion(build_reply())
     chat_server.may_reply.clear()
     override_settings(insights_llm_timeout_seconds=0.2)
 

@@ -5,13 +5,12 @@ import pytest
 
 from shelfway.messaging.errors import MessageNotSentError
 from shelfway.messaging.senders import HttpGatewaySmsSender
-from tests.support.chat_server import FakeChatServer
+from tests.support.http_stub import StubHttpServer
 
 
 @pytest.fixture
 def gateway():
-    """Any loopback server that records a POST body serves as the gateway."""
-    server = FakeChatServer()
+    server = StubHttpServer()
     yield server
     server.stop()
 

@@ -1,14 +1,12 @@
-from datetime import timedelta
 from uuid import UUID
 
 import pytest
-import time_machine
 
-from shelfway.core.clock import get_current_time
 from shelfway.memberships.models import Membership, MembershipStatus
 from shelfway.notifications import service
 from tests.support.actors import expect_json
-from tests.support.deliveries import add_executive, build_failed_attempt, send_out_order
+from tests.support.clock import advance_time
+from tests.support.deliveries import add_executive, build_failed_attempt, create_assigned_order
 from tests.support.field import create_sales_team
 
 
@@ -90,7 +88,7 @@ def test_sales_executive_is_notified_of_an_order_they_booked(network):
 def test_only_the_assigned_executive_is_notified(network):
     executive, colleague = add_executive(network), add_executive(network)
 
-    send_out_order(network, executive)
+    create_assigned_order(network, executive)
 
     assert list_statuses(executive) == [("delivery_assigned", "dispatched")]
     assert list_statuses(colleague) == []
@@ -98,7 +96,7 @@ def test_only_the_assigned_executive_is_notified(network):
 
 def test_distributor_is_notified_of_a_failed_attempt(network):
     executive = add_executive(network)
-    order = send_out_order(network, executive)
+    order = create_assigned_order(network, executive)
 
     executive.create("/deliveries/failed-attempts", build_failed_attempt(order))
 
@@ -114,9 +112,7 @@ def test_admin_is_not_notified_of_orders(network):
 def test_existing_user_is_notified_of_an_invite(api):
     user, admin = api.sign_in(), api.create_admin()
 
-    admin.create(
-        "/invites", {"identifier": user.identifier, "role": "scout", "orgId": admin.org_id}
-    )
+    admin.create_invite("scout", identifier=user.identifier)
 
     [item] = user.list_items("/notifications")
     assert (item["type"], item["orgName"]) == ("invite_received", "Sunfield Foods")
@@ -197,7 +193,7 @@ def test_notifications_are_kept_for_30_days(database, network, age_days, expecte
     network.place_order()
 
     with (
-        time_machine.travel(get_current_time() + timedelta(days=age_days)),
+        advance_time(days=age_days),
         database.begin_write() as session,
     ):
         service.delete_old_notifications(session)

@@ -1,29 +1,13 @@
-import json
-from pathlib import Path
-from uuid import UUID
-
 import pytest
 
 from shelfway.core.money import format_money, parse_money
-from shelfway.orders.pricing import SchemeTerms, calculate_line_price
-from shelfway.schemes.models import SchemeType
-
-VECTORS = json.loads((Path(__file__).parents[3] / "test/vectors/pricing.json").read_text())
+from shelfway.orders.pricing import calculate_line_price
+from tests.support.vectors import build_scheme_terms, load_vectors
 
 
-def build_terms(index, scheme):
-    return SchemeTerms(
-        id=UUID(int=index),
-        type=SchemeType(scheme["type"]),
-        min_qty=scheme["minQty"],
-        value=parse_money(scheme["value"]) if "value" in scheme else None,
-        free_qty=scheme.get("freeQty"),
-    )
-
-
-@pytest.mark.parametrize("case", VECTORS["cases"], ids=lambda case: case["name"])
+@pytest.mark.parametrize("case", load_vectors("pricing")["cases"], ids=lambda case: case["name"])
 def test_line_price_matches_shared_vector(case):
-    schemes = [build_terms(index, scheme) for index, scheme in enumerate(case["schemes"])]
+    schemes = [build_scheme_terms(index, scheme) for index, scheme in enumerate(case["schemes"])]
 
     price = calculate_line_price(
         qty=case["qty"], unit_price=parse_money(case["unitPrice"]), schemes=schemes

@@ -10,6 +10,7 @@ from tests.support.deliveries import (
     build_failed_attempt,
     get_order,
 )
+from tests.support.field import create_sales_team
 
 STEPS_BY_STATUS = {
     "submitted": [],
@@ -63,23 +64,14 @@ class Scenario:
             assert self.request_action(step, step_actors.get(step, network.distributor)).is_success
 
     def create_actor(self, role):
-        admin = self.network.admin
-        if role == "delivery":
-            return self.executive
-        if role == "scout":
-            return self.network.api.add_member(admin, role)
-        if role != "sales":
-            return getattr(self.network, role)
-        sales = self.network.api.add_member(admin, role)
-        route = {
-            "name": "Market Road",
-            "areaId": admin.list_items("/areas")[0]["id"],
-            "salesUserId": sales.user_id,
-            "weekdays": [1],
-            "retailerIds": [self.network.retailer.org_id],
-        }
-        admin.create("/routes", route)
-        return sales
+        match role:
+            case "delivery":
+                return self.executive
+            case "scout":
+                return self.network.api.add_member(self.network.admin, role)
+            case "sales":
+                return create_sales_team(self.network).sales
+        return getattr(self.network, role)
 
     def request_action(self, action, actor):
         order, path = self.order, f"/orders/{self.order['id']}"

@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from tests.support.actors import expect_json
-from tests.support.deliveries import build_delivery, send_out_order
-from tests.support.reports import add_shop, get_dashboard, place_accepted_order
+from tests.support.deliveries import build_delivery, create_assigned_order
+from tests.support.reports import get_dashboard, place_accepted_order
 
 
 def get_attention(network):
@@ -12,7 +12,7 @@ def get_attention(network):
 
 
 def deliver_order(network, executive, delivered_qty):
-    order = send_out_order(network, executive, qty=10)
+    order = create_assigned_order(network, executive, qty=10)
     executive.create("/deliveries", build_delivery(order, delivered_qty, shortReason="Damaged"))
 
 
@@ -84,7 +84,7 @@ def test_submitted_order_is_not_coverage(network):
 
 
 def test_regression_13_dispatch_does_not_lower_coverage(network):
-    add_shop(network)
+    network.add_retailer()
     order = place_accepted_order(network)
     accepted_coverage = get_dashboard(network)["coverage"]
 
@@ -94,7 +94,7 @@ def test_regression_13_dispatch_does_not_lower_coverage(network):
 
 
 def test_deactivated_shop_leaves_both_terms_of_coverage(network):
-    add_shop(network)
+    network.add_retailer()
     place_accepted_order(network)
 
     network.admin.patch(f"/retailers/{network.retailer.org_id}", {"active": False})
@@ -147,7 +147,7 @@ def test_overdue_list_gives_the_last_order_and_the_interval(regular_shop, clock)
 
 
 def test_overdue_list_continues_on_the_next_page(network, clock):
-    shops = [network, add_shop(network, name="City Mart")]
+    shops = [network, network.add_retailer(name="City Mart")]
     for _ in range(4):
         for shop in shops:
             place_accepted_order(shop)

@@ -1,8 +1,6 @@
 import pytest
 
-from tests.support.bodies import build_product
-from tests.support.network import Network
-from tests.support.reports import add_shop, get_dashboard, get_report, list_cells, list_csv_lines
+from tests.support.reports import get_dashboard, get_report, list_cells, list_csv_lines
 
 SALES_REPORTS = [
     "sales-by-product",
@@ -24,17 +22,13 @@ def competitor(network):
 
 
 @pytest.fixture
-def dollar_company(api, network):
+def dollar_company(network):
     """A second company of the distributor, with an order of USD 50.00 beside INR 600.00."""
-    admin = api.create_admin(name="Zenith", currency="USD", timeZone="America/Los_Angeles")
-    admin.create(
-        "/distributors/links",
-        {"code": network.distributor.create("/distributors/link-codes")["code"]},
-    )
-    product_id = admin.create("/products", build_product(basePrice="10"))["id"]
-    Network(api, admin, network.distributor, network.retailer, product_id).place_order()
+    company = network.add_competitor(name="Zenith", currency="USD", timeZone="America/Los_Angeles")
+    company.admin.patch(f"/products/{company.product_id}", {"basePrice": "10"})
+    company.place_order()
     network.place_order()
-    return admin
+    return company.admin
 
 
 def test_regression_12_dashboard_counts_one_company(network, competitor):
@@ -99,7 +93,7 @@ def test_distributor_report_uses_the_day_of_the_chosen_company(network, dollar_c
 
 def test_distributor_report_leaves_out_other_distributors(network):
     other_id = network.admin.create("/distributors", {"name": "Eastern Agencies"})["id"]
-    add_shop(network, distributorIds=[other_id]).place_order(distributorId=other_id)
+    network.add_retailer(distributorIds=[other_id]).place_order(distributorId=other_id)
 
     report = get_report(network.distributor, "sales-by-product")
 

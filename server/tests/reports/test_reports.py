@@ -3,10 +3,9 @@ import pytest
 from shelfway.reports.schemas import ReportName
 from shelfway.visits.jobs import record_planned_stops
 from tests.support.actors import expect_json
-from tests.support.deliveries import build_delivery, send_out_order
+from tests.support.deliveries import build_delivery, create_assigned_order
 from tests.support.field import build_check_out, build_survey, create_sales_team
 from tests.support.reports import (
-    add_shop,
     get_report,
     list_cells,
     list_csv_lines,
@@ -19,8 +18,8 @@ def north_id(network):
     """The area North, with a shop that ordered 120.00, and its subarea Hills with 240.00."""
     north_id = network.admin.create("/areas", {"name": "North"})["id"]
     hills_id = network.admin.create("/areas", {"name": "Hills", "parentId": north_id})["id"]
-    place_accepted_order(add_shop(network, name="North Mart", areaId=north_id), qty=1)
-    add_shop(network, name="Hill Mart", areaId=hills_id).place_order(qty=2)
+    place_accepted_order(network.add_retailer(name="North Mart", areaId=north_id), qty=1)
+    network.add_retailer(name="Hill Mart", areaId=hills_id).place_order(qty=2)
     return north_id
 
 
@@ -78,7 +77,7 @@ def test_orders_of_retailers_have_their_own_salesperson_row(network):
 
 
 def test_wholly_undelivered_order_has_its_own_status_row(network, executive):
-    order = send_out_order(network, executive)
+    order = create_assigned_order(network, executive)
     executive.create("/deliveries", build_delivery(order, 0, shortReason="Refused"))
 
     cells = list_cells(network.admin, "order-status", "status", "orderCount", "isInTotals")
@@ -95,7 +94,7 @@ def test_uncovered_shops_can_leave_out_subareas(network, north_id):
 
 
 def test_distributor_reads_coverage_by_category(network):
-    add_shop(network, category="bakery")
+    network.add_retailer(category="bakery")
     place_accepted_order(network)
 
     cells = list_cells(network.distributor, "coverage", "name", "coverage")
@@ -104,7 +103,7 @@ def test_distributor_reads_coverage_by_category(network):
 
 
 def test_distributor_lists_the_uncovered_shops_of_a_category(network):
-    add_shop(network, name="Sunrise Bakery", category="bakery")
+    network.add_retailer(name="Sunrise Bakery", category="bakery")
 
     assert list_uncovered_names(network.distributor, category="bakery") == ["Sunrise Bakery"]
 
@@ -119,7 +118,7 @@ def test_distant_check_in_lowers_compliance(network):
 
 def test_second_visit_to_a_planned_stop_counts_once(network, database):
     team = create_sales_team(network)
-    retailer_ids = [team.retailer_id, add_shop(network).retailer.org_id]
+    retailer_ids = [team.retailer_id, network.add_retailer().retailer.org_id]
     network.admin.patch(f"/routes/{team.route_id}", {"retailerIds": retailer_ids})
     with database.begin_write() as session:
         record_planned_stops(session)
@@ -205,14 +204,20 @@ def test_uncovered_shops_csv_of_a_distributor_has_no_area_column(network):
 
 
 def test_uncovered_shops_csv_ignores_the_page_limit(network):
-    add_shop(network)
+    network.add_retailer()
 
     assert len(list_csv_lines(network.admin, "coverage/uncovered-retailers", limit=1)) == 3
 
 
-def test_regression_14_formula_name_is_escaped_in_csv_only(network):
+def test_regression_14_formula_name_is_escaped_in_csv(network):
     network.admin.patch(f"/products/{network.product_id}", {"name": "=1+1"})
     network.place_order()
 
     assert list_csv_lines(network.admin, "sales-by-product")[1] == "'=1+1,P-01,5,600.00"
+
+
+def test_regression_14_formula_name_is_unchanged_in_json(network):
+    network.admin.patch(f"/products/{network.product_id}", {"name": "=1+1"})
+    network.place_order()
+
     assert list_cells(network.admin, "sales-by-product", "name") == [("=1+1",)]

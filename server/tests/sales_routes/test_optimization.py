@@ -3,7 +3,7 @@ from tests.support.actors import expect_json
 from tests.support.bodies import build_retailer
 
 
-def add_shop(admin, lat, lng):
+def create_retailer_at(admin, lat, lng):
     return admin.create("/retailers", build_retailer(lat=lat, lng=lng))["id"]
 
 
@@ -13,7 +13,7 @@ def request_optimization(actor, retailer_ids):
 
 def test_crossing_route_is_shortened(network):
     corners = [(0, 0), (0.01, 0.01), (0, 0.01), (0.01, 0)]
-    retailer_ids = [add_shop(network.admin, lat, lng) for lat, lng in corners]
+    retailer_ids = [create_retailer_at(network.admin, lat, lng) for lat, lng in corners]
 
     result = expect_json(request_optimization(network.admin, retailer_ids))
 
@@ -21,7 +21,7 @@ def test_crossing_route_is_shortened(network):
 
 
 def test_shop_without_a_pin_goes_last(network):
-    unpinned_id = add_shop(network.admin, None, None)
+    unpinned_id = create_retailer_at(network.admin, None, None)
 
     response = request_optimization(network.admin, [unpinned_id, network.retailer.org_id])
 
@@ -33,7 +33,7 @@ def test_empty_route_has_no_length():
 
 
 def test_shop_of_another_company_is_not_found(network):
-    other_id = add_shop(network.api.create_admin(), 0, 0)
+    other_id = create_retailer_at(network.api.create_admin(), 0, 0)
 
     assert request_optimization(network.admin, [other_id]).status_code == 404
 

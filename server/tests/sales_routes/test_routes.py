@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.actors import expect_json
-from tests.support.bodies import build_retailer
+from tests.support.bodies import build_retailer, build_route
 
 
 @pytest.fixture
@@ -11,12 +11,7 @@ def sales(network):
 
 @pytest.fixture
 def route_body(network, sales):
-    return {
-        "name": "Market Road",
-        "salesUserId": sales.user_id,
-        "weekdays": [4, 1],
-        "retailerIds": [network.retailer.org_id],
-    }
+    return build_route(sales.user_id, [network.retailer.org_id], weekdays=[4, 1])
 
 
 def test_route_lists_the_names_and_pins_of_its_stops(network, route_body):

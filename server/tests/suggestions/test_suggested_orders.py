@@ -1,7 +1,7 @@
 import time_machine
 
 from tests.support.actors import expect_json
-from tests.support.bodies import build_retailer
+from tests.support.field import create_sales_team
 from tests.support.network import create_network
 
 
@@ -14,12 +14,6 @@ def list_suggestions(network, actor=None, retailer_id=None):
 
 def describe_items(items):
     return [(item["productId"], item["qty"], item["reason"]) for item in items]
-
-
-def add_shop(network, **overrides):
-    body = build_retailer(distributorIds=[network.distributor.org_id], **overrides)
-    shop = network.admin.create("/retailers", body)
-    return network.api.add_member(network.admin, "retailer", shop["id"])
 
 
 def test_usual_order_has_the_quantity_and_a_reason(network):
@@ -70,11 +64,11 @@ def test_admin_gets_no_product_of_another_company(network):
 def test_new_shop_gets_one_case_of_the_best_sellers_of_its_area(network):
     area_id = network.admin.create("/areas", {"name": "North"})["id"]
     tea_id = network.add_product(name="Assam Tea", packSize=24)["id"]
-    neighbor = add_shop(network, areaId=area_id)
+    neighbor = network.add_retailer(areaId=area_id).retailer
     lines = [{"productId": tea_id, "qty": 7}]
     neighbor.create("/orders", network.build_order(retailerId=neighbor.org_id, lines=lines))
     network.place_order()
-    new_shop = add_shop(network, areaId=area_id)
+    new_shop = network.add_retailer(areaId=area_id).retailer
 
     items = list_suggestions(network, new_shop, new_shop.org_id)
 
@@ -83,7 +77,9 @@ def test_new_shop_gets_one_case_of_the_best_sellers_of_its_area(network):
 
 def test_new_shop_in_an_area_without_orders_gets_the_overall_best_sellers(network):
     network.place_order()
-    new_shop = add_shop(network, areaId=network.admin.create("/areas", {"name": "North"})["id"])
+    new_shop = network.add_retailer(
+        areaId=network.admin.create("/areas", {"name": "North"})["id"]
+    ).retailer
 
     items = list_suggestions(network, new_shop, new_shop.org_id)
 
@@ -91,7 +87,7 @@ def test_new_shop_in_an_area_without_orders_gets_the_overall_best_sellers(networ
 
 
 def test_shop_cannot_read_the_suggestions_of_another_shop(network):
-    response = add_shop(network).get(
+    response = network.add_retailer().retailer.get(
         f"/retailers/{network.retailer.org_id}/suggested-order",
         params={"distributorId": network.distributor.org_id},
     )
@@ -143,19 +139,16 @@ def query_habits(network, actor, retailer_ids):
 
 def test_query_returns_the_habits_of_each_shop(network):
     network.place_order(qty=5)
-    retailer_ids = [network.retailer.org_id, add_shop(network).org_id]
+    retailer_ids = [network.retailer.org_id, network.add_retailer().retailer.org_id]
 
     assert query_habits(network, network.admin, retailer_ids) == ["600.00", None]
 
 
 def test_sales_user_gets_no_habits_from_orders_of_others(network):
     network.place_order()
-    sales = network.api.add_member(network.admin, "sales")
-    retailer_ids = [network.retailer.org_id]
-    route = {"name": "A", "salesUserId": sales.user_id, "weekdays": [1]}
-    network.admin.create("/routes", route | {"retailerIds": retailer_ids})
+    sales = create_sales_team(network).sales
 
-    assert query_habits(network, sales, retailer_ids) == [None]
+    assert query_habits(network, sales, [network.retailer.org_id]) == [None]
 
 
 def test_product_is_due_by_the_date_in_the_company_time_zone(api):

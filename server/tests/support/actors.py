@@ -3,6 +3,8 @@ from dataclasses import dataclass, replace
 from functools import partialmethod
 from itertools import count
 
+COMPANY = {"name": "Sunfield Foods", "currency": "INR", "timeZone": "Asia/Kolkata"}
+
 sequence = count(1)
 
 
@@ -44,6 +46,13 @@ class Actor:
     def list_items(self, path, **params):
         return expect_json(self.get(path, params=params))["items"]
 
+    def post_invite(self, role, org_id=None, identifier="new@example.com"):
+        body = {"identifier": identifier, "role": role, "orgId": org_id or self.org_id}
+        return self.post("/invites", body)
+
+    def create_invite(self, role, org_id=None, identifier="new@example.com"):
+        return expect_json(self.post_invite(role, org_id, identifier), 201)
+
 
 @dataclass(frozen=True)
 class Api:
@@ -66,14 +75,11 @@ class Api:
 
     def create_admin(self, **overrides):
         user = self.sign_in()
-        body = {"name": "Sunfield Foods", "currency": "INR", "timeZone": "Asia/Kolkata"}
-        company = user.create("/companies", body | overrides)
+        company = user.create("/companies", COMPANY | overrides)
         return replace(user, membership_id=company["membershipId"], org_id=company["id"])
 
     def add_member(self, inviter, role, org_id=None, user=None):
         user = user or self.sign_in()
-        org_id = org_id or inviter.org_id
-        body = {"identifier": user.identifier, "role": role, "orgId": org_id}
-        invite = inviter.create("/invites", body)
+        invite = inviter.create_invite(role, org_id, user.identifier)
         membership = expect_json(user.post(f"/memberships/{invite['id']}/accept"))
-        return replace(user, membership_id=membership["id"], org_id=org_id)
+        return replace(user, membership_id=membership["id"], org_id=membership["orgId"])

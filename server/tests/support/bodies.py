@@ -35,3 +35,12 @@ def build_scheme(product_id, **overrides):
         "startDate": "2020-01-01",
         "endDate": "2099-12-31",
     } | overrides
+
+
+def build_route(sales_user_id, retailer_ids, **overrides):
+    return {
+        "name": "Market Road",
+        "salesUserId": sales_user_id,
+        "weekdays": [1],
+        "retailerIds": retailer_ids,
+    } | overrides

@@ -12,7 +12,7 @@ def post_assignment(network, order, executive):
     return network.distributor.post(f"/orders/{order['id']}/assign", body)
 
 
-def send_out_order(network, executive, qty=10, **overrides):
+def create_assigned_order(network, executive, qty=10, **overrides):
     """Return a new order that is dispatched and assigned to `executive`."""
     order = network.advance_order(network.place_order(qty, **overrides), "accept", "dispatch")
     return expect_json(post_assignment(network, order, executive))

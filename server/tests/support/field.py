@@ -38,16 +38,7 @@ class SalesTeam:
 
 def create_sales_team(network):
     sales = network.api.add_member(network.admin, "sales")
-    route = network.admin.create(
-        "/routes",
-        {
-            "name": "Market Road",
-            "salesUserId": sales.user_id,
-            "weekdays": [1],
-            "retailerIds": [network.retailer.org_id],
-        },
-    )
-    return SalesTeam(network, sales, route["id"])
+    return SalesTeam(network, sales, network.add_route(sales)["id"])
 
 
 def build_check_out(visit, **overrides):

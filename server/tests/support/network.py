@@ -1,8 +1,8 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import uuid4
 
 from tests.support.actors import Actor, Api, expect_json
-from tests.support.bodies import build_product, build_retailer, build_scheme
+from tests.support.bodies import build_product, build_retailer, build_route, build_scheme
 
 
 @dataclass(frozen=True)
@@ -21,6 +21,16 @@ class Network:
     def add_scheme(self, **overrides):
         return self.admin.create("/schemes", build_scheme(self.product_id, **overrides))
 
+    def add_retailer(self, **overrides):
+        """Return the network as seen from a new shop of its distributor."""
+        body = build_retailer(distributorIds=[self.distributor.org_id]) | overrides
+        retailer_id = self.admin.create("/retailers", body)["id"]
+        return replace(self, retailer=self.api.add_member(self.admin, "retailer", retailer_id))
+
+    def add_route(self, sales, **overrides):
+        body = build_route(sales.user_id, [self.retailer.org_id], **overrides)
+        return self.admin.create("/routes", body)
+
     def build_order(self, qty=5, **overrides):
         return {
             "clientId": str(uuid4()),
@@ -32,9 +42,9 @@ class Network:
     def place_order(self, qty=5, **overrides):
         return self.retailer.create("/orders", self.build_order(qty, **overrides))
 
-    def add_competitor(self):
+    def add_competitor(self, **overrides):
         """Return the network of a second company that shares the distributor and the shop."""
-        admin = self.api.create_admin(name="Brightline Home Care")
+        admin = self.api.create_admin(**{"name": "Brightline Home Care"} | overrides)
         code = self.distributor.create("/distributors/link-codes")["code"]
         admin.create("/distributors/links", {"code": code})
         product = admin.create("/products", build_product(name="Floor Cleaner", basePrice="200"))

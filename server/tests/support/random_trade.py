@@ -6,7 +6,6 @@ from datetime import UTC, datetime, timedelta
 
 from tests.support.actors import expect_json
 from tests.support.deliveries import add_executive, build_delivery, post_assignment
-from tests.support.reports import add_shop
 
 OPEN_STATUSES = {"submitted", "accepted", "dispatched"}
 
@@ -24,22 +23,13 @@ class RandomTrade:
         }
         area_ids = [admin.create("/areas", {"name": name})["id"] for name in ("North", "South")]
         self.shops = [
-            add_shop(
-                network, areaId=area_ids[index % 2], distributorIds=list(self.distributors)
+            network.add_retailer(
+                areaId=area_ids[index % 2], distributorIds=list(self.distributors)
             ).retailer
             for index in range(6)
         ]
         self.sales = api.add_member(admin, "sales")
-        stop_ids = [shop.org_id for shop in self.shops]
-        admin.create(
-            "/routes",
-            {
-                "name": "All",
-                "salesUserId": self.sales.user_id,
-                "weekdays": [1],
-                "retailerIds": stop_ids,
-            },
-        )
+        network.add_route(self.sales, retailerIds=[shop.org_id for shop in self.shops])
         self.product_ids = [
             network.product_id,
             *(network.add_product(basePrice=price)["id"] for price in ("33.33", "7.05")),

@@ -1,8 +1,6 @@
-from dataclasses import replace
 from string import Formatter
 
 from tests.support.actors import expect_json
-from tests.support.bodies import build_retailer
 
 
 def get_dashboard(network, period="30d"):
@@ -24,13 +22,6 @@ def list_csv_lines(actor, name, **params):
     response = actor.get(f"/reports/{name}", params={"format": "csv", **params})
     assert response.status_code == 200, response.text
     return response.content.decode("utf-8-sig").splitlines()
-
-
-def add_shop(network, **overrides):
-    """Return the network as seen from a new shop of its distributor."""
-    body = build_retailer(distributorIds=[network.distributor.org_id]) | overrides
-    retailer_id = network.admin.create("/retailers", body)["id"]
-    return replace(network, retailer=network.api.add_member(network.admin, "retailer", retailer_id))
 
 
 def place_accepted_order(network, qty=5):

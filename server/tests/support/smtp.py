@@ -1,12 +1,10 @@
-import time
 from contextlib import contextmanager
 from types import SimpleNamespace
 
 from aiosmtpd.controller import Controller
 
 from tests.support.server_process import HOST
-
-WAIT_TIMEOUT_SECONDS = 60
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS
 
 
 @contextmanager
@@ -30,10 +28,3 @@ def run_smtp_server(port):
         yield recipients
     finally:
         controller.stop()
-
-
-def wait_until(is_ready):
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
-    while not is_ready():
-        assert time.monotonic() < deadline, f"condition not met in {WAIT_TIMEOUT_SECONDS} s"
-        time.sleep(0.02)

@@ -1,5 +1,3 @@
-import json
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -8,8 +6,7 @@ from shelfway.surveys import reference
 from tests.support.actors import expect_json
 from tests.support.bodies import build_retailer
 from tests.support.field import build_survey
-
-VECTORS = json.loads((Path(__file__).parents[3] / "test/vectors/phone-checksum.json").read_text())
+from tests.support.vectors import load_vectors
 
 
 @pytest.fixture
@@ -127,6 +124,8 @@ def test_reference_lists_name_and_pin_of_the_nearest_shops(network, scout, monke
     assert body["nearbyShops"] == [{"name": "Lotus Mart", "lat": 19.1, "lng": 72.9}]
 
 
-@pytest.mark.parametrize("vector", VECTORS, ids=lambda vector: vector["name"])
+@pytest.mark.parametrize(
+    "vector", load_vectors("phone-checksum"), ids=lambda vector: vector["name"]
+)
 def test_phone_checksum_matches_shared_vector(vector):
     assert reference.calculate_phone_checksum(vector["phone"]) == vector["checksum"]

@@ -3,13 +3,9 @@ import time_machine
 
 from shelfway.tracking.pings import delete_expired_pings
 from tests.support.actors import expect_json
-from tests.support.deliveries import add_executive, build_delivery, send_out_order
+from tests.support.deliveries import add_executive, build_delivery, create_assigned_order
 
-
-@pytest.fixture(autouse=True)
-def clock():
-    with time_machine.travel("2027-01-04T12:00:00Z") as traveller:
-        yield traveller
+pytestmark = pytest.mark.usefixtures("clock")
 
 
 @pytest.fixture
@@ -93,8 +89,8 @@ def test_job_deletes_only_pings_older_than_90_days(network, sales, database):
 
 def test_day_of_delivery_staff_lists_only_attempted_deliveries(network):
     executive = add_executive(network)
-    executive.create("/deliveries", build_delivery(send_out_order(network, executive)))
-    send_out_order(network, executive)
+    executive.create("/deliveries", build_delivery(create_assigned_order(network, executive)))
+    create_assigned_order(network, executive)
 
     deliveries = expect_json(get_day(network.distributor, executive))["deliveries"]
 

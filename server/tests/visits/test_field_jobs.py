@@ -4,7 +4,7 @@ from datetime import date, timedelta
 from sqlalchemy import select
 
 from shelfway.core.database import Database
-from shelfway.visits.jobs import close_forgotten_work, record_planned_stops
+from shelfway.visits.jobs import auto_close_visits_and_workdays, record_planned_stops
 from shelfway.visits.models import PlannedStop
 from tests.support.actors import expect_json
 from tests.support.field import build_check_out
@@ -27,26 +27,26 @@ def test_visit_stays_open_until_the_company_day_ends(team, clock, database):
     team.check_in()
     clock.move_to("2027-01-04T18:29:00Z")
 
-    run_job(database, close_forgotten_work)
+    run_job(database, auto_close_visits_and_workdays)
 
     assert team.sales.list_items("/visits")[0]["checkOutAt"] is None
 
 
-def test_forgotten_visit_closes_at_the_end_of_the_company_day(team, clock, database):
+def test_open_visit_closes_at_the_end_of_the_company_day(team, clock, database):
     team.check_in()
     clock.move_to("2027-01-04T19:00:00Z")
 
-    run_job(database, close_forgotten_work)
+    run_job(database, auto_close_visits_and_workdays)
 
     [visit] = team.sales.list_items("/visits")
     assert (visit["checkOutAt"], visit["autoClosed"]) == (MONDAY_END, True)
 
 
-def test_forgotten_workday_closes_at_the_end_of_the_company_day(team, clock, database):
+def test_open_workday_closes_at_the_end_of_the_company_day(team, clock, database):
     team.start_workday()
     clock.move_to("2027-01-04T19:00:00Z")
 
-    run_job(database, close_forgotten_work)
+    run_job(database, auto_close_visits_and_workdays)
 
     response = team.network.admin.get(f"/team/{team.sales.membership_id}/day?date={MONDAY}")
     assert expect_json(response)["workdays"][0]["endedAt"] == MONDAY_END
@@ -55,7 +55,7 @@ def test_forgotten_workday_closes_at_the_end_of_the_company_day(team, clock, dat
 def test_check_out_overrides_an_automatic_close(team, clock, database):
     body = build_check_out(team.check_in())
     clock.move_to("2027-01-04T19:00:00Z")
-    run_job(database, close_forgotten_work)
+    run_job(database, auto_close_visits_and_workdays)
 
     visit = expect_json(team.sales.post("/visits/check-outs", body))
 

@@ -1,9 +1,9 @@
 from functools import partial
 
+from tests.support.actors import COMPANY
 from tests.support.route_table.example import ALL_ROLES, Access, Example
 
 MANAGERS = "admin distributor retailer"
-COMPANY = {"name": "Sunfield Foods", "currency": "INR", "timeZone": "Asia/Kolkata"}
 OWN_INVITE = {"membership_id": "{invite_id}"}
 
 PublicExample = partial(Example, access=Access.PUBLIC)
@@ -29,7 +29,6 @@ ACCOUNT_EXAMPLES = [
     UserExample("POST /notifications/read", "distributor", {"throughId": "{notification_id}"}),
     UserExample("POST /notifications/{notification_id}/read", "distributor"),
     Example("GET /companies", ALL_ROLES),
-    Example("GET /companies/setup-progress", "admin"),
     Example("GET /companies/setup-progress", "admin"),
     Example(
         "POST /invites",

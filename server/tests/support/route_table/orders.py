@@ -14,11 +14,10 @@ PROOF = {
 }
 STOPS = {"deliveryIds": ["{delivery_id}"]}
 REPORT_FILTERS = {"companyId": "{company_id}", "areaId": "{area_id}"}
-DISTRIBUTOR_REPORT_NAMES = ["sales-by-product", "order-status", "coverage"]
+DISTRIBUTOR_REPORT_NAMES = ["sales-by-product", "sales-by-salesperson", "order-status", "coverage"]
 COMPANY_REPORT_NAMES = [
     "sales-by-area",
     "sales-by-distributor",
-    "sales-by-salesperson",
     "visit-compliance",
     "brand-coverage",
 ]

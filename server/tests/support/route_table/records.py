@@ -64,8 +64,8 @@ class Records:
 
     @cached_property
     def invite_id(self):
-        body = {"identifier": self.new_user.identifier, "role": self.staff_role}
-        return self._manager.create("/invites", body | {"orgId": self.org_id})["id"]
+        identifier = self.new_user.identifier
+        return self._manager.create_invite(self.staff_role, identifier=identifier)["id"]
 
     @cached_property
     def member_id(self):
@@ -100,10 +100,7 @@ class Records:
 
     @cached_property
     def unused_route_id(self):
-        body = {"name": "Spare", "salesUserId": self.sales_user_id, "weekdays": [1]}
-        return self._tenant.admin.create("/routes", body | {"retailerIds": [self.retailer_id]})[
-            "id"
-        ]
+        return self._tenant.add_route(self._tenant.sales, name="Spare")["id"]
 
     @cached_property
     def scheme_id(self):

@@ -24,7 +24,6 @@ NETWORK_EXAMPLES = [
     Example("DELETE /areas/{area_id}", "admin"),
     Example("GET /distributors", ALL_ROLES),
     Example("GET /distributors", TRADING_ROLES, params={"retailerId": "{retailer_id}"}),
-    Example("GET /distributors", "admin", params={"retailerId": "{retailer_id}"}),
     Example("POST /distributors", "admin", {"name": "Kaveri Distributors", **AREAS}),
     Example("POST /distributors/link-codes", "distributor"),
     Example("POST /distributors/links", "admin", {"code": "{link_code}"}),

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 
 from tests.support.actors import Actor
-from tests.support.deliveries import send_out_order
+from tests.support.deliveries import create_assigned_order
 from tests.support.network import Network
 
 
@@ -20,17 +20,11 @@ def create_tenant(network):
     sales = api.add_member(admin, "sales")
     delivery = api.add_member(network.distributor, "delivery")
     # Also links a shop that another company created.
-    send_out_order(network, delivery)
-    route = {
-        "name": "Market Road",
-        "salesUserId": sales.user_id,
-        "weekdays": [1, 2, 3, 4, 5, 6, 7],
-        "retailerIds": [network.retailer.org_id],
-    }
+    create_assigned_order(network, delivery)
     return Tenant(
         **vars(network),
         sales=sales,
         scout=api.add_member(admin, "scout"),
         delivery=delivery,
-        route_id=admin.create("/routes", route)["id"],
+        route_id=network.add_route(sales, weekdays=[1, 2, 3, 4, 5, 6, 7])["id"],
     )
