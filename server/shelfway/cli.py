@@ -27,6 +27,8 @@ from shelfway.reports.summaries import rebuild_summaries
 # Longer than a proxy's usual 60 s, so that the proxy closes an idle connection first.
 KEEP_ALIVE_SECONDS = 75
 MAX_SOCKET_MESSAGE_BYTES = 16 * 1024
+# At the default of 700, one page of a list starts several collections that find no garbage.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def run_serve(arguments: argparse.Namespace) -> None:
@@ -36,6 +38,7 @@ def run_serve(arguments: argparse.Namespace) -> None:
     app = create_app(settings, SmtpMailSender(settings), create_sms_sender(settings))
     # Objects created by imports live forever, so the garbage collector need not visit them.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     structlog.get_logger().info("starting", host=arguments.host, port=arguments.port)
     uvicorn.run(
         app,

@@ -56,12 +56,12 @@ def select_products_on_sale(
     )
     if membership.role is not Role.RETAILER:
         return statement
-    is_shop_deactivated = exists().where(
+    is_retailer_deactivated = exists().where(
         CompanyRetailer.company_id == Product.company_id,
         CompanyRetailer.retailer_id == membership.org_id,
         ~CompanyRetailer.active,
     )
-    return statement.where(~is_shop_deactivated)
+    return statement.where(~is_retailer_deactivated)
 
 
 @ScopedStatement

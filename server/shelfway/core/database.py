@@ -1,7 +1,7 @@
 import asyncio
 import sqlite3
 import threading
-from collections.abc import Callable, Iterator, Mapping
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from typing import Any, TypeVar
@@ -11,7 +11,7 @@ from sqlalchemy import Engine, Executable, Row, create_engine, event, func, make
 from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.orm import Session
 
-from shelfway.core.group_commit import GroupCommitter
+from shelfway.core.group_commit import BatchWrite, GroupCommitter, Item
 
 SQLITE_PRAGMAS = (
     "busy_timeout=15000",
@@ -19,7 +19,8 @@ SQLITE_PRAGMAS = (
     # NORMAL can lose a commit on power failure, after the phone has dropped it from its queue.
     "synchronous=FULL",
     "foreign_keys=ON",
-    "cache_size=-16000",
+    # In pages. A longer log lets one checkpoint write a page that many orders have changed.
+    "wal_autocheckpoint=10000",
 )
 WRITE_LOCK_KEY = 0
 
@@ -61,8 +62,7 @@ class Database:
             self.write_engine = create_postgresql_engine(url, "READ COMMITTED")
             self.read_engine = create_postgresql_engine(url, "REPEATABLE READ")
             self._lookup_engine = create_postgresql_engine(url, "AUTOCOMMIT")
-        # SQLite releases the interpreter lock for each row, so more threads only contend for it.
-        self._read_executor = ThreadPoolExecutor(1 if self.is_sqlite else 4, "reader")
+        self._postgresql_read_executor = ThreadPoolExecutor(4, "reader")
         self._postgresql_write_executor = ThreadPoolExecutor(4, "writer")
         self._sqlite_committer = GroupCommitter(self.begin_write)
 
@@ -92,25 +92,34 @@ class Database:
                     yield session
 
     async def run_read(self, read: Callable[[Session], Value]) -> Value:
-        """Queue a short `read` of a hot path. A report would delay the others in the queue."""
+        """Run a `read` of a few milliseconds. On SQLite it blocks the event loop."""
 
         def run_transaction() -> Value:
             with self.begin_read() as session:
                 return read(session)
 
-        return await asyncio.wrap_future(self._read_executor.submit(run_transaction))
+        if self.is_sqlite:
+            # It waits for no writer, and a thread would only contend for the interpreter lock.
+            return run_transaction()
+        return await asyncio.wrap_future(self._postgresql_read_executor.submit(run_transaction))
 
     async def run_write(
         self, write: Callable[[Session], Value], *, partition_id: UUID | None = None
     ) -> Value:
         """Queue `write`, which can run twice and so may change nothing outside its session."""
+        return await self.run_batched_write(run_each_write, write, partition_id=partition_id)
+
+    async def run_batched_write(
+        self, write_batch: BatchWrite[Item, Value], item: Item, *, partition_id: UUID | None = None
+    ) -> Value:
+        """Queue `item` for `write_batch`. On SQLite, the items that wait together are a batch."""
 
         def run_transaction() -> Value:
             with self.begin_write(partition_id=partition_id) as session:
-                return write(session)
+                return write_batch(session, [item])[0]
 
         if self.is_sqlite:
-            return await asyncio.wrap_future(self._sqlite_committer.submit_write(write))
+            return await asyncio.wrap_future(self._sqlite_committer.submit_item(write_batch, item))
         return await asyncio.wrap_future(self._postgresql_write_executor.submit(run_transaction))
 
     async def look_up_row(
@@ -122,16 +131,19 @@ class Database:
             with self._lookup_engine.connect() as connection:
                 return connection.execute(statement, parameters).one_or_none()
 
-        # A SQLite reader waits for no writer, and the lookup is quicker than a thread switch.
         return fetch_row() if self.is_sqlite else await asyncio.to_thread(fetch_row)
 
     def close(self) -> None:
-        self._read_executor.shutdown()
+        self._postgresql_read_executor.shutdown()
         self._postgresql_write_executor.shutdown()
         self._sqlite_committer.close()
         self._lookup_engine.dispose()
         self.read_engine.dispose()
         self.write_engine.dispose()
+
+
+def run_each_write(session: Session, writes: Sequence[Callable[[Session], Value]]) -> list[Value]:
+    return [write(session) for write in writes]
 
 
 def acquire_advisory_locks(session: Session, partition_id: UUID | None) -> None:

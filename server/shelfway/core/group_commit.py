@@ -1,6 +1,7 @@
-"""Commits the writes that are waiting together, so that they share one sync to disk."""
+"""Commits the writes that are waiting together, so that they share statements and a disk sync."""
 
-from collections.abc import Callable
+from collections import defaultdict
+from collections.abc import Callable, Sequence
 from concurrent.futures import Future, ThreadPoolExecutor
 from contextlib import AbstractContextManager
 from dataclasses import dataclass, field
@@ -9,14 +10,18 @@ from typing import Any, TypeVar
 
 from sqlalchemy.orm import Session
 
-MAX_GROUP_SIZE = 32
+MAX_BATCH_SIZE = 32
 
+Item = TypeVar("Item")
 Value = TypeVar("Value")
+# Returns one result per item. An item can be passed twice, so it may change only the session.
+BatchWrite = Callable[[Session, Sequence[Item]], Sequence[Value]]
 
 
 @dataclass(frozen=True)
 class PendingWrite:
-    write: Callable[[Session], Any]
+    write_batch: BatchWrite[Any, Any]
+    item: object
     future: Future[Any] = field(default_factory=Future)
 
 
@@ -26,34 +31,37 @@ class GroupCommitter:
         self._queue: SimpleQueue[PendingWrite] = SimpleQueue()
         self._executor = ThreadPoolExecutor(1, "group-commit")
 
-    def submit_write(self, write: Callable[[Session], Value]) -> Future[Value]:
-        """Resolve after the commit. `write` can run twice, so it may change only the session."""
-        pending = PendingWrite(write)
+    def submit_item(self, write_batch: BatchWrite[Item, Value], item: Item) -> Future[Value]:
+        """Resolve after the commit of `item` and the others that wait for `write_batch`."""
+        pending = PendingWrite(write_batch, item)
         self._queue.put(pending)
-        self._executor.submit(self._commit_next_group)
+        self._executor.submit(self._commit_waiting_writes)
         return pending.future
 
     def close(self) -> None:
         self._executor.shutdown()
 
-    def _commit_next_group(self) -> None:
-        queued = [self._queue.get() for _ in range(min(self._queue.qsize(), MAX_GROUP_SIZE))]
-        group = [pending for pending in queued if pending.future.set_running_or_notify_cancel()]
-        if group:
-            self._commit_group(group)
+    def _commit_waiting_writes(self) -> None:
+        batches = defaultdict(list)
+        for _ in range(min(self._queue.qsize(), MAX_BATCH_SIZE)):
+            pending = self._queue.get()
+            if pending.future.set_running_or_notify_cancel():
+                batches[pending.write_batch].append(pending)
+        for batch in batches.values():
+            self._commit_batch(batch)
 
-    def _commit_group(self, group: list[PendingWrite]) -> None:
+    def _commit_batch(self, batch: list[PendingWrite]) -> None:
         try:
             with self._begin_write() as session:
-                results = [pending.write(session) for pending in group]
+                results = batch[0].write_batch(session, [pending.item for pending in batch])
         except Exception as error:
-            if len(group) == 1:
-                group[0].future.set_exception(error)
+            if len(batch) == 1:
+                batch[0].future.set_exception(error)
                 return
         else:
-            for pending, result in zip(group, results, strict=True):
+            for pending, result in zip(batch, results, strict=True):
                 pending.future.set_result(result)
             return
-        # One write rolled back the group. Alone, each gets its own result or error.
-        for pending in group:
-            self._commit_group([pending])
+        # One item rolled back the batch. Alone, each gets its own result or error.
+        for pending in batch:
+            self._commit_batch([pending])

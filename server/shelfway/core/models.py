@@ -34,7 +34,12 @@ class UtcDateTime(sa.TypeDecorator[datetime]):
 
 
 class Uuid(sa.Uuid[UUID]):
-    """Parses SQLite's hex text with Pydantic, five times faster than the UUID constructor."""
+    """Converts to and from SQLite's hex text several times faster than the standard library."""
+
+    def bind_processor(self, dialect: sa.Dialect) -> Callable[[Any], Any] | None:
+        if dialect.supports_native_uuid:
+            return None
+        return lambda value: value and value.int.to_bytes(16).hex()
 
     def result_processor(self, dialect: sa.Dialect, coltype: object) -> Callable[[Any], Any] | None:
         return None if dialect.supports_native_uuid else UUID_VALIDATOR.validate_python

@@ -1,51 +1,36 @@
+from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, insert, select
+from sqlalchemy import Row, bindparam, delete, insert, select
 from sqlalchemy.orm import Session
 
 from shelfway.auth.service import find_user
 from shelfway.core.clock import get_current_time
 from shelfway.core.models import generate_id
+from shelfway.core.queries import execute_core
 from shelfway.events.publishing import EventType, publish_event
 from shelfway.events.topics import get_user_topic
 from shelfway.memberships.models import Membership, MembershipStatus, Role
 from shelfway.notifications.models import Notification, NotificationType
-from shelfway.orders.states import OrderStatus
+from shelfway.orders.models import Order
 
-SHARED_COLUMNS = [
-    Notification.id,
-    Notification.type,
-    Notification.order_id,
-    Notification.order_status,
-    Notification.created_at,
-]
-# Order placement runs this, so it is built once, and selects and inserts in one round trip.
-INSERT_FOR_AUDIENCE = (
-    insert(Notification)
-    .from_select(
-        [Notification.user_id, Notification.membership_id, *SHARED_COLUMNS],
-        select(
-            Membership.user_id,
-            Membership.id,
-            *(bindparam(column.key, type_=column.type) for column in SHARED_COLUMNS),
-        ).where(
-            Membership.org_id == bindparam("org_id"),
-            Membership.role == bindparam("role"),
-            Membership.status == MembershipStatus.ACTIVE,
-            Membership.user_id != bindparam("actor_id"),
-            Membership.user_id
-            == func.coalesce(
-                bindparam("recipient_id", type_=Membership.user_id.type), Membership.user_id
-            ),
-        ),
-    )
-    .returning(Notification.user_id)
+# Order placement runs these, so they are built once.
+SELECT_MEMBERS = select(
+    Membership.id, Membership.org_id, Membership.role, Membership.user_id
+).where(
+    (Membership.org_id.in_(bindparam("org_ids")) & Membership.role.in_(bindparam("roles")))
+    | Membership.user_id.in_(bindparam("user_ids")),
+    Membership.status == MembershipStatus.ACTIVE,
 )
+INSERT_NOTIFICATIONS = insert(Notification)
+
+Member = Row[*tuple[Any, ...]]
 
 
-@dataclass(frozen=True)
-class Audience:
+class Audience(NamedTuple):
     """The active holders of `role` in an organization, or only `user_id` among them."""
 
     org_id: UUID
@@ -53,31 +38,53 @@ class Audience:
     user_id: UUID | None = None
 
 
-def notify_of_order(
-    session: Session,
-    notification_type: NotificationType,
-    audience: Audience,
-    *,
-    order_id: UUID,
-    order_status: OrderStatus,
-    actor_id: UUID,
-) -> None:
-    """Store a notification for each user in `audience` except `actor_id`, who caused it."""
-    notification_id = generate_id()
+@dataclass(frozen=True)
+class OrderNotice:
+    type: NotificationType
+    order: Order
+    audience: Audience
+    # The user who caused it, and is not notified.
+    actor_id: UUID
+
+
+def notify_of_orders(session: Session, notices: Sequence[OrderNotice]) -> None:
+    """Store a notification for each user in the audience of each of `notices`."""
+    members = find_members(session, {notice.audience for notice in notices})
+    created_at = get_current_time()
+    rows = []
+    for notice in notices:
+        notification_id = generate_id()
+        recipients = [row for row in members[notice.audience] if row.user_id != notice.actor_id]
+        rows += [
+            {
+                "id": notification_id,
+                "user_id": recipient.user_id,
+                "membership_id": recipient.id,
+                "type": notice.type,
+                "order_id": notice.order.id,
+                "order_status": notice.order.status,
+                "created_at": created_at,
+            }
+            for recipient in recipients
+        ]
+        topics = [get_user_topic(recipient.user_id) for recipient in recipients]
+        publish_event(session, EventType.NOTIFICATION, notification_id, topics)
+    if rows:
+        execute_core(session, INSERT_NOTIFICATIONS, rows)
+
+
+def find_members(session: Session, audiences: set[Audience]) -> dict[Audience, list[Member]]:
+    role_audiences = [audience for audience in audiences if audience.user_id is None]
     parameters = {
-        "id": notification_id,
-        "type": notification_type,
-        "order_id": order_id,
-        "order_status": order_status,
-        "created_at": get_current_time(),
-        "org_id": audience.org_id,
-        "role": audience.role,
-        "recipient_id": audience.user_id,
-        "actor_id": actor_id,
+        "org_ids": [audience.org_id for audience in role_audiences],
+        "roles": list({audience.role for audience in role_audiences}),
+        "user_ids": [audience.user_id for audience in audiences if audience.user_id],
     }
-    user_ids = session.connection().scalars(INSERT_FOR_AUDIENCE, parameters)
-    topics = list(map(get_user_topic, user_ids))
-    publish_event(session, EventType.NOTIFICATION, notification_id, topics)
+    members = defaultdict(list)
+    for member in execute_core(session, SELECT_MEMBERS, parameters):
+        members[Audience(member.org_id, member.role)].append(member)
+        members[Audience(member.org_id, member.role, member.user_id)].append(member)
+    return members
 
 
 def notify_of_invite(session: Session, invite_id: UUID, identifier: str) -> None:

@@ -1,5 +1,6 @@
 """Tells the parties of an order that it changed."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -8,7 +9,7 @@ from shelfway.events.publishing import EventType, publish_event
 from shelfway.events.topics import get_membership_topic, get_role_topic
 from shelfway.memberships.models import ActiveMembership, Role
 from shelfway.notifications.models import NotificationType
-from shelfway.notifications.sending import Audience, notify_of_order
+from shelfway.notifications.sending import Audience, OrderNotice, notify_of_orders
 from shelfway.orders.models import Order, OrderChannel
 from shelfway.orders.states import OrderAction, OrderStatus
 
@@ -28,16 +29,13 @@ def publish_order_event(
     publish_event(session, EventType.ORDER, order.id, topics)
 
 
-def announce_new_order(session: Session, order: Order) -> None:
-    publish_order_event(session, order)
-    notify_of_order(
-        session,
-        NotificationType.ORDER_PLACED,
-        Audience(order.distributor_id, Role.DISTRIBUTOR),
-        order_id=order.id,
-        order_status=OrderStatus.SUBMITTED,
-        actor_id=order.placed_by,
-    )
+def announce_new_orders(session: Session, orders: Sequence[Order]) -> None:
+    notices = []
+    for order in orders:
+        publish_order_event(session, order)
+        audience = Audience(order.distributor_id, Role.DISTRIBUTOR)
+        notices.append(OrderNotice(NotificationType.ORDER_PLACED, order, audience, order.placed_by))
+    notify_of_orders(session, notices)
 
 
 def announce_order_action(
@@ -61,16 +59,12 @@ def announce_order_action(
         notification_type, audiences = NotificationType.DELIVERY_FAILED, list_parties(order)
     else:
         return
-    for audience in audiences:
-        if audience.role is not actor.role:
-            notify_of_order(
-                session,
-                notification_type,
-                audience,
-                order_id=order.id,
-                order_status=order.status,
-                actor_id=actor.user_id,
-            )
+    notices = [
+        OrderNotice(notification_type, order, audience, actor.user_id)
+        for audience in audiences
+        if audience.role is not actor.role
+    ]
+    notify_of_orders(session, notices)
 
 
 def list_parties(order: Order) -> list[Audience]:

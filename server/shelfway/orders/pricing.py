@@ -1,7 +1,8 @@
 """Line pricing. The app has the same rules; test/vectors/pricing.json holds both to them."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from shelfway.core.money import divide_half_up
@@ -20,8 +21,7 @@ class SchemeTerms:
     free_qty: int | None
 
 
-@dataclass(frozen=True)
-class LinePrice:
+class LinePrice(NamedTuple):
     gross: int
     discount: int = 0
     free_qty: int = 0
@@ -60,4 +60,4 @@ def apply_scheme(qty: int, unit_price: int, terms: SchemeTerms) -> LinePrice:
 
 def limit_net(price: LinePrice, max_net: int) -> LinePrice:
     """Raise the discount where a reduced quantity would lose a scheme and cost more."""
-    return replace(price, discount=max(price.discount, price.gross - max_net))
+    return price._replace(discount=max(price.discount, price.gross - max_net))

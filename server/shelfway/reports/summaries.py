@@ -95,7 +95,7 @@ ADDITIVE_SOURCES: dict[type[Base], AnySelect] = {
     .group_by(*CLOSED_COUNTS_KEY),
 }
 ORDER_UPSERTS = {
-    model: AdditiveUpsert(model, source.where(Order.id == bindparam("order_id")))
+    model: AdditiveUpsert(model, source.where(Order.id.in_(bindparam("order_ids"))))
     for model, source in ADDITIVE_SOURCES.items()
 }
 COVERAGE_UPSERT = AdditiveUpsert(CoverageInterval)
@@ -117,9 +117,9 @@ DELETE_PATTERN = delete(ReorderPattern).filter_by(
 INSERT_PATTERN = insert(ReorderPattern)
 
 
-def add_order_to_summaries(connection: Connection, order_id: UUID) -> None:
-    """Count a newly stored order. While it is submitted, it affects the sales summaries only."""
-    add_order(connection, SALES_SOURCES, order_id, sign=1)
+def add_orders_to_summaries(connection: Connection, order_ids: list[UUID]) -> None:
+    """Count newly stored orders. While submitted, they affect the sales summaries only."""
+    add_orders(connection, SALES_SOURCES, order_ids, sign=1)
 
 
 @contextmanager
@@ -132,10 +132,10 @@ def track_order_change(session: Session, order: Order) -> Iterator[None]:
     connection = session.connection()
     retailer_key = {"company_id": order.company_id, "retailer_id": order.retailer_id}
     previous_history = load_history(connection, retailer_key)
-    add_order(connection, ADDITIVE_SOURCES, order.id, sign=-1)
+    add_orders(connection, ADDITIVE_SOURCES, [order.id], sign=-1)
     yield
     session.flush()
-    add_order(connection, ADDITIVE_SOURCES, order.id, sign=1)
+    add_orders(connection, ADDITIVE_SOURCES, [order.id], sign=1)
     history = load_history(connection, retailer_key)
     if history == previous_history:
         return
@@ -147,11 +147,11 @@ def track_order_change(session: Session, order: Order) -> Iterator[None]:
         connection.execute(INSERT_PATTERN, retailer_key | vars(estimate_reorder(history)))
 
 
-def add_order(
-    connection: Connection, models: Iterable[type[Base]], order_id: UUID, *, sign: int
+def add_orders(
+    connection: Connection, models: Iterable[type[Base]], order_ids: list[UUID], *, sign: int
 ) -> None:
     for model in models:
-        ORDER_UPSERTS[model].execute(connection, {"order_id": order_id, "sign": sign})
+        ORDER_UPSERTS[model].execute(connection, {"order_ids": order_ids, "sign": sign})
 
 
 def load_history(connection: Connection, retailer_key: dict[str, UUID]) -> OrderHistory:

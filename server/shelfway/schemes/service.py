@@ -1,13 +1,9 @@
-from collections import defaultdict
-from collections.abc import Collection
-from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, Text, bindparam, exists, select, type_coerce
+from sqlalchemy import Select, Text, exists, select, type_coerce
 from sqlalchemy.orm import Session
 
 from shelfway.areas.service import resolve_area_ids
-from shelfway.areas.tree import select_path_ids
 from shelfway.catalog.events import publish_catalog_event
 from shelfway.catalog.models import Product
 from shelfway.catalog.products import select_visible_products
@@ -19,39 +15,16 @@ from shelfway.core.queries import (
     assign_attributes,
     check_ids_visible,
     delete_unused_record,
-    execute_core,
     get_one,
 )
 from shelfway.memberships.models import ActiveMembership
 from shelfway.orders.models import Order, OrderLine
-from shelfway.orders.pricing import FULL_PERCENT, SchemeTerms
+from shelfway.orders.pricing import FULL_PERCENT
 from shelfway.orders.states import ACTION_RULES, OrderAction
 from shelfway.schemes import errors
 from shelfway.schemes.models import Scheme, SchemeArea, SchemeProduct, SchemeType
 from shelfway.schemes.reading import read_schemes
 from shelfway.schemes.schemas import SchemeCreate, SchemeQuery, SchemeRead, SchemeUpdate
-
-SELECT_ELIGIBLE_TERMS = (
-    select(
-        SchemeProduct.product_id,
-        Scheme.id,
-        Scheme.type,
-        Scheme.min_qty,
-        Scheme.value,
-        Scheme.free_qty,
-    )
-    .join(Scheme)
-    .where(
-        SchemeProduct.product_id.in_(bindparam("product_ids")),
-        Scheme.start_date <= bindparam("order_date"),
-        Scheme.end_date >= bindparam("order_date"),
-        exists().where(
-            SchemeArea.scheme_id == Scheme.id,
-            SchemeArea.area_id.in_(select_path_ids(bindparam("area_id"))),
-        ),
-    )
-    .order_by(Scheme.created_at, Scheme.id)
-)
 
 
 def select_visible_schemes(membership: ActiveMembership) -> Select[Scheme]:
@@ -167,15 +140,3 @@ def normalize_terms(scheme: Scheme) -> None:
     if not scheme.value:
         raise errors.InvalidFlatDiscountError()
     scheme.free_qty = None
-
-
-def find_eligible_terms(
-    session: Session, product_ids: Collection[UUID], *, area_id: UUID, order_date: date
-) -> dict[UUID, list[SchemeTerms]]:
-    """Map each product to the schemes that cover the area and date, oldest first."""
-    parameters = {"product_ids": list(product_ids), "area_id": area_id, "order_date": order_date}
-    rows = execute_core(session, SELECT_ELIGIBLE_TERMS, parameters).all()
-    terms_by_product = defaultdict(list)
-    for product_id, *terms in rows:
-        terms_by_product[product_id].append(SchemeTerms(*terms))
-    return terms_by_product

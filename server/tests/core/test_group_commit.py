@@ -6,17 +6,25 @@ from sqlalchemy import select
 from shelfway.auth.models import User
 from shelfway.core.group_commit import GroupCommitter
 
+REFUSED_NAME = "refused"
+
 
 @pytest.fixture
-def submit_group(database):
-    """Return a function that submits writes while the writer is busy, and returns their futures."""
+def submit_together(database):
+    """Return a function that submits (write_batch, item) pairs while the writer is busy."""
 
     def submit_writes(*writes):
         committer = GroupCommitter(database.begin_write)
         is_busy, may_finish = Event(), Event()
-        committer.submit_write(lambda _session: (is_busy.set(), may_finish.wait()))
+
+        def block_writer(_session, items):
+            is_busy.set()
+            may_finish.wait()
+            return items
+
+        committer.submit_item(block_writer, None)
         is_busy.wait()
-        futures = [committer.submit_write(write) for write in writes]
+        futures = [committer.submit_item(write_batch, item) for write_batch, item in writes]
         may_finish.set()
         committer.close()
         return futures
@@ -24,33 +32,34 @@ def submit_group(database):
     return submit_writes
 
 
-def build_write(name, error=None):
-    def add_user(session):
-        session.add(User(name=name))
-        session.flush()
-        if error:
-            raise error
-        return name
-
-    return add_user
+def add_users(session, names):
+    session.add_all(User(name=name) for name in names)
+    session.flush()
+    if REFUSED_NAME in names:
+        raise ValueError(f"names must not contain {REFUSED_NAME!r}")
+    return names
 
 
-def test_waiting_writes_share_one_transaction(submit_group):
-    first, second = submit_group(lambda session: session, lambda session: session)
-
-    assert first.result() is second.result()
+def return_batch(_session, items):
+    return [items] * len(items)
 
 
-def test_each_write_gets_its_own_result_or_error(submit_group):
-    error = ValueError("refused")
+def test_waiting_items_of_one_function_form_one_batch(submit_together):
+    first, _other, last = submit_together((return_batch, 1), (add_users, "a"), (return_batch, 2))
 
-    first, refused, last = submit_group(build_write("a"), build_write("b", error), build_write("c"))
-
-    assert (first.result(), refused.exception(), last.result()) == ("a", error, "c")
+    assert (first.result(), last.result()) == ([1, 2], [1, 2])
 
 
-def test_failed_write_is_rolled_back_and_the_others_are_stored_once(submit_group, database):
-    submit_group(build_write("a"), build_write("b", ValueError()), build_write("c"))
+def test_each_item_gets_its_own_result_or_error(submit_together):
+    first, refused, last = submit_together(
+        (add_users, "a"), (add_users, REFUSED_NAME), (add_users, "c")
+    )
+
+    assert (first.result(), type(refused.exception()), last.result()) == ("a", ValueError, "c")
+
+
+def test_refused_item_is_rolled_back_and_the_others_are_stored_once(submit_together, database):
+    submit_together((add_users, "a"), (add_users, REFUSED_NAME), (add_users, "c"))
 
     with database.begin_read() as session:
         assert sorted(session.scalars(select(User.name))) == ["a", "c"]
