@@ -1,6 +1,7 @@
 import argparse
 import gc
 import json
+import multiprocessing
 import sys
 from pathlib import Path
 
@@ -21,7 +22,6 @@ from shelfway.core.search_indexes import rebuild_search_indexes
 from shelfway.core.settings import Settings, StorageSettings
 from shelfway.main import create_api, create_app
 from shelfway.messaging.senders import SmtpMailSender, create_sms_sender
-from shelfway.migrations.runner import migrate_database
 from shelfway.reports.summaries import rebuild_summaries
 
 # Longer than a proxy's usual 60 s, so that the proxy closes an idle connection first.
@@ -34,7 +34,7 @@ GC_ALLOCATION_THRESHOLD = 20_000
 def run_serve(arguments: argparse.Namespace) -> None:
     settings = Settings()
     configure_logging(settings.log_level)
-    migrate_database(settings.database_url)
+    migrate_in_child_process()
     app = create_app(settings, SmtpMailSender(settings), create_sms_sender(settings))
     # Objects created by imports live forever, so the garbage collector need not visit them.
     gc.freeze()
@@ -53,12 +53,24 @@ def run_serve(arguments: argparse.Namespace) -> None:
     )
 
 
+def migrate_in_child_process() -> None:
+    """Keep Alembic, which takes 7 MiB, out of the serving process."""
+    process = multiprocessing.Process(target=main, args=(["migrate"],))
+    process.start()
+    process.join()
+    if process.exitcode != 0:
+        sys.exit(process.exitcode)
+
+
 def run_backup(arguments: argparse.Namespace) -> None:
     create_backup(StorageSettings(), arguments.output_directory)
     print(f"Wrote the backup to {arguments.output_directory}.")
 
 
 def run_migrate(_arguments: argparse.Namespace) -> None:
+    # Imported here, so that only the child process of `serve` loads Alembic.
+    from shelfway.migrations.runner import migrate_database
+
     migrate_database(StorageSettings().database_url)
 
 
@@ -66,16 +78,15 @@ def run_create_company(arguments: argparse.Namespace) -> None:
     settings = StorageSettings()
     body = CompanyCreate.model_validate(arguments)
     identifier = normalize_identifier(arguments.admin, settings.default_phone_region)
-    migrate_database(settings.database_url)
+    run_migrate(arguments)
     with Database(settings.database_url).begin_write() as session:
         company = create_company(session, get_or_create_user(session, identifier).id, body)
     print(f"Created company {company.id}. Its admin signs in as {identifier} with a one-time code.")
 
 
-def run_rebuild_summaries(_arguments: argparse.Namespace) -> None:
-    database_url = StorageSettings().database_url
-    migrate_database(database_url)
-    with Database(database_url).begin_write() as session:
+def run_rebuild_summaries(arguments: argparse.Namespace) -> None:
+    run_migrate(arguments)
+    with Database(StorageSettings().database_url).begin_write() as session:
         rebuild_summaries(session)
         rebuild_search_indexes(session)
 
@@ -119,8 +130,8 @@ def create_parser() -> argparse.ArgumentParser:
     return parser
 
 
-def main() -> None:
-    arguments = create_parser().parse_args()
+def main(command_line: list[str] | None = None) -> None:
+    arguments = create_parser().parse_args(command_line)
     try:
         arguments.run(arguments)
     except ValidationError as error:
