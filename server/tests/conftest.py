@@ -57,13 +57,17 @@ def shared_app(create_database, tmp_path_factory):
     app.state.event_hub.close()
 
 
+def reset_app(app):
+    delete_all_rows(app.state.database)
+    sender = app.state.messenger.mail_sender
+    sender.messages.clear()
+    sender.is_available = True
+
+
 @pytest.fixture
 def app(shared_app):
     """The app with empty tables. Scheduled jobs do not run; a test calls the job itself."""
-    delete_all_rows(shared_app.state.database)
-    sender = shared_app.state.messenger.mail_sender
-    sender.messages.clear()
-    sender.is_available = True
+    reset_app(shared_app)
     return shared_app
 
 
@@ -110,6 +114,13 @@ def clock():
 @pytest.fixture
 def api(app, sender):
     return Api(TestClient(app), sender)
+
+
+@pytest.fixture(scope="module")
+def module_api(shared_app):
+    """Like `api`, for a module whose tests share their records."""
+    reset_app(shared_app)
+    return Api(TestClient(shared_app), shared_app.state.messenger.mail_sender)
 
 
 @pytest.fixture

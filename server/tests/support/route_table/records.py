@@ -3,13 +3,13 @@ from functools import cached_property
 from uuid import uuid4
 
 from shelfway.core.clock import get_current_time
+from shelfway.insights.aggregation import MIN_ORDER_COUNT
 from tests.support.actors import expect_json, generate_email, sequence
 from tests.support.bodies import build_retailer
 from tests.support.deliveries import post_assignment
 from tests.support.field import build_survey
 from tests.support.photos import upload_photo
 
-MIN_INSIGHT_ORDER_COUNT = 20
 STAFF_ROLES = {"admin": "scout", "distributor": "delivery", "retailer": "retailer"}
 
 
@@ -134,7 +134,7 @@ class Records:
     @cached_property
     def insight_period_start(self):
         """Return the start of a 30-day period, up to tomorrow, that has enough orders."""
-        for _ in range(MIN_INSIGHT_ORDER_COUNT):
+        for _ in range(MIN_ORDER_COUNT):
             self._tenant.place_order()
         return str(get_current_time().date() - timedelta(days=28))
 
