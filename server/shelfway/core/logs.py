@@ -59,7 +59,7 @@ def get_request_id() -> str:
 
 
 class RequestLogMiddleware:
-    """Gives each request an id, which its response and every log line of it carry."""
+    """Logs each request under an id, and adds the headers that every response has."""
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
@@ -74,15 +74,18 @@ class RequestLogMiddleware:
         start_time = time.perf_counter()
         status_code = 500
 
-        async def send_with_request_id(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             nonlocal status_code
             if message["type"] == "http.response.start":
                 status_code = message["status"]
-                MutableHeaders(scope=message).append(REQUEST_ID_HEADER, request_id)
+                headers = MutableHeaders(scope=message)
+                headers.append(REQUEST_ID_HEADER, request_id)
+                # A phone's HTTP client has a disk cache, which sign-out does not clear.
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
         try:
-            await self._app(scope, receive, send_with_request_id)
+            await self._app(scope, receive, send_with_headers)
         finally:
             logger.info(
                 "request",

@@ -49,6 +49,12 @@ def test_media_type_comes_from_the_content(network):
     assert network.admin.get(photo["url"]).headers["Content-Type"] == "image/png"
 
 
+def test_photo_may_be_cached_privately(network):
+    response = network.admin.get(create_product_photo(network)["url"])
+
+    assert response.headers["Cache-Control"] == "private, max-age=31536000, immutable"
+
+
 def test_photo_of_another_company_returns_404(network):
     photo = create_product_photo(network)
 
