@@ -1,7 +1,7 @@
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import Session
 
 from shelfway.areas.models import Area
@@ -10,6 +10,11 @@ from shelfway.core.queries import IdOrParameter
 
 def get_root_area_id(session: Session, company_id: UUID) -> UUID:
     return session.scalars(select(Area.id).filter_by(company_id=company_id, parent_id=None)).one()
+
+
+def map_root_area_ids(session: Session, company_ids: Collection[UUID]) -> dict[UUID, UUID]:
+    roots = select(Area.company_id, Area.id).filter_by(parent_id=None)
+    return dict(session.execute(roots.where(Area.company_id.in_(company_ids))).all())
 
 
 def select_subtree_ids(area_ids: Collection[UUID] | Select[UUID]) -> Select[UUID]:
@@ -21,7 +26,11 @@ def select_subtree_ids(area_ids: Collection[UUID] | Select[UUID]) -> Select[UUID
 
 def select_path_ids(area_id: IdOrParameter) -> Select[UUID]:
     """Select `area_id` and all its ancestors."""
-    path = select(Area.id, Area.parent_id).where(Area.id == area_id)
+    return select_ids_with_ancestors(Area.id == area_id)
+
+
+def select_ids_with_ancestors(area_filter: ColumnElement[bool]) -> Select[UUID]:
+    path = select(Area.id, Area.parent_id).where(area_filter)
     ancestors = path.cte(recursive=True, nesting=True)
     ancestors = ancestors.union(
         select(Area.id, Area.parent_id).join(ancestors, Area.id == ancestors.c.parent_id)

@@ -1,13 +1,14 @@
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, exists, false, or_, select
 from sqlalchemy.orm import Session
 
+from shelfway.areas.models import Area
 from shelfway.areas.tree import (
     collect_subtree_ids,
-    get_root_area_id,
     map_child_ids,
-    select_path_ids,
+    select_ids_with_ancestors,
 )
 from shelfway.catalog.models import Product
 from shelfway.catalog.price_lists import select_products_on_sale
@@ -41,30 +42,27 @@ def build_snapshot(
     return CatalogSnapshot(
         companies=list(map(SnapshotCompany.model_validate, companies)),
         products=products,
-        schemes=[
-            scheme for company in companies for scheme in list_schemes(session, membership, company)
-        ],
+        schemes=list_schemes(session, membership, companies),
     )
 
 
 def list_schemes(
-    session: Session, membership: ActiveMembership, company: Company
+    session: Session, membership: ActiveMembership, companies: Sequence[Company]
 ) -> list[SnapshotScheme]:
     """List current and upcoming schemes, since the phone can be offline when one starts."""
-    today = get_local_date(get_current_time(), company.time_zone)
+    now = get_current_time()
+    company_filters = (
+        (Scheme.company_id == company.id)
+        & (Scheme.end_date >= get_local_date(now, company.time_zone))
+        for company in companies
+    )
     statement = (
-        select(Scheme)
-        .where(Scheme.company_id == company.id, Scheme.end_date >= today)
-        .order_by(Scheme.created_at, Scheme.id)
+        select(Scheme).where(or_(false(), *company_filters)).order_by(Scheme.created_at, Scheme.id)
     )
     is_retailer = membership.role is Role.RETAILER
     if is_retailer:
-        link = session.get(CompanyRetailer, (company.id, membership.org_id))
-        area_id = link.area_id if link else get_root_area_id(session, company.id)
-        statement = statement.where(
-            Scheme.areas.any(SchemeArea.area_id.in_(select_path_ids(area_id)))
-        )
-    child_ids = {} if is_retailer else map_child_ids(session, company.id)
+        statement = statement.where(Scheme.areas.any(match_retailer_areas(membership.org_id)))
+    child_ids = {} if is_retailer else map_child_ids(session, membership.org_id)
     schemes = []
     for scheme in session.scalars(statement).all():
         result = SnapshotScheme.model_validate(scheme)
@@ -73,3 +71,12 @@ def list_schemes(
         )
         schemes.append(result)
     return schemes
+
+
+def match_retailer_areas(retailer_id: UUID) -> ColumnElement[bool]:
+    """Match the areas that contain the shop. Without a link to a company, it is in the root."""
+    linked_area_ids = select(CompanyRetailer.area_id).filter_by(retailer_id=retailer_id)
+    return or_(
+        exists().where(Area.id == SchemeArea.area_id, Area.parent_id.is_(None)),
+        SchemeArea.area_id.in_(select_ids_with_ancestors(Area.id.in_(linked_area_ids))),
+    )

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from shelfway.areas.models import ROOT_AREA_NAME
 from shelfway.areas.service import select_visible_areas
-from shelfway.areas.tree import get_root_area_id
+from shelfway.areas.tree import map_root_area_ids
 from shelfway.core.clock import get_current_time
 from shelfway.core.models import generate_id
 from shelfway.distributors.service import select_visible_distributors
@@ -24,7 +24,7 @@ from shelfway.imports.values import build_match_key
 from shelfway.memberships.models import ActiveMembership, OrgType
 from shelfway.retailers.errors import IncompletePinError
 from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Retailer
-from shelfway.retailers.scope import select_visible_retailers
+from shelfway.retailers.scope import select_shared_retailer_ids, select_visible_retailers
 from shelfway.retailers.service import check_can_edit_details, resolve_company_ids
 
 DEFAULT_CATEGORY = "other"
@@ -49,7 +49,7 @@ class RetailerPlanner:
         self, session: Session, membership: ActiveMembership, rows: Sequence[ParsedRow]
     ) -> None:
         self.plan = ImportPlan()
-        self.session, self.membership = session, membership
+        self.membership = membership
         self.is_company = membership.org_type is OrgType.COMPANY
         self.now = get_current_time()
         # A company keeps its own category and area on its link to the shop.
@@ -68,10 +68,9 @@ class RetailerPlanner:
         )
         areas = session.scalars(select_visible_areas(membership))
         self.areas_by_name = index_by_text(areas, lambda area: area.name)
-        self.root_area_ids = {
-            company_id: get_root_area_id(session, company_id)
-            for company_id in resolve_company_ids(session, membership, None)
-        }
+        company_ids = resolve_company_ids(session, membership, None)
+        self.root_area_ids = map_root_area_ids(session, company_ids)
+        self.shared_ids = set(session.scalars(select_shared_retailer_ids(membership.org_id)))
         self.distributors = session.scalars(select_visible_distributors(membership)).all()
         self.distributors_by_name = index_by_text(self.distributors, lambda record: record.name)
         links = select(DistributorRetailer.distributor_id, DistributorRetailer.retailer_id).where(
@@ -157,10 +156,9 @@ class RetailerPlanner:
         plan = self.plan
         changes = find_changes(retailer, row, self.columns)
         link_changes = find_changes(retailer, row, self.link_columns)
-        if changes and self.is_company and retailer.created_by_org_id != self.membership.org_id:
-            record = self.session.get_one(Retailer, retailer.id)
-            check_can_edit_details(self.session, self.membership, record, changes)
         if changes:
+            is_shared = retailer.id in self.shared_ids
+            check_can_edit_details(self.membership, retailer, changes, is_shared=is_shared)
             plan.updates[Retailer].append(build_update(retailer, changes))
         if link_changes:
             link = {"company_id": self.membership.org_id, "retailer_id": retailer.id}

@@ -61,3 +61,11 @@ def is_sole_supplier(session: Session, membership: ActiveMembership, retailer_id
     column = CompanyRetailer.company_id if is_company else DistributorRetailer.distributor_id
     supplier_ids = session.scalars(select(column).filter_by(retailer_id=retailer_id)).all()
     return supplier_ids == [membership.org_id]
+
+
+def select_shared_retailer_ids(company_id: UUID) -> Select[UUID]:
+    """Select the company's shops that are linked to another company too."""
+    own_ids = select(CompanyRetailer.retailer_id).filter_by(company_id=company_id).correlate(None)
+    return select(CompanyRetailer.retailer_id).where(
+        CompanyRetailer.retailer_id.in_(own_ids), CompanyRetailer.company_id != company_id
+    )

@@ -1,11 +1,11 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, select
 from sqlalchemy.orm import Session
 
 from shelfway.areas.service import resolve_area_id
-from shelfway.areas.tree import get_root_area_id
+from shelfway.areas.tree import map_root_area_ids
 from shelfway.companies.models import Company
 from shelfway.companies.service import select_visible_companies
 from shelfway.core.errors import ForbiddenError
@@ -45,8 +45,9 @@ def create_retailer(
         link_to_company(session, retailer, membership.org_id, area_id)
     else:
         distributor_ids = [membership.org_id, *distributor_ids]
-        for company_id in resolve_company_ids(session, membership, body.company_ids):
-            link_to_company(session, retailer, company_id, get_root_area_id(session, company_id))
+        company_ids = resolve_company_ids(session, membership, body.company_ids)
+        for company_id, area_id in map_root_area_ids(session, company_ids).items():
+            link_to_company(session, retailer, company_id, area_id)
     replace_distributor_links(session, membership, retailer.id, set(distributor_ids))
     return retailer
 
@@ -85,28 +86,28 @@ def replace_distributor_links(
             DistributorRetailer.distributor_id.in_(distributors.with_only_columns(Distributor.id)),
         )
     ).all()
-    for link in links:
-        if link.distributor_id not in distributor_ids:
-            if is_used_by_another_company(session, membership, link):
-                raise SharedLinkError()
-            session.delete(link)
+    removed_links = [link for link in links if link.distributor_id not in distributor_ids]
+    if removed_links and is_any_used_by_another_company(session, membership, removed_links):
+        raise SharedLinkError()
+    for link in removed_links:
+        session.delete(link)
     session.add_all(
         DistributorRetailer(distributor_id=distributor_id, retailer_id=retailer_id)
         for distributor_id in distributor_ids - {link.distributor_id for link in links}
     )
 
 
-def is_used_by_another_company(
-    session: Session, membership: ActiveMembership, link: DistributorRetailer
+def is_any_used_by_another_company(
+    session: Session, membership: ActiveMembership, links: list[DistributorRetailer]
 ) -> bool:
-    """Return whether deleting `link` would block the shop's orders of another company."""
+    """Return whether deleting one shop's `links` would block its orders of another company."""
     other_company_ids = (
         select(CompanyRetailer.company_id)
         .join(CompanyDistributor, CompanyDistributor.company_id == CompanyRetailer.company_id)
         .where(
-            CompanyRetailer.retailer_id == link.retailer_id,
+            CompanyRetailer.retailer_id == links[0].retailer_id,
             CompanyRetailer.company_id != membership.org_id,
-            CompanyDistributor.distributor_id == link.distributor_id,
+            CompanyDistributor.distributor_id.in_([link.distributor_id for link in links]),
         )
     )
     return session.scalar(other_company_ids) is not None
@@ -121,7 +122,8 @@ def update_retailer(
 
     details = get_changed_values(retailer, body, required=CONTACT_FIELDS, nullable=PIN_FIELDS)
     if details:
-        check_can_edit_details(session, membership, retailer, details)
+        is_shared = not is_sole_supplier(session, membership, retailer_id)
+        check_can_edit_details(membership, retailer, details, is_shared=is_shared)
         assign_attributes(retailer, details)
 
     if membership.org_type is OrgType.COMPANY:
@@ -135,7 +137,11 @@ def update_retailer(
 
 
 def check_can_edit_details(
-    session: Session, membership: ActiveMembership, retailer: Retailer, details: dict[str, Any]
+    membership: ActiveMembership,
+    retailer: Retailer | Row[*tuple[Any, ...]],
+    details: dict[str, Any],
+    *,
+    is_shared: bool,
 ) -> None:
     if membership.org_type is not OrgType.COMPANY:
         return
@@ -144,8 +150,7 @@ def check_can_edit_details(
     # A rep who could move a pin could make any check-in compliant.
     if membership.role is Role.SALES:
         raise ForbiddenError()
-    is_creator = retailer.created_by_org_id == membership.org_id
-    if not is_creator and not is_sole_supplier(session, membership, retailer.id):
+    if is_shared and retailer.created_by_org_id != membership.org_id:
         raise SharedRetailerError()
 
 

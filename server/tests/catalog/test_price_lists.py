@@ -53,6 +53,24 @@ def test_snapshot_holds_only_the_schemes_of_the_shop_area(network):
     assert [item["id"] for item in get_snapshot(network).json()["schemes"]] == [scheme["id"]]
 
 
+def test_snapshot_holds_the_scheme_of_an_ancestor_area(network):
+    north = network.admin.create("/areas", {"name": "North"})
+    hills = network.admin.create("/areas", {"name": "Hills", "parentId": north["id"]})
+    scheme = network.add_scheme(areaIds=[north["id"]])
+
+    snapshot = expect_json(get_snapshot(network.add_retailer(areaId=hills["id"])))
+
+    assert [item["id"] for item in snapshot["schemes"]] == [scheme["id"]]
+
+
+def test_snapshot_holds_the_root_schemes_of_a_company_before_the_first_order(network):
+    competitor = network.add_competitor()
+    competitor.add_scheme(areaIds=[competitor.admin.create("/areas", {"name": "North"})["id"]])
+    scheme = competitor.add_scheme()
+
+    assert [item["id"] for item in get_snapshot(network).json()["schemes"]] == [scheme["id"]]
+
+
 def test_unchanged_snapshot_returns_304(network):
     headers = {"If-None-Match": get_snapshot(network).headers["ETag"]}
 

@@ -28,8 +28,12 @@ class PopulatedTenant:
         self.company_ids = [self._add_competitor() for _ in range(size)]
         for retailer_id in self.retailer_ids:
             self._add_staff()
-            self._add_field_work(retailer_id)
+            for sales in (tenant.sales, api.add_member(tenant.admin, "sales")):
+                self._add_sales_day(sales, retailer_id)
             self._add_orders(retailer_id)
+        for distributor_id in self.distributor_ids[1:]:
+            retailer_id = self._add_retailer("Recent")["id"]
+            self.place_order(distributorId=distributor_id, retailerId=retailer_id)
         self._add_insights()
         assigned_order = self.create_assigned_order()
         # The values of the route table's placeholders, for the routes that read one record.
@@ -91,26 +95,24 @@ class PopulatedTenant:
 
     def _add_staff(self):
         tenant = self.tenant
-        sales = tenant.api.add_member(tenant.admin, "sales")
-        tenant.add_route(sales, retailerIds=self.retailer_ids)
-        sales.create("/orders", tenant.build_order())
-        for member in (sales, add_executive(tenant), tenant.sales, tenant.delivery):
-            member.create("/pings", {"pings": self.build_pings()})
+        for executive in (tenant.delivery, add_executive(tenant)):
+            executive.create("/pings", {"pings": self.build_pings()})
+        for scout in (tenant.scout, tenant.api.add_member(tenant.admin, "scout")):
+            scout.create("/surveys", self.build_survey())
         tenant.api.add_member(tenant.retailer, "retailer")
         tenant.admin.create_invite("scout", identifier=generate_email())
 
-    def _add_field_work(self, retailer_id):
-        tenant, now = self.tenant, get_current_time().isoformat()
-        tenant.add_route(tenant.sales, retailerIds=self.retailer_ids)
-        stop = {"retailerId": retailer_id}
+    def _add_sales_day(self, sales, retailer_id):
+        self.tenant.add_route(sales, retailerIds=self.retailer_ids)
+        stop, now = {"retailerId": retailer_id}, get_current_time().isoformat()
         for path, body in (
             ("/workdays", {"startedAt": now}),
             ("/visits", stop | {"checkInAt": now, "checkInLat": 13, "checkInLng": 77}),
             ("/visits/skips", stop | {"skippedAt": now, "reason": "Shop closed"}),
+            ("/orders", self.tenant.build_order()),
+            ("/pings", {"pings": self.build_pings()}),
         ):
-            tenant.sales.create(path, {"clientId": str(uuid4()), **body})
-        for scout in (tenant.scout, tenant.api.add_member(tenant.admin, "scout")):
-            scout.create("/surveys", self.build_survey())
+            sales.create(path, {"clientId": str(uuid4()), **body})
 
     def _add_orders(self, retailer_id):
         self.tenant.add_scheme(productIds=self.product_ids)
@@ -121,8 +123,6 @@ class PopulatedTenant:
         with advance_time(days=-PAST_ORDER_AGES_IN_DAYS[-1]):
             orders = [self.create_assigned_order(retailerId=retailer_id) for _ in range(2)]
         self.tenant.delivery.create("/deliveries", build_delivery(orders[0]))
-        # A shop without orders, for the lists of uncovered shops.
-        self._add_retailer("Uncovered")
 
     def _add_insights(self):
         for _ in range(MIN_ORDER_COUNT):
