@@ -1,7 +1,12 @@
 import {addMember, createAdmin} from '../support/api';
 import {test} from '../support/fixtures';
 import {createNetwork} from '../support/network';
-import {photographScreen, photographState} from '../support/photograph';
+import {
+  photographDataScreen,
+  photographScreen,
+  photographState,
+  photographSubmission,
+} from '../support/photograph';
 
 test('bell and notifications', async ({openPhone}) => {
   const network = await createNetwork();
@@ -23,37 +28,26 @@ test('bell and notifications', async ({openPhone}) => {
 
   const phone = await openPhone(retailer);
   await phone.expectText('Sunflower Oil 1 L');
-  await photographScreen(phone, 'notification-bell');
-  await phone.press('Notifications, 2 unread');
-  await photographScreen(phone, 'notifications');
-  await phone.setConnected(false);
-  await photographState(phone, 'notifications-offline');
+  await photographState(phone, 'notifications-bell');
+  await photographDataScreen(phone, 'notifications', () =>
+    phone.press('Notifications, 2 unread'),
+  );
+  await photographSubmission(phone, 'notifications', () =>
+    phone.press('Mark all as read'),
+  );
+  await phone.press('Mark all as read');
+  await phone.openTab('Unread');
+  await phone.expectText('Nothing unread');
+  await photographState(phone, 'notifications-done');
 });
 
 test('notifications without data', async ({openPhone}) => {
   const phone = await openPhone(await createAdmin());
+  await phone.press('Notifications');
+  await phone.expectText('No notifications yet');
+  await photographState(phone, 'notifications-empty');
+  await phone.press('Back');
   await phone.callFake('notifications', 'setPermission', false);
   await phone.press('Notifications');
-  await photographScreen(phone, 'notifications-empty');
-});
-
-test('product photo', async ({openPhone}) => {
-  const network = await createNetwork();
-  await network.addProduct();
-  const phone = await openPhone(network.admin);
-  const showPhotoField = () =>
-    phone.getText('Active').last().scrollIntoViewIfNeeded();
-  await phone.openTab('Catalog');
-  await phone.press(/^Sunflower Oil 1 L/);
-  await phone.callFake('photos', 'setResult', 'denied');
-  await phone.press('Take a product photo');
-  await showPhotoField();
-  await photographState(phone, 'product-photo-denied');
-  await phone.callFake('photos', 'setResult', 'photo');
-  await phone.press('Choose from gallery');
-  await showPhotoField();
-  await photographScreen(phone, 'product-photo');
-  await phone.press('Save');
-  await phone.page.waitForResponse(/\/photos\/.+/);
-  await photographState(phone, 'product-photo-saved');
+  await photographScreen(phone, 'notifications-permission-denied');
 });

@@ -1,82 +1,129 @@
-import {TEST_LOGINS} from '../../dev/test-logins';
-import {addMember, createAdmin, getDemoActor} from '../support/api';
-import {createSalesNetwork} from '../support/field';
+import {addMember, createAdmin} from '../support/api';
 import {test} from '../support/fixtures';
-import {photographScreen, photographState} from '../support/photograph';
+import {createSalesMarket} from '../support/market';
+import {
+  photographDataScreen,
+  photographOffline,
+  photographScreen,
+  photographState,
+  photographToast,
+} from '../support/photograph';
+import {photographPendingCall} from '../support/photograph-pending-call';
 
-test('route, visit and retailers', async ({openPhone}) => {
-  const phone = await openPhone(
-    await getDemoActor(TEST_LOGINS['Sales executive']),
-  );
-  await phone.expectText('Next');
-  await photographScreen(phone, 'route');
-  await phone.press('Skip');
-  await photographState(phone, 'route-skip');
-  await phone.press('Close');
-  await phone.openTab('Retailers');
-  await photographScreen(phone, 'sales-retailers');
-  await phone.fill({'Search shop, owner or phone': 'Lakshmi Stores'});
-  await phone.press(/^Lakshmi Stores/);
-  await phone.expectText('Suggested order');
-  await photographScreen(phone, 'visit-shop');
-
-  // Offline from here on, which leaves the demo's day unchanged.
-  await phone.setConnected(false);
-  await phone.press('Back');
-  await phone.openTab('Route');
+test('route', async ({openPhone}) => {
+  const {sales} = await createSalesMarket();
+  const phone = await openPhone(sales);
+  await photographDataScreen(phone, 'route', () => phone.restartWithoutCache());
   await phone.callFake('location', 'setPermission', 'denied');
+  await phone.press('Start day');
   await phone.press('Check in');
-  await photographState(phone, 'route-location-denied');
+  await photographState(phone, 'route-permission-denied');
   await phone.callFake('location', 'setPermission', 'granted');
+  await phone.press('Skip');
+  await phone.press('Skip this shop');
+  await photographScreen(phone, 'route-skip-invalid');
+  await phone.press('Road blocked', 'radio');
+  await phone.press('Skip this shop');
+  await phone.expectText('Skipped');
+  await photographPendingCall(
+    phone,
+    'route-submitting',
+    ['location', 'getCurrentPosition'],
+    () => phone.press('Check in'),
+  );
+  await phone.expectText(/This visit is flagged/);
+  await photographState(phone, 'visit-flagged');
+  await phone.press('Back');
+  await photographScreen(phone, 'route-in-progress');
+  await phone.press('End day');
+  await photographState(phone, 'route-end-day-dialog');
+  await phone.press('End day');
+  await photographToast(phone, 'route-end-day', 'Day ended');
+});
+
+test('a visit with an order', async ({openPhone}) => {
+  const {sales} = await createSalesMarket();
+  const phone = await openPhone(sales);
+  await phone.callFake('location', 'setPosition', {lat: 12.9719});
   await phone.press('Check in');
-  await phone.expectText('Book order');
+  await phone.expectText('Start with these');
   await photographScreen(phone, 'visit');
-  await phone.press(/^No order/);
-  await photographState(phone, 'visit-no-order');
-  await phone.press('Close');
+  await photographOffline(phone, 'visit');
   await phone.press('Start with these');
   await photographScreen(phone, 'shop-sales');
   await phone.press(/View cart/);
-  await photographScreen(phone, 'cart-sales');
+  await photographState(phone, 'cart-sales');
   await phone.press(/^Place order/);
-  await phone.press('Done');
+  await phone.expectText('Order placed');
+  await photographScreen(phone, 'order-placed-sales');
+  await phone.press('Back to visit');
   await phone.press(/^Shelf photo/);
-  await photographState(phone, 'visit-ordered');
-  await phone.press(/^Offline/);
-  await photographState(phone, 'visit-sync-status');
+  await phone.expectText('Saved');
+  await photographScreen(phone, 'visit-ordered');
+  await phone.press('Check out');
+  await photographToast(phone, 'visit', 'Checked out');
 });
 
-test('a day with no route', async ({openPhone}) => {
+test('a visit without an order', async ({openPhone}) => {
+  const {sales} = await createSalesMarket();
+  const phone = await openPhone(sales);
+  await phone.press(/Ganesh Kiosk/);
+  await phone.press('Check in');
+  await phone.expectText('Location unverified');
+  await photographState(phone, 'visit-unpinned');
+  await phone.callFake('photos', 'setResult', 'denied');
+  await phone.press(/^Shelf photo/);
+  await photographState(phone, 'visit-camera-denied');
+  await phone.press(/^Shop closed/);
+  await photographState(phone, 'visit-closed-dialog');
+  await phone.press('Cancel');
+  await phone.press(/^No order/);
+  await photographScreen(phone, 'visit-no-order-sheet');
+  await phone.press('Close');
+  await phone.press('Back');
+  await phone.press(/Lakshmi Stores.*Pending/);
+  await photographState(phone, 'visit-shop-other-visit-open');
+});
+
+test("a sales executive's retailers", async ({openDemoPhone}) => {
+  const phone = await openDemoPhone('Sales executive');
+  const searchRetailers = text =>
+    phone.fill({'Search shop, owner or phone': text});
+  await phone.expectText('Booked today');
+  await photographState(phone, 'route-demo');
+  await photographDataScreen(phone, 'sales-retailers', async () => {
+    await phone.restartWithoutCache();
+    await phone.openTab('Retailers');
+  });
+  await searchRetailers('Zenith');
+  await photographState(phone, 'sales-retailers-no-results');
+  await searchRetailers('Lakshmi Stores');
+  await phone.press(/^Lakshmi Stores/);
+  await phone.expectText('Start with these');
+  await photographScreen(phone, 'visit-shop');
+  await phone.callFake('location', 'setPermission', 'denied');
+  await phone.press('Check in');
+  await phone.scrollToEnd();
+  await photographState(phone, 'visit-shop-permission-denied');
+});
+
+test("a sales executive's orders and menu", async ({openDemoPhone}) => {
+  const phone = await openDemoPhone('Sales executive');
+  await phone.openTab('Menu');
+  await photographScreen(phone, 'menu-sales');
+  await phone.openTab('My orders');
+  await photographScreen(phone, 'my-orders-sales');
+  await phone.pressFirst(/SF-/);
+  await photographScreen(phone, 'order-detail-sales');
+});
+
+test('a sales executive with no route', async ({openPhone}) => {
   const phone = await openPhone(await addMember(await createAdmin(), 'sales'));
-  await phone.expectText('No route today');
+  await phone.expectText(/^No route/);
   await photographScreen(phone, 'route-empty');
   await phone.openTab('Retailers');
   await photographState(phone, 'sales-retailers-empty');
-});
-
-test('a route that is loading, then fails', async ({openPhone}) => {
-  const {sales} = await createSalesNetwork();
-  const phone = await openPhone();
-  const heldRoute = new Promise(resolve =>
-    phone.page.route('**/sales-day', resolve),
-  );
-  await phone.signIn(sales);
-  await photographState(phone, 'route-loading');
-  await phone.page.route('**/sales-day', route => route.fulfill({status: 502}));
-  await (await heldRoute).fulfill({status: 502});
-  await phone.expectText('Try again');
-  await photographState(phone, 'route-error');
-});
-
-test('a visit whose route was deleted', async ({openPhone}) => {
-  const {admin, sales} = await createSalesNetwork();
-  const phone = await openPhone(sales);
-  await phone.expectText('Next');
-  const [route] = await admin.listItems('/routes');
-  await phone.setConnected(false);
-  await admin.delete(`/routes/${route.id}`);
-  await phone.press('Check in');
-  await phone.setConnected(true);
-  await phone.press(/needs your attention/);
-  await photographScreen(phone, 'visit-refused');
+  await phone.openTab('My orders');
+  await phone.expectText('No orders yet');
+  await photographState(phone, 'my-orders-sales-empty');
 });

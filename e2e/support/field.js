@@ -1,10 +1,10 @@
 import {addMember} from './api';
 import {createNetwork} from './network';
 
-const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
+export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 
 /** Returns a time zone in which it is about noon, so that no flow crosses the company's midnight. */
-const getNoonTimeZone = () => {
+export const getNoonTimeZone = () => {
   const offsetHours = new Date().getUTCHours() - 12;
   return `Etc/GMT${offsetHours < 0 ? '' : '+'}${offsetHours}`;
 };

@@ -1,6 +1,9 @@
 import {useWindowDimensions} from 'react-native';
 
-const NARROW_SCREEN_WIDTH = 360;
+const MIN_REGULAR_WIDTH = 360;
 
-export const useIsNarrow = () =>
-  useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+/** Whether a row has little room for text, on a small screen or with enlarged text. */
+export const useIsNarrow = () => {
+  const {width, fontScale} = useWindowDimensions();
+  return width / Math.max(fontScale, 1) < MIN_REGULAR_WIDTH;
+};

@@ -40,7 +40,7 @@ const UnavailableSheet = ({plan, onContinue, onClose}) => {
   );
 };
 
-/** Puts the order's products in the cart at today's prices, first naming those that are gone. */
+/** Puts the order's products in the cart at today's prices, after listing the unavailable ones. */
 export const OrderAgainButton = ({order}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -55,12 +55,12 @@ export const OrderAgainButton = ({order}) => {
     if (role === 'retailer') {
       navigation.popTo('Tabs', {screen: 'CartTab'});
     } else {
-      // A sales executive's Cart screen always lies on the Shop screen.
+      // CartScreen expects the Shop screen below it in a sales executive's stack.
       navigation.push('Shop', {retailer: plan.cart.retailer});
       navigation.push('Cart', {retailer: plan.cart.retailer});
     }
   };
-  const orderAgain = async () => {
+  const repeatOrder = async () => {
     const plan = await store.planReorder(order);
     if (plan.unavailableLines.length > 0) {
       setPendingPlan(plan);
@@ -76,7 +76,7 @@ export const OrderAgainButton = ({order}) => {
         variant="secondary"
         icon={order.allowedActions.length === 0 ? 'repeat' : undefined}
         title={t('reorder.action')}
-        onPress={() => runWithToast(orderAgain)}
+        onPress={() => runWithToast(repeatOrder)}
       />
       {pendingPlan && (
         <UnavailableSheet

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {
@@ -9,8 +10,10 @@ import {
   Text,
 } from '../../../components';
 import {useAccount, useQueueOutcome, useWorkspace} from '../../../hooks';
+import {SalesDayStore} from '../../../models/visit/sales-day-store';
 import {getErrorMessage} from '../../../utils/errors';
 import {formatAmount} from '../../../utils/format-number';
+import {CheckOutButton} from '../Visit/CheckOutButton';
 
 const PlacedOrderRow = observer(({item, onOpen}) => {
   const {t} = useTranslation();
@@ -30,18 +33,43 @@ const PlacedOrderRow = observer(({item, onOpen}) => {
   );
 });
 
+/** During a visit to the shop `retailerId`, checking out is the usual next step. */
+const DoneButtons = observer(({retailerId}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  if (workspace.membership.role === 'retailer') {
+    return (
+      <Button
+        grow
+        title={t('common.done')}
+        onPress={() => navigation.popTo('Tabs', {screen: 'MyOrdersTab'})}
+      />
+    );
+  }
+  const {openVisit} = workspace.getStore(SalesDayStore);
+  const goBack = () => navigation.goBack();
+  return openVisit?.retailerId === retailerId ? (
+    <>
+      <Button
+        variant="secondary"
+        title={t('visit.backToVisit')}
+        onPress={goBack}
+      />
+      <CheckOutButton visit={openVisit} />
+    </>
+  ) : (
+    <Button grow title={t('common.done')} onPress={goBack} />
+  );
+});
+
 /** Follows the queued orders `route.params.items` until the server has them. */
 const OrderPlacedScreen = observer(({navigation, route}) => {
   const {t} = useTranslation();
-  const {role} = useWorkspace().membership;
   const {items} = route.params;
   const {outcome, error, iconProps} = useQueueOutcome(items);
   const distributor = items[0].summary.distributor.name;
 
-  const finish = () =>
-    role === 'retailer'
-      ? navigation.popTo('Tabs', {screen: 'MyOrdersTab'})
-      : navigation.goBack();
   const footer = error ? (
     <Button
       grow
@@ -49,7 +77,7 @@ const OrderPlacedScreen = observer(({navigation, route}) => {
       onPress={() => navigation.replace('SyncStatus')}
     />
   ) : (
-    <Button grow title={t('common.done')} onPress={finish} />
+    <DoneButtons retailerId={items[0].payload.retailerId} />
   );
 
   return (

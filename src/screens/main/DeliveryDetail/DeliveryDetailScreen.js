@@ -5,7 +5,6 @@ import {
   Header,
   ListCard,
   Notice,
-  Row,
   Screen,
   ScreenContent,
 } from '../../../components';
@@ -16,7 +15,7 @@ import {
   isOpen,
 } from '../../../models/delivery/delivery';
 import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
-import {CallShopButton, DirectionsButton} from '../MyDeliveries/ShopLinks';
+import {StopContactButtons} from '../MyDeliveries/StopContactButtons';
 import {DeliveryConfirmation} from './DeliveryConfirmation';
 import {DeliveryForm} from './DeliveryForm';
 import {DeliveryLineRow} from './DeliveryLineRow';
@@ -47,12 +46,7 @@ const DeliveryDetailScreen = observer(({route}) => {
   const headerProps = {
     title: stop.retailerName,
     subtitle: `${t('delivery.stopNumber', {number: stop.number, total: Math.max(store.stops.length, stop.number)})} · ${stop.orderNumber}`,
-    headerAction: (
-      <Row gap={0}>
-        <DirectionsButton stop={stop} />
-        <CallShopButton stop={stop} />
-      </Row>
-    ),
+    headerAction: <StopContactButtons isPlain stop={stop} />,
   };
   const notices = (
     <>

@@ -59,7 +59,7 @@ export const DeliveryForm = ({
   const [isReportingFailure, setIsReportingFailure] = useState(false);
   const deliveredLines = calculateDeliveredLines(stop, entriesField.value);
 
-  const complete = async ({photo, ...values}) => {
+  const saveDelivery = async ({photo, ...values}) => {
     const proof = {...values, photoPath: photo?.path};
     if (refusedItem) {
       return store.correctDelivery(refusedItem, stop, proof);
@@ -74,7 +74,7 @@ export const DeliveryForm = ({
       {...headerProps}
       backIcon="chevron-left"
       submitTitle={refusedItem ? t('sync.resend') : t('delivery.complete')}
-      onSubmit={complete}
+      onSubmit={saveDelivery}
       onSaved={onQueued}
       footerNotice={errorCode && <LocationErrorNotice code={errorCode} />}
       secondaryButton={

@@ -17,7 +17,8 @@ import {hasSyncError} from '../../../models/delivery/delivery';
 import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
 import {runWithToast} from '../../../utils/toasts';
 import {NextStopCard} from './NextStopCard';
-import {RunMap, RunProgressCard} from './RunOverview';
+import {RunMap} from './RunMap';
+import {RunProgressCard} from './RunProgressCard';
 import {StopRow} from './StopRow';
 
 const RunHeader = observer(() => {

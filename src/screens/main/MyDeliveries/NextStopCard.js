@@ -1,22 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Badge, Button, Card, Row} from '../../../components';
-import {createStyles} from '../../../theme';
-import {CallShopButton, DirectionsButton} from './ShopLinks';
+import {StyleSheet} from 'react-native';
+import {Badge, Button, HighlightedCard, Row} from '../../../components';
+import {StopContactButtons} from './StopContactButtons';
 import {StopRow} from './StopRow';
 
 export const NextStopCard = ({stop, isOut}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
   return (
-    <Card style={styles.card}>
+    <HighlightedCard>
       <StopRow
         stop={stop}
         tone="primary"
         trailing={<Badge tone="primary" text={t('delivery.next')} />}
       />
-      <Row gap={0} style={styles.actions}>
+      <Row gap={4} style={styles.actions}>
         <Button
           grow
           compact
@@ -26,23 +25,14 @@ export const NextStopCard = ({stop, isOut}) => {
           onPress={() =>
             navigation.navigate('DeliveryDetail', {deliveryId: stop.id})
           }
-          style={styles.deliver}
         />
-        <DirectionsButton stop={stop} tone="primary" />
-        <CallShopButton stop={stop} tone="success" />
+        <StopContactButtons stop={stop} />
       </Row>
-    </Card>
+    </HighlightedCard>
   );
 };
 
-const useStyles = createStyles(colors => ({
-  card: {
-    gap: 0,
-    paddingTop: 2,
-    paddingBottom: 10,
-    borderWidth: 1,
-    borderColor: colors.primary,
-  },
-  actions: {marginRight: -4},
-  deliver: {marginRight: 4},
-}));
+const styles = StyleSheet.create({
+  // The icon buttons' targets are larger than their tiles.
+  actions: {marginVertical: -4, marginRight: -4},
+});

@@ -6,7 +6,8 @@ import {formatCategory} from '../../../models/retailer/category';
 import {ScoutStore} from '../../../models/survey/scout-store';
 import {hasPin} from '../../../utils/distance';
 import {showToast} from '../../../utils/toasts';
-import {ShopFields, SimilarShopNotice} from '../Surveys/ShopFields';
+import {ShopFields} from '../Surveys/ShopFields';
+import {SimilarShopNotice} from '../Surveys/SimilarShopNotice';
 import {RetailerDetailsFields} from './RetailerDetailsFields';
 
 const getSurveyedShop = ({clientId, shopName, category, lat, lng}) => ({
@@ -25,7 +26,8 @@ const buildDefaultValues = ({areas, distributors}, shop, details = {}) => ({
   phone: details.phone ?? '',
   area: areas.find(({id}) => id === details.areaId) ?? null,
   distributor:
-    distributors.find(({id}) => details.distributorIds?.includes(id)) ?? null,
+    distributors.find(({id}) => details.distributorIds?.includes(id)) ??
+    (distributors.length === 1 ? distributors[0] : null),
 });
 
 const RetailerForm = ({shop, item, onSaved}) => {
@@ -36,7 +38,7 @@ const RetailerForm = ({shop, item, onSaved}) => {
   );
   const isConversion = Boolean(shop?.surveyClientId);
 
-  const save = ({
+  const saveRetailer = ({
     name,
     position,
     category,
@@ -63,7 +65,7 @@ const RetailerForm = ({shop, item, onSaved}) => {
       form={form}
       title={t('tabs.NewRetailerTab')}
       submitTitle={t('newRetailer.save')}
-      onSubmit={save}
+      onSubmit={saveRetailer}
       onSaved={onSaved}>
       {isConversion ? (
         <>
@@ -98,7 +100,7 @@ const NewRetailerScreen = ({navigation, route}) => {
   const [formKey, setFormKey] = useState(0);
   const {survey, item} = route.params ?? {};
 
-  const finish = () => {
+  const handleSaved = () => {
     showToast(t('newRetailer.saved'));
     if (isInTabs) {
       setFormKey(formKey + 1);
@@ -112,7 +114,7 @@ const NewRetailerScreen = ({navigation, route}) => {
       key={formKey}
       shop={survey ? getSurveyedShop(survey) : item?.summary.shop}
       item={item}
-      onSaved={finish}
+      onSaved={handleSaved}
     />
   );
 };

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildPage} from '../../../../test/fake-server';
 import {buildNotification} from '../../../../test/notification-records';
+import {pressButton} from '../../../../test/press-button';
 import {renderScreen} from '../../../../test/render-screen';
 import {NotificationBell} from '../../../components';
 import NotificationsScreen from './NotificationsScreen';
@@ -47,9 +48,7 @@ test('"Mark all as read" stops at the newest notification shown', async () => {
   ]);
   server.routes['POST /notifications/read'] = {unreadCount: 0};
 
-  await user.press(
-    await screen.findByRole('button', {name: 'Mark all as read'}),
-  );
+  await pressButton(user, 'Mark all as read');
 
   const [{body}] = server.listRequests('POST /notifications/read');
   expect(body).toEqual({throughId: 'newer'});

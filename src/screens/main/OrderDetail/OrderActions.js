@@ -26,7 +26,7 @@ export const OrderActions = ({
   const {t} = useTranslation();
   const store = useWorkspaceStore(OrderBookStore);
   const [pendingAction, setPendingAction] = useState(null);
-  const close = () => setPendingAction(null);
+  const closeOverlay = () => setPendingAction(null);
 
   // A sheet shows its own errors, but a conflict reloads the order and can remove the sheet.
   const submitFromSheet = async (request, successText) => {
@@ -40,12 +40,12 @@ export const OrderActions = ({
       showErrorToast(error);
     }
   };
-  const reject = reason =>
+  const rejectOrder = reason =>
     submitFromSheet(
       store.rejectOrder(id, reason),
       t('orderDetail.rejectedToast', {number}),
     );
-  const assign = ({userId, name}) =>
+  const assignOrder = ({userId, name}) =>
     submitFromSheet(
       store.assignOrder(id, userId),
       t('orderDetail.assignedToast', {number, name}),
@@ -107,8 +107,8 @@ export const OrderActions = ({
       {pendingAction === 'assign' && (
         <AssignSheet
           title={t('assignment.assignOrder', {number})}
-          onAssign={assign}
-          onClose={close}
+          onAssign={assignOrder}
+          onClose={closeOverlay}
         />
       )}
       <ConfirmDialog
@@ -123,15 +123,15 @@ export const OrderActions = ({
             t('orderDetail.cancelledToast', {number}),
           )
         }
-        onClose={close}
+        onClose={closeOverlay}
       />
       {pendingAction === 'reject' && (
         <ReasonSheet
           title={t('orderDetail.rejectTitle', {number})}
           suggestions={listPresetReasons('rejection')}
           submitTitle={t('orderDetail.rejectConfirm')}
-          onSubmit={reject}
-          onClose={close}
+          onSubmit={rejectOrder}
+          onClose={closeOverlay}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {buildOrderDelivery} from '../../../../test/delivery-records';
-import {buildRefusal} from '../../../../test/fake-server';
+import {buildOrderDelivery, buildStop} from '../../../../test/delivery-records';
+import {buildPage, buildRefusal} from '../../../../test/fake-server';
+import {pressButton} from '../../../../test/press-button';
 import {buildOrder} from '../../../../test/records';
 import {renderScreen} from '../../../../test/render-screen';
 import OrderDetailScreen from './OrderDetailScreen';
@@ -19,7 +20,7 @@ test('a 409 says that the status changed', async () => {
       Promise.reject(buildRefusal(409, 'order_status_changed')),
   });
 
-  await user.press(await screen.findByRole('button', {name: 'Accept order'}));
+  await pressButton(user, 'Accept order');
 
   expect(
     await screen.findByText('Order status changed; refresh'),
@@ -30,7 +31,7 @@ test('Try again reloads after a failure', async () => {
   const {user, server} = await renderOrder({});
   server.routes['GET /orders/order-1'] = buildOrder();
 
-  await user.press(await screen.findByRole('button', {name: 'Try again'}));
+  await pressButton(user, 'Try again');
 
   expect(await screen.findByText('Waiting to be accepted')).toBeOnTheScreen();
 });
@@ -40,7 +41,7 @@ test('the order is shared as text', async () => {
     'GET /orders/order-1': buildOrder(),
   });
 
-  await user.press(await screen.findByRole('button', {name: 'Share order'}));
+  await pressButton(user, 'Share order');
 
   expect(services.sharing.state.shared[0].text).toContain(
     '5 × Sunflower Oil 1 L · ₹600.00',
@@ -69,12 +70,36 @@ test('an edit shows the amount before and after', async () => {
     },
   });
 
-  await user.press(
-    await screen.findByRole('button', {name: 'Edit quantities'}),
-  );
-  await user.press(
-    screen.getByRole('button', {name: 'One less Sunflower Oil 1 L'}),
-  );
+  await pressButton(user, 'Edit quantities');
+  await pressButton(user, 'One less Sunflower Oil 1 L');
 
   expect(await screen.findByText('₹600.00 → ₹480.00')).toBeOnTheScreen();
+});
+
+test("a delivery executive's 404 is explained as a reassignment", async () => {
+  await renderScreen(OrderDetailScreen, {
+    role: 'delivery',
+    params: {orderId: 'order-1'},
+    routes: {
+      'GET /orders/order-1': () =>
+        Promise.reject(buildRefusal(404, 'not_found')),
+    },
+  });
+
+  expect(await screen.findByText('No longer your delivery')).toBeOnTheScreen();
+});
+
+test('"Deliver" opens the stop', async () => {
+  const {user} = await renderScreen(OrderDetailScreen, {
+    role: 'delivery',
+    params: {orderId: 'order-1'},
+    routes: {
+      'GET /orders/order-1': buildOrder({allowedActions: ['deliver']}),
+      'GET /deliveries/stops': buildPage([buildStop()]),
+    },
+  });
+
+  await pressButton(user, 'Deliver');
+
+  expect(await screen.findByText('10 to deliver')).toBeOnTheScreen();
 });

@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {
   Badge,
   Button,
-  Card,
   Column,
+  HighlightedCard,
   ListRow,
   LocationErrorNotice,
   Row,
@@ -14,7 +14,7 @@ import {
 import {useLocationAction, useWorkspaceStore} from '../../../hooks';
 import {TrackingStore} from '../../../models/tracking/tracking-store';
 import {VisitStore} from '../../../models/visit/visit-store';
-import {createStyles, spacing} from '../../../theme';
+import {spacing} from '../../../theme';
 import {formatTime} from '../../../utils/dates';
 import {
   calculateDistanceM,
@@ -22,12 +22,12 @@ import {
   hasPin,
 } from '../../../utils/distance';
 import {SkipSheet} from './SkipSheet';
-import {StopTile, describeRetailer} from './StopRow';
+import {describeRetailer} from './stop-labels';
+import {StopTile} from './StopRow';
 
 /** The shop of `openVisit`, or without one the next stop. */
 export const CurrentStopCard = observer(({stop, openVisit}) => {
   const {t} = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const visits = useWorkspaceStore(VisitStore);
   const {lastPosition} = useWorkspaceStore(TrackingStore);
@@ -35,10 +35,10 @@ export const CurrentStopCard = observer(({stop, openVisit}) => {
   const [isSkipping, setIsSkipping] = useState(false);
   const {retailer} = stop;
 
-  const openScreen = () => navigation.navigate('Visit', {retailer});
+  const showVisit = () => navigation.navigate('Visit', {retailer});
   const checkIn = async () => {
     if (await runAction(() => visits.checkIn(retailer))) {
-      openScreen();
+      showVisit();
     }
   };
   const distance =
@@ -49,7 +49,7 @@ export const CurrentStopCard = observer(({stop, openVisit}) => {
     });
 
   return (
-    <Card style={styles.card}>
+    <HighlightedCard>
       <ListRow
         leading={<StopTile stop={stop} tone="primary" />}
         title={retailer.name}
@@ -64,10 +64,10 @@ export const CurrentStopCard = observer(({stop, openVisit}) => {
             text={openVisit ? t('route.now') : t('route.next')}
           />
         }
-        onPress={openScreen}
+        onPress={showVisit}
       />
       {openVisit ? (
-        <Button compact title={t('route.continueVisit')} onPress={openScreen} />
+        <Button compact title={t('route.continueVisit')} onPress={showVisit} />
       ) : (
         <Column>
           {errorCode && <LocationErrorNotice code={errorCode} />}
@@ -91,10 +91,6 @@ export const CurrentStopCard = observer(({stop, openVisit}) => {
       {isSkipping && (
         <SkipSheet retailer={retailer} onClose={() => setIsSkipping(false)} />
       )}
-    </Card>
+    </HighlightedCard>
   );
 });
-
-const useStyles = createStyles(colors => ({
-  card: {gap: 0, paddingTop: 4, borderWidth: 1, borderColor: colors.primary},
-}));

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useIsNarrow, useServices} from '../../../hooks';
 import {radii, useColors} from '../../../theme';
 import {hasPin} from '../../../utils/distance';
-import {STOP_TONES} from './StopRow';
+import {STOP_TONES} from './stop-labels';
 
 export const RouteMap = ({stops, currentStopId}) => {
   const {t} = useTranslation();

@@ -50,7 +50,7 @@ const RouteScreen = observer(({navigation}) => {
     />
   );
 
-  const route = (
+  const stopList = (
     <List
       isGrouped
       items={stops.filter(stop => stop.id !== currentStop?.id)}
@@ -68,7 +68,7 @@ const RouteScreen = observer(({navigation}) => {
       }
     />
   );
-  const noRoute = (
+  const emptyState = (
     <>
       <Toolbar>
         <DaySummaryCard day={day} />
@@ -97,7 +97,7 @@ const RouteScreen = observer(({navigation}) => {
         />
       }>
       <SalesDayView resource={resource}>
-        {stops.length > 0 ? route : noRoute}
+        {stops.length > 0 ? stopList : emptyState}
       </SalesDayView>
     </Screen>
   );

@@ -24,7 +24,7 @@ export const ShopHeader = observer(({shop, retailer, distributor}) => {
   const subtitle = t('shop.orderingFor', {name: retailer.name});
   const label = t('shop.chooseDistributor');
 
-  const choose = distributorId => {
+  const chooseDistributor = distributorId => {
     shop.chooseDistributor(retailer.id, distributorId);
     setIsChoosing(false);
   };
@@ -71,7 +71,7 @@ export const ShopHeader = observer(({shop, retailer, distributor}) => {
                   <Icon name="check-circle" color="primary" />
                 )
               }
-              onPress={() => choose(id)}
+              onPress={() => chooseDistributor(id)}
             />
           ))}
         </View>

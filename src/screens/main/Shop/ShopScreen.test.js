@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {pressButton} from '../../../../test/press-button';
 import {
   buildProduct,
   buildScheme,
@@ -30,10 +31,10 @@ const renderShop = () =>
   });
 
 const typeQuantity = async (user, text) => {
-  await user.press(await screen.findByRole('button', {name: `Add ${OIL}`}));
-  await user.press(screen.getByRole('button', {name: `Quantity of ${OIL}: 1`}));
+  await pressButton(user, `Add ${OIL}`);
+  await pressButton(user, `Quantity of ${OIL}: 1`);
   await user.paste(screen.getByLabelText('Quantity'), text);
-  await user.press(screen.getByRole('button', {name: 'Done'}));
+  await pressButton(user, 'Done');
 };
 
 test('the cart bar shows the net after the scheme', async () => {
@@ -68,7 +69,7 @@ test('a stepper tap renders no other row', async () => {
   await typeQuantity(user, '5');
   CartProductRow.mockClear();
 
-  await user.press(screen.getByRole('button', {name: `One more ${OIL}`}));
+  await pressButton(user, `One more ${OIL}`);
 
   expect(CartProductRow.mock.calls.map(([{product}]) => product.name)).toEqual([
     OIL,

@@ -1,21 +1,17 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useController, useForm, useWatch} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   Button,
   Card,
-  Chips,
   Icon,
   IconButton,
   Row,
-  Sheet,
   Text,
-  TextField,
   Touchable,
 } from '../../../components';
-import {MAX_LABEL_LENGTH} from '../../../constants/limits';
 import {useWorkspaceStore} from '../../../hooks';
 import {
   isSameBrand,
@@ -23,46 +19,7 @@ import {
 } from '../../../models/survey/brands';
 import {ScoutStore} from '../../../models/survey/scout-store';
 import {sizes, spacing} from '../../../theme';
-import {requiredRules} from '../../../utils/validation';
-
-const MAX_SUGGESTION_COUNT = 8;
-
-const AddBrandSheet = ({knownBrands, onAdd, onClose}) => {
-  const {t} = useTranslation();
-  const {control, handleSubmit} = useForm({defaultValues: {brand: ''}});
-  const query = useWatch({control, name: 'brand'}).trim().toLowerCase();
-  const suggestions = knownBrands
-    .filter(brand => brand.toLowerCase().includes(query))
-    .slice(0, MAX_SUGGESTION_COUNT);
-  const add = brand => {
-    onAdd(knownBrands.find(known => isSameBrand(known, brand)) ?? brand);
-    onClose();
-  };
-  const submit = handleSubmit(({brand}) => add(brand.trim()));
-  return (
-    <Sheet isOpen title={t('surveyForm.addBrand')} onClose={onClose}>
-      <TextField
-        control={control}
-        name="brand"
-        rules={requiredRules}
-        label={t('surveyForm.brandName')}
-        maxLength={MAX_LABEL_LENGTH}
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoFocus
-        onSubmitEditing={submit}
-      />
-      {suggestions.length > 0 && (
-        <Chips
-          wrap
-          options={suggestions.map(value => ({value, label: value}))}
-          onChange={add}
-        />
-      )}
-      <Button title={t('common.add')} onPress={submit} />
-    </Sheet>
-  );
-};
+import {AddBrandSheet} from './AddBrandSheet';
 
 const BrandRow = ({brand, isPresent, isTop, onToggle, onToggleTop}) => {
   const {t} = useTranslation();
@@ -101,29 +58,33 @@ const BrandRow = ({brand, isPresent, isTop, onToggle, onToggleTop}) => {
 export const BrandsField = observer(({control}) => {
   const {t} = useTranslation();
   const scout = useWorkspaceStore(ScoutStore);
-  const {field: present} = useController({control, name: 'brandsPresent'});
-  const {field: top} = useController({control, name: 'topBrand'});
+  const {field: presentField} = useController({control, name: 'brandsPresent'});
+  const {field: topField} = useController({control, name: 'topBrand'});
   const [addedBrands, setAddedBrands] = useState([]);
   const [isAdding, setIsAdding] = useState(false);
   const brands = removeDuplicateBrands([
     ...scout.listedBrands,
     ...addedBrands,
-    ...present.value,
+    ...presentField.value,
   ]);
 
   const isPresent = brand =>
-    present.value.some(other => isSameBrand(other, brand));
-  const check = brand =>
-    present.onChange(removeDuplicateBrands([...present.value, brand]));
-  const uncheck = brand => {
-    present.onChange(present.value.filter(other => !isSameBrand(other, brand)));
-    if (isSameBrand(brand, top.value)) {
-      top.onChange(null);
+    presentField.value.some(other => isSameBrand(other, brand));
+  const checkBrand = brand =>
+    presentField.onChange(
+      removeDuplicateBrands([...presentField.value, brand]),
+    );
+  const uncheckBrand = brand => {
+    presentField.onChange(
+      presentField.value.filter(other => !isSameBrand(other, brand)),
+    );
+    if (isSameBrand(brand, topField.value)) {
+      topField.onChange(null);
     }
   };
-  const add = brand => {
+  const addBrand = brand => {
     setAddedBrands([...addedBrands, brand]);
-    check(brand);
+    checkBrand(brand);
   };
 
   return (
@@ -141,10 +102,14 @@ export const BrandsField = observer(({control}) => {
             key={brand}
             brand={brand}
             isPresent={isPresent(brand)}
-            isTop={isSameBrand(brand, top.value)}
-            onToggle={() => (isPresent(brand) ? uncheck(brand) : check(brand))}
+            isTop={isSameBrand(brand, topField.value)}
+            onToggle={() =>
+              isPresent(brand) ? uncheckBrand(brand) : checkBrand(brand)
+            }
             onToggleTop={() =>
-              top.onChange(isSameBrand(brand, top.value) ? null : brand)
+              topField.onChange(
+                isSameBrand(brand, topField.value) ? null : brand,
+              )
             }
           />
         ))}
@@ -161,7 +126,7 @@ export const BrandsField = observer(({control}) => {
           knownBrands={scout.reference.competitorBrands.filter(
             known => !brands.some(brand => isSameBrand(brand, known)),
           )}
-          onAdd={add}
+          onAdd={addBrand}
           onClose={() => setIsAdding(false)}
         />
       )}

@@ -5,8 +5,8 @@ import {
   Badge,
   Button,
   Card,
+  DirectionsButton,
   Header,
-  IconButton,
   Notice,
   Row,
   Screen,
@@ -38,13 +38,7 @@ const SurveyDetailScreen = observer(({navigation, route}) => {
           title={shopName}
           subtitle={formatCategory(survey.category)}
           action={
-            <IconButton
-              icon="directions"
-              label={t('visit.directions')}
-              onPress={() =>
-                services.links.openMaps({lat, lng, label: shopName})
-              }
-            />
+            <DirectionsButton isPlain name={shopName} lat={lat} lng={lng} />
           }
         />
       }

@@ -34,7 +34,7 @@ const SurveyFormScreen = ({navigation, route}) => {
   const {control} = form;
   const addsRetailer = useWatch({control, name: 'addsRetailer'});
 
-  const save = ({
+  const saveSurvey = ({
     name,
     position: {lat, lng},
     category,
@@ -54,7 +54,7 @@ const SurveyFormScreen = ({navigation, route}) => {
       },
       item,
     );
-  const finish = survey => {
+  const handleSaved = survey => {
     if (addsRetailer) {
       navigation.replace('NewRetailer', {survey});
     } else {
@@ -70,8 +70,8 @@ const SurveyFormScreen = ({navigation, route}) => {
       submitTitle={
         addsRetailer ? t('surveyForm.continue') : t('surveyForm.save')
       }
-      onSubmit={save}
-      onSaved={finish}>
+      onSubmit={saveSurvey}
+      onSaved={handleSaved}>
       <ShopFields form={form} isRequired capturesOnMount={!item} />
       <BrandsField control={control} />
       {!item && (

@@ -1,61 +1,20 @@
-import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
 import {
   AddButton,
-  Badge,
   Button,
   EmptyState,
   Header,
   HomeHeader,
-  IconTile,
   ListCard,
-  ListRow,
   PagedListView,
   Screen,
   SearchField,
   Toolbar,
 } from '../../../components';
 import {useWorkspace, useWorkspaceStore} from '../../../hooks';
-import {formatCategory} from '../../../models/retailer/category';
 import {SurveyStore} from '../../../models/survey/survey-store';
-import {formatDay} from '../../../utils/dates';
-
-const SurveyRow = observer(({survey}) => {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const surveys = useWorkspaceStore(SurveyStore);
-  const syncState = surveys.getSyncState(survey);
-  const isConverted = syncState !== 'failed' && surveys.isConverted(survey);
-  const badges = {
-    failed: <Badge tone="danger" text={t('sync.failed')} />,
-    waiting: <Badge icon="clock-outline" text={t('sync.waiting')} />,
-    converted: <Badge tone="success" text={t('roles.retailer')} />,
-  };
-  return (
-    <ListRow
-      leading={
-        isConverted ? (
-          <IconTile icon="store-check-outline" tone="success" />
-        ) : (
-          <IconTile icon="clipboard-text-outline" />
-        )
-      }
-      title={survey.shopName}
-      subtitle={[
-        formatCategory(survey.category),
-        t('surveys.brandCount', {count: survey.brandsPresent.length}),
-        formatDay(survey.surveyedAt),
-      ].join(' · ')}
-      trailing={badges[syncState ?? (isConverted && 'converted')]}
-      onPress={() =>
-        syncState === 'failed'
-          ? navigation.navigate('SyncStatus')
-          : navigation.navigate('SurveyDetail', {survey})
-      }
-    />
-  );
-});
+import {SurveyRow} from './SurveyRow';
 
 /** A scout's first tab, and in an admin's Menu the surveys of all scouts. */
 const SurveysScreen = observer(({navigation}) => {

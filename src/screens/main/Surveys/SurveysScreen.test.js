@@ -1,20 +1,20 @@
 import {screen} from '@testing-library/react-native';
 import {buildRefusal} from '../../../../test/fake-server';
 import {buildScoutRoutes} from '../../../../test/field-records';
+import {pressButton} from '../../../../test/press-button';
 import {renderScreen} from '../../../../test/render-screen';
-import NewRetailerScreen from '../NewRetailer/NewRetailerScreen';
 import SurveysScreen from './SurveysScreen';
 
-const renderScoutScreen = (ScreenComponent = SurveysScreen) =>
-  renderScreen(ScreenComponent, {role: 'scout', routes: buildScoutRoutes()});
+const renderSurveys = () =>
+  renderScreen(SurveysScreen, {role: 'scout', routes: buildScoutRoutes()});
 
 const openForm = async (user, shopName) => {
-  await user.press(screen.getByRole('button', {name: 'New survey'}));
+  await pressButton(user, 'New survey');
   await user.paste(await screen.findByLabelText('Shop name'), shopName);
 };
 
 test('unchecking the top brand clears it', async () => {
-  const {user, server} = await renderScoutScreen();
+  const {user, server} = await renderSurveys();
   await openForm(user, 'Lotus Mart');
   await user.press(screen.getByRole('checkbox', {name: 'Sunfield'}));
   await user.press(
@@ -22,7 +22,7 @@ test('unchecking the top brand clears it', async () => {
   );
 
   await user.press(screen.getByRole('checkbox', {name: 'Sunfield'}));
-  await user.press(screen.getByRole('button', {name: 'Save survey'}));
+  await pressButton(user, 'Save survey');
 
   expect(server.listRequests('POST /surveys')).toMatchObject([
     {body: {brandsPresent: [], topBrand: null}},
@@ -30,7 +30,7 @@ test('unchecking the top brand clears it', async () => {
 });
 
 test('the form warns of a similar shop nearby', async () => {
-  const {user} = await renderScoutScreen();
+  const {user} = await renderSurveys();
 
   await openForm(user, 'Laxmi Stores');
 
@@ -40,24 +40,14 @@ test('the form warns of a similar shop nearby', async () => {
 });
 
 test('a survey without a location is refused at the field', async () => {
-  const {user, services} = await renderScoutScreen();
+  const {user, services} = await renderSurveys();
   services.location.setSignal('timeout');
   await openForm(user, 'Lotus Mart');
 
-  await user.press(screen.getByRole('button', {name: 'Save survey'}));
+  await pressButton(user, 'Save survey');
 
   expect(
     screen.getByText("A survey needs the shop's location"),
-  ).toBeOnTheScreen();
-});
-
-test('the retailer form warns of a listed phone', async () => {
-  const {user} = await renderScoutScreen(NewRetailerScreen);
-
-  await user.paste(screen.getByLabelText('Phone'), '+91 98450 00001');
-
-  expect(
-    screen.getByText('A shop with this phone number is already listed'),
   ).toBeOnTheScreen();
 });
 
@@ -73,37 +63,37 @@ test('an admin opens a survey and sees its scout', async () => {
 });
 
 test('a refused survey is edited and resent under its clientId', async () => {
-  const {user, server} = await renderScoutScreen();
+  const {user, server} = await renderSurveys();
   server.routes['POST /surveys'] = () => {
     throw buildRefusal(422, 'invalid_value');
   };
   await openForm(user, 'Lotus Mart');
-  await user.press(screen.getByRole('button', {name: 'Save survey'}));
+  await pressButton(user, 'Save survey');
 
   await user.press(await screen.findByText('Failed'));
-  await user.press(screen.getByRole('button', {name: 'Edit and resend'}));
+  await pressButton(user, 'Edit and resend');
   await user.paste(screen.getByLabelText('Shop name'), 'Lotus Bazaar');
-  await user.press(screen.getByRole('button', {name: 'Save survey'}));
+  await pressButton(user, 'Save survey');
 
   const [first, second] = server.listRequests('POST /surveys');
   expect(second.body).toEqual({...first.body, shopName: 'Lotus Bazaar'});
 });
 
 test('a refused conversion is edited and resent for the same survey', async () => {
-  const {user, server} = await renderScoutScreen();
+  const {user, server} = await renderSurveys();
   server.routes['POST /surveys/conversions'] = () => {
     throw buildRefusal(422, 'invalid_value');
   };
   await user.press(await screen.findByText('Green Basket'));
-  await user.press(screen.getByRole('button', {name: 'Add as a retailer'}));
+  await pressButton(user, 'Add as a retailer');
   await user.paste(screen.getByLabelText("Owner's name"), 'Shop Owner');
   await user.paste(screen.getByLabelText('Phone'), '9845011111');
-  await user.press(screen.getByRole('button', {name: 'Add retailer'}));
+  await pressButton(user, 'Add retailer');
 
   await user.press(await screen.findByText('Failed'));
-  await user.press(screen.getByRole('button', {name: 'Edit and resend'}));
+  await pressButton(user, 'Edit and resend');
   await user.paste(screen.getByLabelText('Phone'), '9845022222');
-  await user.press(screen.getByRole('button', {name: 'Add retailer'}));
+  await pressButton(user, 'Add retailer');
 
   const [first, second] = server.listRequests('POST /surveys/conversions');
   expect(second.body).toEqual({...first.body, phone: '9845022222'});

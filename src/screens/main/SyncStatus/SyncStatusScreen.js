@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import {useAccount, useStores, useWorkspace} from '../../../hooks';
 import {formatDateTime, formatTime} from '../../../utils/dates';
+import {showErrorToast, showToast} from '../../../utils/toasts';
 import {FailedItemCard} from './FailedItemCard';
 import {ITEM_VIEWS} from './item-views';
 
@@ -48,6 +49,17 @@ const SyncStatusScreen = observer(() => {
   const savedData = useWorkspace().listSavedData();
   const {items, failedItems, waitingItems, lastSentAt} = account.syncQueue;
 
+  const syncNow = async () => {
+    await account.refresh();
+    if (!connectivity.isOnline || account.syncQueue.isBackingOff) {
+      showErrorToast({code: 'sync_postponed'});
+    } else if (account.syncQueue.failedItems.length > 0) {
+      showErrorToast({code: 'sync_incomplete'});
+    } else {
+      showToast(t('sync.synced'));
+    }
+  };
+
   return (
     <Screen
       header={
@@ -64,7 +76,7 @@ const SyncStatusScreen = observer(() => {
           variant="secondary"
           icon="sync"
           title={t('sync.syncNow')}
-          onPress={() => account.refresh()}
+          onPress={syncNow}
         />
       }>
       <ScreenContent>

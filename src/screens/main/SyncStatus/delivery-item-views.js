@@ -7,7 +7,7 @@ import {
 } from '../../../models/delivery/delivery-labels';
 import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
 
-const createOutcomeView = icon => ({
+const buildOutcomeView = icon => ({
   icon,
   describeError: describeQueueError,
   describe: item => ({
@@ -26,15 +26,15 @@ const createOutcomeView = icon => ({
 });
 
 /** @type {Record<string, import('./item-views').ItemView>} */
-export const deliveryItemViews = {
+export const DELIVERY_ITEM_VIEWS = {
   delivery: {
-    ...createOutcomeView('truck-check-outline'),
+    ...buildOutcomeView('truck-check-outline'),
     editRoute: 'DeliveryDetail',
     canEdit: (item, workspace) =>
       Boolean(workspace.getStore(DeliveryRunStore).findEditableStop(item)),
   },
   failedAttempt: {
-    ...createOutcomeView('truck-remove-outline'),
+    ...buildOutcomeView('truck-remove-outline'),
     reasonKind: 'failedAttempt',
   },
   runStart: {

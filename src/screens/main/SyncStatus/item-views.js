@@ -1,4 +1,4 @@
-import {deliveryItemViews} from './delivery-item-views';
+import {DELIVERY_ITEM_VIEWS} from './delivery-item-views';
 import {FIELD_ITEM_VIEWS} from './field-item-views';
 import {orderItemView} from './order-item-view';
 import {photoItemView} from './photo-item-view';
@@ -16,7 +16,7 @@ import {photoItemView} from './photo-item-view';
 
 /** @type {Record<string, ItemView>} One entry for each of the queue's item types. */
 export const ITEM_VIEWS = {
-  ...deliveryItemViews,
+  ...DELIVERY_ITEM_VIEWS,
   order: orderItemView,
   photo: photoItemView,
   ...FIELD_ITEM_VIEWS,

@@ -19,8 +19,10 @@ import {usePhotoCapture, useWorkspace, useWorkspaceStore} from '../../../hooks';
 import {listPresetReasons} from '../../../models/reason/preset-reasons';
 import {VisitStore} from '../../../models/visit/visit-store';
 import {runWithToast, showToast} from '../../../utils/toasts';
-import {StopBadge, describeStop} from '../Route/StopRow';
+import {describeOrders} from '../Route/stop-labels';
+import {StopBadge} from '../Route/StopRow';
 import {CheckInCard} from './CheckInCard';
+import {CheckOutButton} from './CheckOutButton';
 import {RecentOrders} from './RecentOrders';
 import {VisitHeader} from './VisitHeader';
 
@@ -30,13 +32,13 @@ const PhotoRow = ({hasPhoto, onCapture}) => {
     <ListRow
       leading={<IconTile icon="camera-outline" tone="violet" />}
       title={t('visit.photo')}
-      {...(hasPhoto
-        ? {
-            trailing: (
-              <Badge tone="success" icon="check" text={t('visit.photoSaved')} />
-            ),
-          }
-        : {subtitle: t('visit.optional'), onPress: onCapture})}
+      subtitle={!hasPhoto && t('visit.optional')}
+      trailing={
+        hasPhoto ? (
+          <Badge tone="success" icon="check" text={t('visit.photoSaved')} />
+        ) : undefined
+      }
+      onPress={hasPhoto ? undefined : onCapture}
     />
   );
 };
@@ -71,11 +73,7 @@ export const OpenVisit = observer(({visit, retailer}) => {
         title={t('visit.bookMore')}
         onPress={openShop}
       />
-      <Button
-        grow
-        title={t('visit.checkOut')}
-        onPress={() => runWithToast(() => checkOut('ordered'))}
-      />
+      <CheckOutButton visit={visit} />
     </>
   ) : (
     <>
@@ -105,7 +103,7 @@ export const OpenVisit = observer(({visit, retailer}) => {
             <ListRow
               leading={<IconTile icon="cart-check" tone="success" />}
               title={t('visit.orderBooked', {count: orders.length})}
-              subtitle={describeStop({status: 'ordered', orders}, currency)}
+              subtitle={describeOrders(orders, currency)}
               trailing={<StopBadge status="ordered" />}
             />
           )}

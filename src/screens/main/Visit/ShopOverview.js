@@ -24,7 +24,8 @@ import {VisitStore} from '../../../models/visit/visit-store';
 import {spacing} from '../../../theme';
 import {hasPin} from '../../../utils/distance';
 import {SkipSheet} from '../Route/SkipSheet';
-import {StopBadge, StopTile, describeStop} from '../Route/StopRow';
+import {describeStop} from '../Route/stop-labels';
+import {StopBadge, StopTile} from '../Route/StopRow';
 import {RecentOrders} from './RecentOrders';
 import {VisitHeader} from './VisitHeader';
 

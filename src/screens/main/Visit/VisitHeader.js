@@ -1,24 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {Header, IconButton} from '../../../components';
-import {useServices} from '../../../hooks';
+import {CallButton, Header} from '../../../components';
 import {formatCategory} from '../../../models/retailer/category';
 
 export const VisitHeader = ({retailer: {name, category, areaName, phone}}) => {
-  const {t} = useTranslation();
-  const {links} = useServices();
+  // Renders the category again when the language changes.
+  useTranslation();
   return (
     <Header
       title={name}
       subtitle={category && `${formatCategory(category)} · ${areaName}`}
-      action={
-        phone && (
-          <IconButton
-            icon="phone-outline"
-            label={t('common.call', {name})}
-            onPress={() => links.callPhone(phone)}
-          />
-        )
-      }
+      action={phone && <CallButton isPlain name={name} phone={phone} />}
     />
   );
 };

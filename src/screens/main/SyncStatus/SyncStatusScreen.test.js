@@ -1,62 +1,31 @@
 import {screen} from '@testing-library/react-native';
 import {buildRefusal} from '../../../../test/fake-server';
+import {fillCart} from '../../../../test/fill-cart';
 import storedItemsByKey from '../../../../test/fixtures/queue-format-1.json';
 import {pressButton} from '../../../../test/press-button';
-import {
-  buildDistributor,
-  buildOrder,
-  buildProduct,
-  buildScheme,
-  buildShopRoutes,
-} from '../../../../test/records';
+import {buildScheme, buildShopRoutes} from '../../../../test/records';
 import {renderScreen} from '../../../../test/render-screen';
-import {ShopStore} from '../../../models/shop/shop-store';
-import SyncStatusScreen from '../SyncStatus/SyncStatusScreen';
-import CartScreen from './CartScreen';
-
-const fillCart = async ({workspace}) => {
-  const shop = workspace.getStore(ShopStore);
-  const cart = shop.getCart(shop.ownRetailer, buildDistributor());
-  await cart.catalogResource.load();
-  cart.setQty(buildProduct(), 5);
-  return cart;
-};
+import SyncStatusScreen from './SyncStatusScreen';
 
 const placeOrder = async context => {
   await (await fillCart(context)).placeOrders();
   await context.account.syncQueue.flush();
 };
 
-const renderForRetailer = (ScreenComponent, prepare, routes) =>
-  renderScreen(ScreenComponent, {
+const renderSyncStatus = (prepare, routes) =>
+  renderScreen(SyncStatusScreen, {
     role: 'retailer',
     routes: {...buildShopRoutes({schemes: [buildScheme()]}), ...routes},
     prepare,
   });
 
 const renderRefusedOrder = refusal =>
-  renderForRetailer(SyncStatusScreen, placeOrder, {
+  renderSyncStatus(placeOrder, {
     'POST /orders': () => Promise.reject(refusal),
   });
 
 const OUT_OF_STOCK = buildRefusal(422, 'out_of_stock', {
   params: {name: 'Sunflower Oil 1 L'},
-});
-
-test('the cart shows the scheme discount', async () => {
-  await renderForRetailer(CartScreen, fillCart);
-
-  expect(await screen.findByText('−₹60.00')).toBeOnTheScreen();
-});
-
-test('the confirmation shows the order number', async () => {
-  const {user} = await renderForRetailer(CartScreen, fillCart, {
-    'POST /orders': buildOrder(),
-  });
-
-  await pressButton(user, 'Place order · ₹540.00');
-
-  expect(await screen.findByText('SF-000001')).toBeOnTheScreen();
 });
 
 test('a changed price shows both totals', async () => {
@@ -90,9 +59,27 @@ test('Sync status lists every item stored in format version 1', async () => {
     return account.syncQueue.enqueue(...Object.values(storedItemsByKey));
   };
 
-  await renderForRetailer(SyncStatusScreen, queueItemsOffline);
+  await renderSyncStatus(queueItemsOffline);
 
   expect(screen.getAllByText('Waiting')).toHaveLength(
     Object.keys(storedItemsByKey).length,
   );
+});
+
+test('"Sync now" confirms an empty queue', async () => {
+  const {user} = await renderSyncStatus();
+
+  await pressButton(user, 'Sync now');
+
+  expect(await screen.findByText('This phone is up to date')).toBeOnTheScreen();
+});
+
+test('"Sync now" reports a missing connection', async () => {
+  const {user} = await renderSyncStatus(({services}) =>
+    services.network.setConnected(false),
+  );
+
+  await pressButton(user, 'Sync now');
+
+  expect(await screen.findByText(/cannot be reached/)).toBeOnTheScreen();
 });

@@ -1,0 +1,98 @@
+import {test} from '../support/fixtures';
+import {createMarket} from '../support/market';
+import {createNetwork} from '../support/network';
+import {
+  photographDataScreen,
+  photographOffline,
+  photographScreen,
+  photographState,
+} from '../support/photograph';
+import {photographPendingCall} from '../support/photograph-pending-call';
+
+const SEARCH_LABEL = 'Search products, brands or SKU';
+
+test('shop', async ({openDemoPhone}) => {
+  const phone = await openDemoPhone('Retailer');
+  await photographDataScreen(phone, 'shop', () => phone.restartWithoutCache());
+  await phone.press(/Ordering for/);
+  await photographScreen(phone, 'shop-distributor-sheet');
+  await phone.press('Metro Traders', 'radio');
+  await phone.fill({[SEARCH_LABEL]: 'cement'});
+  await photographState(phone, 'shop-no-results');
+  await phone.press('Clear search');
+  await phone.press(/^(Your usual order|Best sellers)/);
+  await photographScreen(phone, 'shop-usual-order-sheet');
+  await phone.press('Add all');
+  await photographState(phone, 'shop-usual-order-added');
+  await phone.fill({[SEARCH_LABEL]: 'Brightline'});
+  await phone.pressFirst(/^Add \D/);
+  await phone.press(/View cart/);
+  await phone.scrollToEnd();
+  await photographState(phone, 'cart-two-companies');
+});
+
+test('shop without products or distributor', async ({openPhone}) => {
+  const {admin, distributor, retailer} = await createNetwork();
+  const phone = await openPhone(retailer);
+  await phone.expectText('No products yet');
+  await photographState(phone, 'shop-empty');
+  await phone.openTab('Cart');
+  await photographState(phone, 'cart-empty');
+  await phone.openTab('My orders');
+  await phone.expectText('No orders yet');
+  await photographState(phone, 'my-orders-empty');
+  await admin.patch(`/distributors/${distributor.orgId}`, {active: false});
+  await phone.restart();
+  await phone.expectText('No distributor yet');
+  await photographState(phone, 'shop-no-distributor');
+});
+
+test('cart and confirmation', async ({openPhone}) => {
+  const {retailer, bookOrder} = await createMarket();
+  await bookOrder(retailer, {lineCount: 4, hoursAgo: 48});
+  const phone = await openPhone(retailer);
+  await phone.addToCart('Sunflower Oil 1 L', 5);
+  await phone.addToCart('Masala Chips 50 g', 28);
+  await phone.addToCart('Assam Tea 250 g', 6);
+  await photographScreen(phone, 'shop-with-cart');
+  await phone.press('Quantity of Assam Tea 250 g: 6');
+  await photographScreen(phone, 'shop-quantity-sheet');
+  await phone.fill({Quantity: '0'});
+  await phone.press('Done');
+  await photographState(phone, 'shop-quantity-sheet-invalid');
+  await phone.press('Close');
+  await phone.press(/View cart/);
+  await photographScreen(phone, 'cart');
+  await photographOffline(phone, 'cart');
+  await phone.press('Empty the cart');
+  await photographState(phone, 'cart-clear-dialog');
+  await phone.press('Cancel');
+  await photographPendingCall(
+    phone,
+    'cart-submitting',
+    ['storage', 'setMany'],
+    () => phone.press(/^Place order/),
+  );
+  await phone.expectText('Order placed');
+  await photographScreen(phone, 'order-placed');
+});
+
+test("a retailer's orders", async ({openDemoPhone}) => {
+  const phone = await openDemoPhone('Retailer');
+  await photographDataScreen(phone, 'my-orders', async () => {
+    await phone.restartWithoutCache();
+    await phone.openTab('My orders');
+  });
+  await phone.fill({'Search by order number': 'XY-1'});
+  await phone.expectText('Clear search');
+  await photographState(phone, 'my-orders-no-results');
+});
+
+test("a retailer's menu and shop details", async ({openDemoPhone}) => {
+  const phone = await openDemoPhone('Retailer');
+  await phone.openTab('Menu');
+  await photographScreen(phone, 'menu-retailer');
+  await photographDataScreen(phone, 'shop-details', () =>
+    phone.press('Shop details'),
+  );
+});
