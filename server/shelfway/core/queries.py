@@ -12,15 +12,17 @@ from sqlalchemy import (
     Result,
     Select,
     SQLColumnExpression,
+    String,
     func,
     select,
+    type_coerce,
     union_all,
 )
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from shelfway.core.errors import NotFoundError, RecordInUseError
-from shelfway.core.models import Base, Record
+from shelfway.core.models import Base, Record, UtcDateTime
 
 RecordType = TypeVar("RecordType", bound=Record)
 Value = TypeVar("Value")
@@ -48,6 +50,14 @@ def fetch_dicts(result: AnyResult) -> list[dict[str, Any]]:
 def list_schema_columns(model: type[Base], schema: type[BaseModel]) -> list[ColumnElement[Any]]:
     """List the columns of `model` that are fields of `schema`."""
     return [column for column in model.__table__.columns if column.key in schema.model_fields]
+
+
+def skip_conversion(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Select the stored value of `column`, which a schema parses faster than SQLAlchemy does."""
+    value: ColumnElement[str] = type_coerce(column, String)
+    if isinstance(column.type, UtcDateTime):
+        value = value.concat("Z")
+    return value.label(column.key)
 
 
 def get_column_values(record: Base) -> dict[str, Any]:

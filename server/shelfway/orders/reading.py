@@ -1,4 +1,5 @@
 from collections.abc import Mapping, Sequence
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -10,7 +11,13 @@ from shelfway.catalog.models import Product
 from shelfway.companies.models import Company
 from shelfway.core.errors import NotFoundError
 from shelfway.core.pagination import Page, fetch_dict_page
-from shelfway.core.queries import AnySelect, execute_core, fetch_dicts, list_schema_columns
+from shelfway.core.queries import (
+    AnySelect,
+    execute_core,
+    fetch_dicts,
+    list_schema_columns,
+    skip_conversion,
+)
 from shelfway.deliveries.attempts import read_order_deliveries
 from shelfway.distributors.models import Distributor
 from shelfway.memberships.models import ActiveMembership, Role
@@ -19,9 +26,11 @@ from shelfway.orders.filters import build_search_filter
 from shelfway.orders.models import LineValues, Order, OrderLine, OrderStatusChange
 from shelfway.orders.schemas import OrderLineRead, OrderQuery, OrderRead, OrderSummary
 from shelfway.orders.scope import select_visible_orders
-from shelfway.orders.states import list_allowed_actions
+from shelfway.orders.states import OrderStatus, list_allowed_actions
 from shelfway.retailers.models import Retailer
 from shelfway.retailers.search import ShopNameSearch
+
+PARTY_FILTER_NAMES = {"company_id", "distributor_id", "retailer_id"}
 
 SELECT_LINES = (
     select(
@@ -55,7 +64,7 @@ PARTY_COLUMNS = [
     look_up_column(Distributor.name, Order.distributor_id).label("distributor_name"),
     look_up_column(Retailer.name, Order.retailer_id).label("retailer_name"),
 ]
-SUMMARY_COLUMNS = [*list_schema_columns(Order, OrderSummary), *PARTY_COLUMNS]
+SUMMARY_COLUMNS = [*map(skip_conversion, list_schema_columns(Order, OrderSummary)), *PARTY_COLUMNS]
 DETAIL_COLUMNS = [
     *list_schema_columns(Order, OrderRead),
     *PARTY_COLUMNS,
@@ -78,6 +87,17 @@ def select_order_summaries(membership: ActiveMembership) -> AnySelect:
     return select_orders(membership, SUMMARY_COLUMNS)
 
 
+@lru_cache(maxsize=64)
+def filter_order_summaries(
+    role: Role, statuses: tuple[OrderStatus, ...], party_filter_names: tuple[str, ...]
+) -> AnySelect:
+    """Return the statement for one combination of filters, with a parameter per party."""
+    statement = select_order_summaries.get_statement(role).where(
+        *(getattr(Order, name) == bindparam(name) for name in party_filter_names)
+    )
+    return statement.where(Order.status.in_(statuses)) if statuses else statement
+
+
 @ScopedStatement
 def select_order_detail(membership: ActiveMembership) -> AnySelect:
     return select_orders(membership, DETAIL_COLUMNS).where(Order.id == bindparam("order_id"))
@@ -91,21 +111,14 @@ def add_allowed_actions(order: dict[str, Any], role: Role) -> None:
 def list_orders(
     session: Session, membership: ActiveMembership, query: OrderQuery
 ) -> Page[OrderSummary]:
-    statement = select_order_summaries.get_statement(membership.role)
-    if query.status:
-        statement = statement.where(Order.status.in_(query.status))
-    for column, value in (
-        (Order.company_id, query.company_id),
-        (Order.distributor_id, query.distributor_id),
-        (Order.retailer_id, query.retailer_id),
-    ):
-        if value is not None:
-            statement = statement.where(column == value)
+    party_ids = query.model_dump(include=PARTY_FILTER_NAMES, exclude_none=True)
+    statement = filter_order_summaries(membership.role, tuple(query.status), tuple(party_ids))
     if query.search:
         search = ShopNameSearch(session, query.search)
         statement = statement.where(build_search_filter(membership, search))
+    parameters = get_id_parameters(membership) | party_ids
     orders, next_cursor = fetch_dict_page(
-        session, statement, get_id_parameters(membership), query, (Order.id,), descending=True
+        session, statement, parameters, query, (Order.id,), descending=True
     )
     for order in orders:
         add_allowed_actions(order, membership.role)
