@@ -59,3 +59,23 @@ def test_search_finds_orders_by_part_of_the_shop_name(network, monkeypatch, max_
     orders = network.admin.list_items("/orders", search="KSHMI")
 
     assert [item["id"] for item in orders] == [order["id"]]
+
+
+def test_listed_order_has_the_values_of_its_detail(network):
+    order = network.place_order()
+
+    [summary] = network.retailer.list_items("/orders")
+
+    assert summary == {name: order[name] for name in summary}
+
+
+def test_company_filter_selects_the_company_of_each_request(network):
+    competitor = network.add_competitor()
+    order_ids = [network.place_order()["id"], competitor.place_order()["id"]]
+
+    pages = [
+        network.distributor.list_items("/orders", companyId=admin.org_id)
+        for admin in (network.admin, competitor.admin)
+    ]
+
+    assert [order["id"] for page in pages for order in page] == order_ids
