@@ -45,5 +45,7 @@ def update_area(
 
 @router.delete("/{area_id}", status_code=204)
 def delete_area(area_id: UUID, membership: AdminMembership, database: DatabaseDependency) -> None:
+    with database.begin_read() as session:
+        service.check_area_has_no_orders(session, membership, area_id)
     with database.begin_write() as session:
         service.delete_area(session, membership, area_id)

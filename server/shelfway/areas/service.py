@@ -9,8 +9,14 @@ from shelfway.areas.models import Area
 from shelfway.areas.schemas import AreaCreate, AreaRead, AreaUpdate
 from shelfway.areas.tree import get_root_area_id, select_path_ids
 from shelfway.core.pagination import Page, PageQuery, fetch_named_page
-from shelfway.core.queries import check_ids_visible, delete_unused_record, get_one
+from shelfway.core.queries import (
+    check_ids_visible,
+    check_unreferenced,
+    delete_unused_record,
+    get_one,
+)
 from shelfway.memberships.models import ActiveMembership
+from shelfway.orders.models import Order
 
 
 def select_visible_areas(membership: ActiveMembership) -> Select[Area]:
@@ -66,6 +72,11 @@ def update_area(
     if body.name is not None:
         area.name = body.name
     return area
+
+
+def check_area_has_no_orders(session: Session, membership: ActiveMembership, area_id: UUID) -> None:
+    area = get_editable_area(session, membership, area_id)
+    check_unreferenced(session, area, Order.area_id, Order.id)
 
 
 def delete_area(session: Session, membership: ActiveMembership, area_id: UUID) -> None:

@@ -13,13 +13,14 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     String,
+    exists,
     func,
     select,
     type_coerce,
     union_all,
 )
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.core.errors import NotFoundError, RecordInUseError
 from shelfway.core.models import Base, Record, UtcDateTime
@@ -136,6 +137,21 @@ def group_rows(session: Session, statement: Select[UUID, Value]) -> dict[UUID, l
     for key, value in session.execute(statement):
         groups[key].append(value)
     return groups
+
+
+def check_unreferenced(
+    session: Session,
+    record: Record,
+    foreign_key: QueryableAttribute[Any],
+    order_id: QueryableAttribute[UUID],
+) -> None:
+    """Raise RecordInUseError if `foreign_key`, a column of an order table, refers to `record`.
+
+    That column has no index, so the constraint reads the whole table under the write lock. This
+    check needs no lock, and skips the orders older than `record`, since ids sort by time.
+    """
+    if session.scalar(select(exists().where(order_id > record.id, foreign_key == record.id))):
+        raise RecordInUseError()
 
 
 def delete_unused_record(session: Session, record: Base) -> None:

@@ -52,5 +52,7 @@ def update_scheme(
 def delete_scheme(
     scheme_id: UUID, membership: AdminMembership, database: DatabaseDependency
 ) -> None:
+    with database.begin_read() as session:
+        service.check_scheme_has_no_orders(session, membership, scheme_id)
     with database.begin_write() as session:
         service.delete_scheme(session, membership, scheme_id)

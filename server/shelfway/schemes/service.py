@@ -14,6 +14,7 @@ from shelfway.core.pagination import Page, fetch_page
 from shelfway.core.queries import (
     assign_attributes,
     check_ids_visible,
+    check_unreferenced,
     delete_unused_record,
     get_one,
 )
@@ -93,6 +94,13 @@ def update_scheme(
     normalize_terms(scheme)
     publish_catalog_event(session, membership.org_id)
     return scheme
+
+
+def check_scheme_has_no_orders(
+    session: Session, membership: ActiveMembership, scheme_id: UUID
+) -> None:
+    scheme = get_scheme(session, membership, scheme_id)
+    check_unreferenced(session, scheme, OrderLine.scheme_id, OrderLine.order_id)
 
 
 def delete_scheme(session: Session, membership: ActiveMembership, scheme_id: UUID) -> None:
