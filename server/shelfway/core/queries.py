@@ -11,11 +11,12 @@ from sqlalchemy import (
     GenerativeSelect,
     Result,
     Select,
-    SQLColumnExpression,
     String,
+    and_,
     exists,
     func,
     select,
+    true,
     type_coerce,
     union_all,
 )
@@ -24,6 +25,8 @@ from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.core.errors import NotFoundError, RecordInUseError
 from shelfway.core.models import Base, Record, UtcDateTime
+
+MAX_LOOKUP_COUNT = 1000
 
 RecordType = TypeVar("RecordType", bound=Record)
 Value = TypeVar("Value")
@@ -75,22 +78,34 @@ def match_any_by_index(
     return model.id.in_(union_all(*map(ids.where, conditions)))
 
 
+def exclude_from_index_choice(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Combine `conditions` into a term that no index can serve.
+
+    Without statistics, SQLite may prefer a company's index to a shop's and read every order.
+    """
+    return and_(*conditions).self_group().is_(true())
+
+
 def narrow_to_candidates(
     session: Session,
     statement: Select[RecordType],
-    key: SQLColumnExpression[Any],
-    candidate_keys: GenerativeSelect,
-    max_candidate_count: int,
+    model: type[RecordType],
+    candidate_ids: GenerativeSelect,
 ) -> Select[RecordType]:
-    """Make `statement` start from `candidate_keys` if they are few. They must cover all its rows.
+    """Make `statement` start from `candidate_ids` if they are few. They must cover all its rows.
 
     A few rows are quickest to look up and sort. Among many, a scan in sort order soon fills a
     page. SQLite's statistics are averages, which cannot tell the two cases apart.
     """
-    sample = candidate_keys.limit(max_candidate_count + 1).subquery()
-    if session.scalars(select(func.count()).select_from(sample)).one() > max_candidate_count:
+    if count_rows(session, candidate_ids, limit=MAX_LOOKUP_COUNT + 1) > MAX_LOOKUP_COUNT:
         return statement
-    return statement.where(key.in_(select(candidate_keys.subquery())))
+    return statement.where(model.id.in_(select(candidate_ids.subquery())))
+
+
+def count_rows(session: Session, statement: GenerativeSelect, *, limit: int) -> int:
+    return session.scalars(
+        select(func.count()).select_from(statement.limit(limit).subquery())
+    ).one()
 
 
 def get_one(

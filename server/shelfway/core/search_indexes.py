@@ -20,19 +20,21 @@ class SearchIndex:
         # FTS5 takes queries and commands through a hidden column that has the index's name.
         self._table = table(name, column("rowid"), column(name))
 
-    def select_rowids(self, **texts_by_column: str) -> Select[Any]:
-        """Select the rows where any of the columns contains its text."""
-        phrases = (f"{name}: {quote_phrase(text)}" for name, text in texts_by_column.items())
-        columns = self._table.columns
-        return select(columns.rowid).where(columns[self.name].match(" OR ".join(phrases)))
+    def select_rowids(self, *texts: str) -> Select[Any]:
+        """Select the rows where any column contains any of `texts`."""
+        return self._select_matches(" OR ".join(map(quote_phrase, set(texts))))
 
-    def join_matches(self, statement: Select[Value], **texts_by_column: str) -> Select[Value]:
-        """Keep the rows of `select_rowids`. Unlike IN, a join stops reading at a LIMIT."""
-        matches = self.select_rowids(**texts_by_column).subquery()
+    def join_matches(self, statement: Select[Value], column_name: str, text: str) -> Select[Value]:
+        """Keep the rows whose column contains `text`. Unlike IN, a join stops at a LIMIT."""
+        matches = self._select_matches(f"{column_name}: {quote_phrase(text)}").subquery()
         return statement.join(matches, matches.c.rowid == self.content_rowid)
 
     def rebuild(self, session: Session) -> None:
         session.execute(insert(self._table).values({self.name: "rebuild"}))
+
+    def _select_matches(self, query: str) -> Select[Any]:
+        columns = self._table.columns
+        return select(columns.rowid).where(columns[self.name].match(query))
 
 
 RETAILER_INDEX = SearchIndex("retailer_search", "retailers")

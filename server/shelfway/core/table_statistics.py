@@ -12,7 +12,8 @@ from sqlalchemy.orm import Session
 from shelfway.core.database import Database
 from shelfway.core.models import Base
 
-# The rows that ANALYZE reads of one index, during which it holds the write lock.
+# The rows that ANALYZE reads of one index, during which it holds the write lock. Beyond them it
+# estimates the row count, and a low estimate only makes the table's next analysis come sooner.
 ANALYSIS_LIMIT = 200_000
 GROWTH_FACTOR = 2
 # Statistics of a smaller table lead to scans, which are slow once an import has filled it.

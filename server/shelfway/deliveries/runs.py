@@ -15,13 +15,14 @@ from shelfway.catalog.models import Product
 from shelfway.companies.models import Company
 from shelfway.core.clock import get_current_time
 from shelfway.core.pagination import Page, PageQuery, fetch_page
-from shelfway.core.queries import match_any_by_index
+from shelfway.core.queries import execute_core, fetch_dicts, list_schema_columns, match_any_by_index
 from shelfway.deliveries.models import OPEN_STATUSES, Delivery, DeliveryStatus
 from shelfway.deliveries.schemas import DeliveryLineRead, DeliveryQuery, DeliveryRead, DeliveryStop
 from shelfway.deliveries.scope import select_visible_deliveries
 from shelfway.memberships.models import ActiveMembership
 from shelfway.orders.filters import build_search_filter
 from shelfway.orders.models import Order, OrderLine
+from shelfway.orders.reading import describe_line
 from shelfway.retailers.models import Retailer
 from shelfway.retailers.search import ShopNameSearch
 
@@ -102,25 +103,22 @@ def list_stops(
 def read_stop_lines(
     session: Session, delivery_ids: Collection[UUID]
 ) -> dict[UUID, list[DeliveryLineRead]]:
-    rows = session.execute(
-        select(Delivery.id, OrderLine, Product.brand, Product.unit)
+    statement = (
+        select(
+            Delivery.id.label("delivery_id"),
+            *list_schema_columns(OrderLine, DeliveryLineRead),
+            OrderLine.discount,
+            OrderLine.eligible_schemes,
+            OrderLine.scheme_id,
+            Product.brand,
+            Product.unit,
+        )
         .join(OrderLine, OrderLine.order_id == Delivery.order_id)
         .join(Product, Product.id == OrderLine.product_id)
         .where(Delivery.id.in_(delivery_ids), OrderLine.qty > 0)
         .order_by(OrderLine.position)
     )
     lines = defaultdict(list)
-    for delivery_id, line, brand, unit in rows:
-        lines[delivery_id].append(
-            DeliveryLineRead(
-                product_id=line.product_id,
-                name=line.name,
-                brand=brand,
-                unit=unit,
-                qty=line.qty,
-                free_qty=line.free_qty,
-                net=line.net,
-                scheme=line.scheme,
-            )
-        )
+    for line in fetch_dicts(execute_core(session, statement)):
+        lines[line["delivery_id"]].append(DeliveryLineRead.model_validate(describe_line(line)))
     return lines

@@ -35,7 +35,7 @@ def count_orders(
     if query.search:
         search = ShopNameSearch(session, query.search)
         open_orders = open_orders.where(build_search_filter(membership, search))
-        closed_counts = closed_counts.where(search.build_filter(ClosedOrderCounts.retailer_id))
+        closed_counts = search.filter_aggregate(closed_counts, ClosedOrderCounts.retailer_id)
         if number := parse_order_number(query.search):
             # The summary has no order numbers, so this counts what the shop's name does not match.
             number_matches = orders.with_only_columns(Order.status).where(

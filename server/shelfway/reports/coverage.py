@@ -9,11 +9,11 @@ from sqlalchemy.orm import QueryableAttribute, Session
 from shelfway.areas.models import Area
 from shelfway.areas.service import get_area
 from shelfway.areas.tree import select_subtree_ids
-from shelfway.core.queries import AnySelect
+from shelfway.core.queries import AnySelect, exclude_from_index_choice
 from shelfway.orders.models import Order
 from shelfway.reports import figures
 from shelfway.reports.areas import group_by_subarea
-from shelfway.reports.figures import count_matches, exclude_from_index_choice, sum_integers
+from shelfway.reports.figures import count_matches, sum_integers
 from shelfway.reports.models import CoverageInterval, ReorderPattern
 from shelfway.reports.schemas import CoverageRow, CoverageTotals, UncoveredRetailerQuery
 from shelfway.reports.scope import ReportScope

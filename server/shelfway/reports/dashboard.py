@@ -5,12 +5,12 @@ from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import Session
 
 from shelfway.core.clock import get_current_time
-from shelfway.core.queries import AnySelect
+from shelfway.core.queries import AnySelect, exclude_from_index_choice
 from shelfway.distributors.models import CompanyDistributor, Distributor
 from shelfway.orders.models import Order
 from shelfway.orders.states import OrderStatus
 from shelfway.reports import coverage, sales, schemas
-from shelfway.reports.figures import calculate_percent, exclude_from_index_choice, sum_integers
+from shelfway.reports.figures import calculate_percent, sum_integers
 from shelfway.reports.models import ReorderPattern
 from shelfway.reports.periods import build_period
 from shelfway.reports.scope import ReportScope

@@ -1,6 +1,6 @@
 """The definition of each figure as SQL over the orders. Summaries and reports both use these."""
 
-from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, and_, case, cast, func, true
+from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, and_, case, cast, func
 
 from shelfway.orders.models import Order, OrderLine
 from shelfway.orders.states import OrderStatus
@@ -29,14 +29,6 @@ def sum_integers(
 
 def count_matches(condition: SQLColumnExpression[bool]) -> ColumnElement[int]:
     return func.count().filter(condition)
-
-
-def exclude_from_index_choice(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
-    """Combine `conditions` into a term that no index can serve.
-
-    Without statistics, SQLite may prefer a company's index to a shop's and read every order.
-    """
-    return and_(*conditions).self_group().is_(true())
 
 
 def calculate_percent(numerator: int, denominator: int) -> float | None:

@@ -22,7 +22,7 @@ from sqlalchemy.dialects import postgresql, sqlite
 from sqlalchemy.orm import Session
 
 from shelfway.core.models import Base
-from shelfway.core.queries import AnySelect
+from shelfway.core.queries import AnySelect, exclude_from_index_choice
 from shelfway.orders.models import Order, OrderLine
 from shelfway.reports import figures
 from shelfway.reports.figures import sum_integers
@@ -109,7 +109,7 @@ ALL_HISTORIES = (
 )
 RETAILER_HISTORY = ALL_HISTORIES.where(
     Order.retailer_id == bindparam("retailer_id"),
-    figures.exclude_from_index_choice(Order.company_id == bindparam("company_id")),
+    exclude_from_index_choice(Order.company_id == bindparam("company_id")),
 )
 DELETE_PATTERN = delete(ReorderPattern).filter_by(
     company_id=bindparam("company_id"), retailer_id=bindparam("retailer_id")

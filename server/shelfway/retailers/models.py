@@ -11,6 +11,9 @@ class Retailer(NamedRecord):
     __table_args__ = (
         UniqueConstraint("membership_id", "client_id"),
         Index(None, "name_key", "id"),
+        Index(None, "membership_id", "id"),
+        # Lets a join sort and search a distributor's or an area's shops without reading the rows.
+        Index(None, "id", "name_key", "owner_name", "phone"),
     )
 
     owner_name: Mapped[str]
@@ -29,13 +32,16 @@ class CompanyRetailer(Base):
     """A company's own view of a shop."""
 
     __tablename__ = "company_retailers"
-    __table_args__ = (Index(None, "company_id", "active", "retailer_id", "area_id"),)
+    __table_args__ = (
+        Index(None, "company_id", "active", "retailer_id", "area_id"),
+        Index(None, "area_id", "retailer_id"),
+    )
 
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), primary_key=True)
     retailer_id: Mapped[UUID] = mapped_column(
         ForeignKey("retailers.id"), primary_key=True, index=True
     )
-    area_id: Mapped[UUID] = mapped_column(ForeignKey("areas.id"), index=True)
+    area_id: Mapped[UUID] = mapped_column(ForeignKey("areas.id"))
     category: Mapped[str]
     active: Mapped[bool] = mapped_column(default=True)
 

@@ -9,7 +9,7 @@ from shelfway.areas.tree import select_subtree_ids
 from shelfway.companies.models import Company
 from shelfway.companies.service import select_visible_companies
 from shelfway.core.pagination import Page, fetch_page
-from shelfway.core.queries import group_rows, narrow_to_candidates
+from shelfway.core.queries import exclude_from_index_choice, group_rows, narrow_to_candidates
 from shelfway.distributors.models import Distributor
 from shelfway.distributors.service import get_distributor, select_visible_distributors
 from shelfway.memberships.models import ActiveMembership, OrgType, Role
@@ -17,11 +17,6 @@ from shelfway.retailers.models import CompanyRetailer, DistributorRetailer, Reta
 from shelfway.retailers.schemas import RetailerQuery, RetailerRead
 from shelfway.retailers.scope import build_territory_filters, select_visible_retailers
 from shelfway.retailers.search import filter_by_search
-
-MAX_CANDIDATE_COUNT = 1000
-# Names that start with the same word are adjacent, so a scan of all the company's shops can pass
-# most of them before its first match.
-MAX_ADMIN_SEARCH_CANDIDATE_COUNT = 10_000
 
 
 def list_retailers(
@@ -58,13 +53,12 @@ def filter_retailers(
     if query.active is not None and membership.org_type is OrgType.DISTRIBUTOR:
         statement = statement.where(DistributorRetailer.active == query.active)
 
-    for ids in candidate_sets:
-        statement = narrow_to_candidates(session, statement, Retailer.id, ids, MAX_CANDIDATE_COUNT)
+    for candidate_ids in candidate_sets:
+        statement = narrow_to_candidates(session, statement, Retailer, candidate_ids)
     if not query.search:
         return statement
     is_admin = membership.role is Role.ADMIN
-    max_count = MAX_ADMIN_SEARCH_CANDIDATE_COUNT if is_admin else MAX_CANDIDATE_COUNT
-    return filter_by_search(session, statement, query.search, max_candidate_count=max_count)
+    return filter_by_search(session, statement, query.search, is_company_wide=is_admin)
 
 
 def read_retailer(
@@ -91,7 +85,7 @@ def read_retailers(
         session,
         select(DistributorRetailer.retailer_id, DistributorRetailer).where(
             DistributorRetailer.retailer_id.in_(retailer_ids),
-            DistributorRetailer.distributor_id.in_(distributor_ids),
+            exclude_from_index_choice(DistributorRetailer.distributor_id.in_(distributor_ids)),
         ),
     )
     area_ids = {link.area_id for links in company_links.values() for link in links}

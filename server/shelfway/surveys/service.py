@@ -17,8 +17,6 @@ from shelfway.surveys.errors import SurveyConvertedError
 from shelfway.surveys.models import Survey, SurveyBrand
 from shelfway.surveys.schemas import ConversionCreate, SurveyCreate, SurveyRead
 
-MAX_CANDIDATE_COUNT = 1000
-
 
 def select_visible_surveys(membership: ActiveMembership) -> Select[Survey]:
     statement = select(Survey).where(Survey.company_id == membership.org_id)
@@ -55,10 +53,10 @@ def filter_by_search(
     if not can_use_search_index(session, search_key):
         return statement
     survey_ids = union_all(
-        SURVEY_INDEX.join_matches(select(Survey.id), shop_name_key=search_key),
-        SURVEY_BRAND_INDEX.join_matches(select(SurveyBrand.survey_id), name_key=search_key),
+        SURVEY_INDEX.join_matches(select(Survey.id), "shop_name_key", search_key),
+        SURVEY_BRAND_INDEX.join_matches(select(SurveyBrand.survey_id), "name_key", search_key),
     )
-    return narrow_to_candidates(session, statement, Survey.id, survey_ids, MAX_CANDIDATE_COUNT)
+    return narrow_to_candidates(session, statement, Survey, survey_ids)
 
 
 def create_survey(session: Session, membership: ActiveMembership, body: SurveyCreate) -> Survey:

@@ -6,7 +6,9 @@ from sqlalchemy.orm import Session
 from shelfway.companies.models import Company
 from shelfway.core.clock import get_current_time, get_local_date
 from shelfway.core.pagination import Page, PageQuery
+from shelfway.core.queries import match_any_by_index
 from shelfway.memberships.models import ActiveMembership
+from shelfway.orders.models import Order
 from shelfway.orders.scope import select_visible_orders
 from shelfway.retailers.models import Retailer
 from shelfway.retailers.reading import filter_retailers, list_retailers, read_retailers
@@ -27,7 +29,10 @@ def read_sales_day(session: Session, membership: ActiveMembership) -> SalesDay:
     routes = session.scalars(
         select_visible_routes(membership).order_by(SalesRoute.name_key, SalesRoute.id)
     ).all()
-    orders = session.scalars(select_visible_orders(membership).filter_by(order_date=today))
+    is_today = (Order.company_id == company.id) & (Order.order_date == today)
+    orders = session.scalars(
+        select_visible_orders(membership).where(match_any_by_index(Order, is_today))
+    )
     day_records = read_day_records(session, membership, membership.id, today)
     stop_ids = {retailer_id for route in routes for retailer_id in route.retailer_ids}
     visited_ids = {visit.retailer_id for visit in day_records.visits}

@@ -81,7 +81,7 @@ def open_upgraded_copy(database, database_url, *, from_revision):
 
 def test_upgrade_makes_the_existing_shops_searchable(create_database, database, network):
     with open_upgraded_copy(database, create_database(), from_revision="0010") as session:
-        statement = filter_by_search(session, select(Retailer), "kshmi", max_candidate_count=1)
+        statement = filter_by_search(session, select(Retailer), "kshmi", is_company_wide=True)
 
         assert [shop.name for shop in session.scalars(statement)] == ["Lakshmi Stores"]
 

@@ -2,15 +2,18 @@ import pytest
 from sqlalchemy import text
 
 from shelfway.cli import create_parser
-from shelfway.retailers import reading
+from shelfway.core import queries
+from shelfway.retailers import search as shop_search
 from tests.support.bodies import build_retailer
 from tests.support.network import create_network
 
 
-@pytest.fixture(params=[0, 1000], ids=["scan", "candidates"])
+@pytest.fixture(params=[(0, 0), (0, 1000), (1000, 1000)], ids=["scan", "filtered scan", "lookup"])
 def each_query_plan(request, monkeypatch):
-    monkeypatch.setattr(reading, "MAX_CANDIDATE_COUNT", request.param)
-    monkeypatch.setattr(reading, "MAX_ADMIN_SEARCH_CANDIDATE_COUNT", request.param)
+    max_lookup_count, max_filter_count = request.param
+    monkeypatch.setattr(queries, "MAX_LOOKUP_COUNT", max_lookup_count)
+    monkeypatch.setattr(shop_search, "MAX_LOOKUP_COUNT", max_lookup_count)
+    monkeypatch.setattr(shop_search, "MAX_FILTER_COUNT", max_filter_count)
 
 
 def list_shop_names(actor, **params):
