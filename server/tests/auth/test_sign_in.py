@@ -1,4 +1,7 @@
+import pytest
+
 from shelfway.auth import passwords
+from shelfway.auth.service import delete_expired_credentials
 from shelfway.messaging.messenger import Messenger
 from tests.support.actors import expect_json
 from tests.support.clock import advance_time
@@ -136,3 +139,13 @@ def test_correct_current_password_does_not_count_as_a_failure(api):
     body = {"password": "first-password", "currentPassword": "first-password"}
 
     assert {user.patch("/me", body).status_code for _ in range(12)} == {200}
+
+
+@pytest.mark.parametrize(("age_days", "expected_status_code"), [(29, 200), (30, 401)])
+def test_job_deletes_only_expired_sessions(api, database, age_days, expected_status_code):
+    user = api.sign_in()
+
+    with advance_time(days=age_days), database.begin_write() as session:
+        delete_expired_credentials(session)
+
+    assert user.get("/me").status_code == expected_status_code

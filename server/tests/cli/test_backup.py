@@ -2,7 +2,9 @@ from dataclasses import replace
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import update
 
+from shelfway.catalog.models import Product
 from shelfway.main import create_app
 from shelfway.migrations.runner import migrate_database
 from tests.support.actors import Api, expect_json
@@ -42,6 +44,20 @@ def test_restored_backup_serves_the_orders_and_photos(
     admin = replace(network.admin, client=open_installation(tmp_path / "backup"))
     assert [item["id"] for item in admin.list_items("/orders")] == [order["id"]]
     assert admin.get(photo["url"]).content == image
+
+
+def test_backup_during_a_write_holds_only_committed_rows(
+    run_command, open_installation, sender, tmp_path
+):
+    client = open_installation(tmp_path)
+    network = create_network(Api(client, sender))
+
+    with client.app.state.database.begin_write() as session:
+        session.execute(update(Product).values(base_price=1))
+        run_command("backup", tmp_path / "backup")
+
+    admin = replace(network.admin, client=open_installation(tmp_path / "backup"))
+    assert [product["basePrice"] for product in admin.list_items("/products")] == ["120.00"]
 
 
 def test_backup_does_not_overwrite_a_directory(run_command, tmp_path):

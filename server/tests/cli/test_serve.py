@@ -1,5 +1,7 @@
 """The logs and the proxy handling of a running `shelfway serve`."""
 
+import re
+
 import pytest
 from sqlalchemy import update
 
@@ -7,13 +9,21 @@ from shelfway.auth.service import FAILURES_PER_ADDRESS
 from shelfway.companies.models import Company
 from shelfway.core.rate_limits import RateLimitCounter
 from tests.support.actors import generate_email
+from tests.support.server_process import find_free_port
 from tests.support.servers import connect_actor, create_http_client, create_server
+from tests.support.smtp import run_smtp_server
 from tests.support.waiting import wait_until
 
 
 @pytest.fixture(scope="module")
-def server(shared_app, tmp_path_factory):
-    with create_server(shared_app, tmp_path_factory.mktemp("server")) as running_server:
+def smtp_port():
+    return find_free_port()
+
+
+@pytest.fixture(scope="module")
+def server(shared_app, smtp_port, tmp_path_factory):
+    directory = tmp_path_factory.mktemp("server")
+    with create_server(shared_app, directory, SMTP_PORT=str(smtp_port)) as running_server:
         yield running_server
 
 
@@ -50,6 +60,20 @@ def test_log_holds_no_token_code_password_or_phone(server, client, network):
     wait_for_log_entries(server, response)
     secrets = [admin.token, "code 123456", "my password", "9845012345"]
     assert [secret for secret in secrets if secret in server.log_path.read_text()] == []
+
+
+def test_log_of_a_successful_sign_in_holds_no_address_code_or_token(server, client, smtp_port):
+    email = generate_email()
+    with run_smtp_server(smtp_port) as messages:
+        client.post("/auth/otp", json={"identifier": email})
+    [code] = re.findall(r"\d{6}", messages[-1].get_payload())
+
+    response = client.post("/auth/login", json={"identifier": email, "code": code})
+
+    wait_for_log_entries(server, response)
+    # A timestamp or a request id can hold any six digits, but not as a whole word.
+    logged_words = re.findall(r"[\w.@-]+", server.log_path.read_text())
+    assert {email, code, response.json()["token"]}.isdisjoint(logged_words)
 
 
 def test_exception_is_logged_with_its_type_and_without_its_message(server, database, network):

@@ -70,8 +70,10 @@ def test_acknowledged_orders_survive_20_kills_once_each(app, database, network, 
     with database.begin_read() as session:
         line_total = select(func.sum(OrderLine.net)).filter_by(order_id=Order.id).scalar_subquery()
         rows = session.execute(select(Order.number, Order.id, Order.net, line_total)).all()
-        summarized_count = session.scalar(select(func.sum(DailySales.order_count)))
+        summary = session.execute(
+            select(func.sum(DailySales.order_count), func.sum(DailySales.order_value))
+        ).one()
 
     assert sorted((row[0], str(row[1]), *row[2:]) for row in rows) == sorted(expected_rows)
     assert max(row.number for row in rows) == f"SF-{len(orders):06d}"
-    assert summarized_count == len(orders)
+    assert summary == (len(orders), sum(row.net for row in rows))

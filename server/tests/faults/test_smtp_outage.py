@@ -30,12 +30,12 @@ def test_invite_is_delivered_once_after_smtp_returns(app, database, admin, smtp_
     admin.create_invite("sales", identifier="rep@example.com")
     send_due_messages(database, app.state.messenger)
 
-    with run_smtp_server(smtp_port) as recipients:
+    with run_smtp_server(smtp_port) as messages:
         for delay in (timedelta(minutes=1), timedelta(days=1)):
             with time_machine.travel(get_current_time() + delay):
                 send_due_messages(database, app.state.messenger)
 
-    assert recipients == ["rep@example.com"]
+    assert [message["To"] for message in messages] == ["rep@example.com"]
 
 
 @pytest.mark.usefixtures("smtp_port")

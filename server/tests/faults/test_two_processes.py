@@ -35,13 +35,13 @@ def smtp_port():
 
 
 @pytest.fixture(scope="module")
-def mail_recipients(smtp_port):
-    with run_smtp_server(smtp_port) as recipients:
-        yield recipients
+def mail_messages(smtp_port):
+    with run_smtp_server(smtp_port) as messages:
+        yield messages
 
 
 @pytest.fixture(scope="module")
-def servers(shared_app, smtp_port, mail_recipients, tmp_path_factory):
+def servers(shared_app, smtp_port, mail_messages, tmp_path_factory):
     # The servers of an earlier test have recorded their job runs.
     delete_all_rows(shared_app.state.database)
     directory = tmp_path_factory.mktemp("servers")
@@ -139,7 +139,7 @@ def test_request_quota_is_shared(clients, api):
     assert 400 <= count_status_codes(responses)[200] <= 600
 
 
-def test_each_invite_is_mailed_once(clients, api, database, mail_recipients):
+def test_each_invite_is_mailed_once(clients, api, database, mail_messages):
     admin = api.create_admin()
     emails = [generate_email() for _ in range(30)]
 
@@ -151,4 +151,5 @@ def test_each_invite_is_mailed_once(clients, api, database, mail_recipients):
         admin.create_invite("sales", identifier=email)
     wait_until(is_outbox_empty)
 
-    assert [mail_recipients.count(email) for email in emails] == [1] * 30
+    recipients = [message["To"] for message in mail_messages]
+    assert [recipients.count(email) for email in emails] == [1] * 30

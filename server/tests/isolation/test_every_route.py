@@ -1,8 +1,9 @@
-"""Runs tests/support/route_table as `tenant`, beside three other tenants.
+"""Runs tests/support/route_table as `tenant`, beside four other tenants.
 
-`unrelated_tenant` shares nothing, `competitor` shares the distributor and the shop, and
-`colleagues` are other staff and another shop of the same company and distributor. The tests share
-these tenants, and each example creates the records that it changes.
+`unrelated_tenant` shares nothing, `competitor` shares the distributor and the shop, `sibling` is
+another distributor and shop of the same company, and `colleagues` are other staff and another shop
+of the same company and distributor. The tests share these tenants, and each example creates the
+records that it changes.
 """
 
 import re
@@ -12,8 +13,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.actors import expect_json
-from tests.support.bodies import build_retailer
-from tests.support.network import Network, create_network
+from tests.support.network import create_network
 from tests.support.route_table.example import ALL_ROLES, Access
 from tests.support.route_table.records import Records
 from tests.support.route_table.table import (
@@ -41,6 +41,18 @@ PERSONAL_PLACEHOLDERS = {
     "survey_client_id",
 }
 PERSONAL_ROLES = {"sales", "scout", "delivery", "retailer"}
+# The placeholders whose value the company's other distributors and shops must not see.
+DISTRIBUTOR_PLACEHOLDERS = {
+    "distributor_id",
+    "retailer_id",
+    "unshared_retailer_id",
+    "delivery_user_id",
+    "order_id",
+    "accepted_order_id",
+    "assigned_order_id",
+    "delivery_id",
+    "notification_id",
+}
 ID_PLACEHOLDERS = sorted({name for example in EXAMPLES for name in example.list_id_placeholders()})
 PRIVATE_EXAMPLES = [example for example in FIRST_EXAMPLES if example.access is not Access.PUBLIC]
 MEMBER_EXAMPLES = [example for example in FIRST_EXAMPLES if example.access is Access.MEMBER]
@@ -57,11 +69,15 @@ def unrelated_tenant(api):
 
 
 @pytest.fixture(scope="module")
-def colleagues(api, tenant):
-    admin, distributor = tenant.admin, tenant.distributor
-    shop = admin.create("/retailers", build_retailer(distributorIds=[distributor.org_id]))
-    retailer = api.add_member(admin, "retailer", shop["id"])
-    return create_tenant(Network(api, admin, distributor, retailer, tenant.product_id))
+def colleagues(tenant):
+    return create_tenant(tenant.add_retailer())
+
+
+@pytest.fixture(scope="module")
+def sibling(api, tenant):
+    distributor_id = tenant.admin.create("/distributors", {"name": "Kaveri Distributors"})["id"]
+    distributor = api.add_member(tenant.admin, "distributor", distributor_id)
+    return create_tenant(replace(tenant, distributor=distributor).add_retailer())
 
 
 @pytest.fixture(scope="module")
@@ -76,13 +92,15 @@ def get_shared_records():
 
 
 @pytest.fixture(scope="module")
-def list_foreign_ids(get_shared_records, competitor, colleagues, unrelated_tenant):
+def list_foreign_ids(get_shared_records, competitor, sibling, colleagues, unrelated_tenant):
     """Return a function that lists the values of a placeholder which `role` must not see."""
 
     def list_ids(role, placeholder):
         owners = [unrelated_tenant]
         if role in COMPANY_ROLES and placeholder not in SHARED_PLACEHOLDERS:
             owners.append(competitor)
+        if role not in COMPANY_ROLES and placeholder in DISTRIBUTOR_PLACEHOLDERS:
+            owners.append(sibling)
         if role in PERSONAL_ROLES and placeholder in PERSONAL_PLACEHOLDERS:
             owners.append(colleagues)
         return [getattr(get_shared_records(owner, "admin"), placeholder) for owner in owners]

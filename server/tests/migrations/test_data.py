@@ -1,16 +1,19 @@
 from contextlib import contextmanager
+from datetime import timedelta
 
 from alembic.script import ScriptDirectory
-from sqlalchemy import MetaData, create_engine, func, insert, select
+from sqlalchemy import MetaData, create_engine, insert, select
 from sqlalchemy.orm import Session
 
+from shelfway.core.job_runs import run_job_once
 from shelfway.core.search_indexes import is_search_table
 from shelfway.migrations.runner import create_alembic_config, migrate_database
 from shelfway.reports.models import ClosedOrderCounts
 from shelfway.retailers.models import Retailer
 from shelfway.retailers.search import filter_by_search
-from tests.support.route_table.records import Records
-from tests.support.route_table.tenants import create_tenant
+from shelfway.visits.jobs import record_planned_stops
+from tests.support.photos import upload_photo
+from tests.support.populated_tenant import PopulatedTenant
 
 
 def list_revisions(database_url):
@@ -28,9 +31,9 @@ def reflect_tables(connection):
     ]
 
 
-def count_rows(connection):
+def read_tables(connection):
     return {
-        table.name: connection.scalar(select(func.count()).select_from(table))
+        table.name: connection.execute(select(table).order_by(*table.primary_key)).all()
         for table in reflect_tables(connection)
     }
 
@@ -40,30 +43,37 @@ def copy_tables(source, target, copied_names):
     for table in reflect_tables(target):
         if table.name not in copied_names:
             copied_names.add(table.name)
-            if rows := source.execute(select(table)).mappings().all():
+            rows = source.execute(select(table)).mappings().all()
+            is_filled_by_migration = target.execute(select(table)).first() is not None
+            if rows and not is_filled_by_migration:
                 target.execute(insert(table), rows)
 
 
-def create_records(network):
-    records = Records(create_tenant(network), "admin")
-    for name in ("scheme_id", "visit_id", "workday_client_id", "survey_id", "photo_id"):
-        getattr(records, name)
+def fill_every_table(api, database):
+    tenant = PopulatedTenant(api, size=1).tenant
+    upload_photo(tenant.admin, subjectType="product", subjectId=tenant.product_id)
+    tenant.distributor.put(f"/price-list/{tenant.product_id}", {"price": "110"})
+    tenant.distributor.create("/distributors/link-codes")
+    api.request_code("new@example.com")
+    run_job_once(database, record_planned_stops, timedelta(minutes=5))
 
 
-def test_each_migration_keeps_the_rows_of_the_earlier_tables(create_database, database, network):
-    create_records(network)
+def test_each_migration_keeps_the_rows_of_the_earlier_tables(api, create_database, database):
+    fill_every_table(api, database)
     database_url = create_database()
     engine = create_engine(database_url)
     copied_names = set()
 
     with database.read_engine.connect() as source:
+        expected_tables = read_tables(source)
+        assert [name for name, rows in expected_tables.items() if not rows] == []
         for revision in list_revisions(database_url):
             migrate_database(database_url, revision)
             with engine.begin() as target:
                 copy_tables(source, target, copied_names)
 
         with engine.connect() as target:
-            assert count_rows(target) == count_rows(source)
+            assert read_tables(target) == expected_tables
     engine.dispose()
 
 

@@ -6,6 +6,7 @@ import pytest
 import time_machine
 from sqlalchemy import Engine, event
 
+from shelfway.auth.request_quota import RequestQuota
 from tests.support.openapi import list_inputs
 from tests.support.populated_tenant import PopulatedTenant
 from tests.support.route_table.list_writes import LIST_WRITES
@@ -28,6 +29,14 @@ def clock():
     """Midday, so that both tenants are created and read on one date."""
     with time_machine.travel("2027-01-04T06:30:00Z"):
         yield
+
+
+@pytest.fixture(autouse=True)
+def prevent_periodic_statements(shared_app):
+    """On PostgreSQL, the event listener polls, and the quota stores every 100th request."""
+    state = shared_app.state
+    state.event_hub.close()
+    state.request_quota = RequestQuota(state.database, state.settings.max_requests_per_user)
 
 
 @pytest.fixture(scope="module")

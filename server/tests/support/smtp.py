@@ -1,4 +1,5 @@
 from contextlib import contextmanager
+from email import message_from_bytes
 from types import SimpleNamespace
 
 from aiosmtpd.controller import Controller
@@ -9,11 +10,11 @@ from tests.support.waiting import WAIT_TIMEOUT_SECONDS
 
 @contextmanager
 def run_smtp_server(port):
-    """Yield the list of the recipients that the server has received mail for."""
-    recipients = []
+    """Yield the list of the messages that the server has received."""
+    messages = []
 
     async def handle_data(_server, _session, envelope):
-        recipients.extend(envelope.rcpt_tos)
+        messages.append(message_from_bytes(envelope.content))
         return "250 OK"
 
     controller = Controller(
@@ -25,6 +26,6 @@ def run_smtp_server(port):
     )
     controller.start()
     try:
-        yield recipients
+        yield messages
     finally:
         controller.stop()

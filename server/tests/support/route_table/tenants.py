@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 
 from tests.support.actors import Actor
 from tests.support.deliveries import create_assigned_order
@@ -22,7 +22,7 @@ def create_tenant(network):
     # Also links a shop that another company created.
     create_assigned_order(network, delivery)
     return Tenant(
-        **vars(network),
+        **{field.name: getattr(network, field.name) for field in fields(Network)},
         sales=sales,
         scout=api.add_member(admin, "scout"),
         delivery=delivery,
