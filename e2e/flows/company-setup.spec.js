@@ -36,79 +36,79 @@ test('a new customer gets from no account to an accepted order', async ({
 }) => {
   const distributorEmail = generateEmail();
   const retailerEmail = generateEmail();
-  const admin = await openPhone();
+  const adminPhone = await openPhone();
 
   await test.step('create an account and a company', async () => {
-    await createAccount(admin, generateEmail(), 'Head Office');
-    await admin.press('Set up a company');
-    await admin.fill({'Company name': 'Sunfield Foods'});
-    await admin.press('Create company');
-    await admin.expectText('Get your first order', '0 of 4');
+    await createAccount(adminPhone, generateEmail(), 'Head Office');
+    await adminPhone.press('Set up a company');
+    await adminPhone.fill({'Company name': 'Sunfield Foods'});
+    await adminPhone.press('Create company');
+    await adminPhone.expectText('Get your first order', '0 of 4');
   });
 
   await test.step('add a product', async () => {
-    await admin.press(/^Add a product/);
-    await admin.fill({
+    await adminPhone.press(/^Add a product/);
+    await adminPhone.fill({
       Name: OIL,
       SKU: 'P-01',
       Brand: 'Sunfield',
       'Price per unit': '120',
     });
-    await admin.press('Save');
-    await admin.expectText('1 of 4');
+    await adminPhone.press('Save');
+    await adminPhone.expectText('1 of 4');
   });
 
   await test.step('add a scheme', async () => {
-    await openMenuEntry(admin, 'Schemes');
-    await admin.expectText('No scheme is running');
-    await admin.press('Add scheme');
-    await admin.fill({Discount: '10'});
-    await chooseMany(admin, 'Products', [OIL]);
-    await admin.press('Save');
-    await admin.expectText('10% off');
-    await admin.press('Back');
+    await openMenuEntry(adminPhone, 'Schemes');
+    await adminPhone.expectText('No scheme is running');
+    await adminPhone.press('Add scheme');
+    await adminPhone.fill({Discount: '10'});
+    await chooseMany(adminPhone, 'Products', [OIL]);
+    await adminPhone.press('Save');
+    await adminPhone.expectText('10% off');
+    await adminPhone.press('Back');
   });
 
   await test.step('add and invite a distributor', async () => {
-    await admin.openTab('Dashboard');
-    await admin.press(/^Add a distributor/);
-    await admin.fill({'Business name': 'Metro Traders'});
-    await admin.press('Save');
-    await inviteUser(admin, distributorEmail);
-    await admin.press('Back');
+    await adminPhone.openTab('Dashboard');
+    await adminPhone.press(/^Add a distributor/);
+    await adminPhone.fill({'Business name': 'Metro Traders'});
+    await adminPhone.press('Save');
+    await inviteUser(adminPhone, distributorEmail);
+    await adminPhone.press('Back');
   });
 
   await test.step('add and invite a shop', async () => {
-    await admin.press(/^Add a retailer/);
-    await admin.fill({
+    await adminPhone.press(/^Add a retailer/);
+    await adminPhone.fill({
       'Shop name': 'Lakshmi Stores',
       "Owner's name": 'Shop Owner',
       Phone: '08055500100',
     });
-    await admin.expectText('Metro Traders');
-    await admin.press('Save');
-    await inviteUser(admin, retailerEmail);
-    await admin.press('Back');
-    await admin.expectText('Order value');
-    await admin.expectNoText('Get your first order');
+    await adminPhone.expectText('Metro Traders');
+    await adminPhone.press('Save');
+    await inviteUser(adminPhone, retailerEmail);
+    await adminPhone.press('Back');
+    await adminPhone.expectText('Order value');
+    await adminPhone.expectNoText('Get your first order');
   });
 
-  const retailer = await openPhone();
+  const retailerPhone = await openPhone();
   await test.step('the shop joins and orders', async () => {
-    await acceptInvite(retailer, retailerEmail, 'Shop Owner');
-    await retailer.orderProduct(OIL, 5);
-    await retailer.expectText('Order placed');
+    await acceptInvite(retailerPhone, retailerEmail, 'Shop Owner');
+    await retailerPhone.orderProduct(OIL, 5);
+    await retailerPhone.expectText('Order placed');
   });
 
   await test.step('the distributor joins and accepts the order', async () => {
-    const distributor = await openPhone();
-    await acceptInvite(distributor, distributorEmail, 'Order Desk');
-    await distributor.press('Accept SF-000001');
-    await distributor.expectText('No new orders');
+    const distributorPhone = await openPhone();
+    await acceptInvite(distributorPhone, distributorEmail, 'Order Desk');
+    await distributorPhone.press('Accept SF-000001');
+    await distributorPhone.expectText('No new orders');
   });
 
-  await retailer.press('Done');
-  await retailer.expectText('₹540.00', 'Accepted');
+  await retailerPhone.press('Done');
+  await retailerPhone.expectText('₹540.00', 'Accepted');
 });
 
 test('an admin builds and reorders a route', async ({openPhone}) => {

@@ -27,33 +27,27 @@ test('acceptance check 1: a second product with the same SKU is refused', async 
   await submitProduct(phone, {name: 'Mustard Oil 1 L'});
 
   await phone.expectText('SKU already exists');
-  expect(await admin.listItems('/products')).toHaveLength(1);
+  expect(await admin.listItems('/products')).toMatchObject([
+    {sku: 'P-01', name: OIL, basePrice: '120.00'},
+  ]);
 });
 
 test('acceptance check 2: an order of 5 at 10% off reaches the distributor at 540', async ({
   openPhone,
 }) => {
   const network = await createNetwork();
-  const adminPhone = await openPhone(network.admin);
-  await submitProduct(adminPhone);
-  await adminPhone.expectText('₹120.00');
-  const [product] = await network.admin.listItems('/products');
-  await network.addScheme(product);
+  await network.addScheme(await network.addProduct({sku: 'P-01'}));
+  const phone = await openPhone(network.retailer);
+  await phone.addToCart(OIL, 5);
+  await phone.press(/View cart/);
+  await phone.expectText('₹600.00', '−₹60.00', '₹540.00');
 
-  const retailerPhone = await openPhone(network.retailer);
-  await retailerPhone.addToCart(OIL, 5);
-  await retailerPhone.press(/View cart/);
-  await retailerPhone.expectText('₹600.00', '−₹60.00', '₹540.00');
-  await retailerPhone.press('Place order · ₹540.00');
-  await retailerPhone.expectText('Order placed');
+  await phone.press('Place order · ₹540.00');
 
-  const distributorPhone = await openPhone(network.distributor);
-  await distributorPhone.expectText('Lakshmi Stores', '₹540.00');
-  await distributorPhone.press('Accept SF-000001');
-  await distributorPhone.expectText('No new orders');
-
-  await retailerPhone.press('Done');
-  await retailerPhone.expectText('Accepted');
+  await phone.expectText('Order placed');
+  expect(await network.distributor.listItems('/orders')).toMatchObject([
+    {gross: '600.00', discount: '60.00', net: '540.00'},
+  ]);
 });
 
 test('acceptance check 3: 25 units under buy 10 get 1 give 2 free', async ({
@@ -71,6 +65,9 @@ test('acceptance check 3: 25 units under buy 10 get 1 give 2 free', async ({
   await phone.press(/SF-000001/);
 
   await phone.expectText('25 × ₹120.00 · 2 free');
+  const [{id}] = await network.retailer.listItems('/orders');
+  const {lines} = await network.retailer.get(`/orders/${id}`);
+  expect(lines).toMatchObject([{qty: 25, freeQty: 2}]);
 });
 
 test('acceptance check 4: a rejection needs a reason, which the retailer sees', async ({
@@ -83,6 +80,9 @@ test('acceptance check 4: a rejection needs a reason, which the retailer sees', 
   await distributorPhone.press('Reject');
   await distributorPhone.press('Reject order');
   await distributorPhone.expectText('Choose or type a reason');
+  expect(await network.retailer.listItems('/orders')).toMatchObject([
+    {status: 'submitted'},
+  ]);
 
   await distributorPhone.fill({Reason: 'Closed for stocktaking'});
   await distributorPhone.press('Reject order');
@@ -112,6 +112,9 @@ test('acceptance check 9: after a switch, lists show only the second workspace',
   await phone.press(/^Eastern Agencies/);
 
   await phone.expectText('City Mart');
+  await phone.expectNoText('Lakshmi Stores');
+  await phone.openTab('Retailers');
+  await phone.expectText('City Mart', 'Grocery · 08055500100');
   await phone.expectNoText('Lakshmi Stores');
 });
 

@@ -51,70 +51,70 @@ test('the retailer follows an edit, dispatch, assignment and a short delivery ma
   openPhone,
 }) => {
   const scenario = await createOrder(12);
-  const [shop, office, van] = await Promise.all(
+  const [retailerPhone, distributorPhone, deliveryPhone] = await Promise.all(
     [scenario.retailer, scenario.distributor, scenario.executive].map(
       openPhone,
     ),
   );
-  await shop.openTab('My orders');
-  await shop.press(/SF-000001/);
-  await shop.expectText('Waiting to be accepted');
+  await retailerPhone.openTab('My orders');
+  await retailerPhone.press(/SF-000001/);
+  await retailerPhone.expectText('Waiting to be accepted');
 
-  await office.press('Review SF-000001');
-  await office.press('Edit quantities');
-  await changeQty(office, 12, 10);
-  await office.expectText('₹1,296.00 → ₹1,080.00');
-  await office.press('Save quantities');
-  await shop.expectText('Reduced from 12 to 10');
+  await distributorPhone.press('Review SF-000001');
+  await distributorPhone.press('Edit quantities');
+  await changeQty(distributorPhone, 12, 10);
+  await distributorPhone.expectText('₹1,296.00 → ₹1,080.00');
+  await distributorPhone.press('Save quantities');
+  await retailerPhone.expectText('Reduced from 12 to 10');
 
-  await office.press('Accept order');
-  await office.press('Dispatch');
-  await shop.expectText('On its way');
+  await distributorPhone.press('Accept order');
+  await distributorPhone.press('Dispatch');
+  await retailerPhone.expectText('On its way');
 
-  await office.press('Assign');
-  await office.press(/Test delivery/, 'radio');
-  await office.press('Assign');
-  await shop.expectText('Assigned to Test delivery');
+  await distributorPhone.press('Assign');
+  await distributorPhone.press(/Test delivery/, 'radio');
+  await distributorPhone.press('Assign');
+  await retailerPhone.expectText('Assigned to Test delivery');
 
-  await van.press('Start run · 1 stop');
-  await shop.expectText('Out for delivery');
+  await deliveryPhone.press('Start run · 1 stop');
+  await retailerPhone.expectText('Out for delivery');
 
-  await van.setConnected(false);
-  await van.restart();
-  await openDeliveryForm(van);
-  await changeQty(van, 10, 8);
-  await van.press('Damaged', 'radio');
-  await takePhoto(van);
-  await van.press('Complete');
-  await van.expectText('Delivery saved', 'Offline – 1 item waiting');
+  await deliveryPhone.setConnected(false);
+  await deliveryPhone.restart();
+  await openDeliveryForm(deliveryPhone);
+  await changeQty(deliveryPhone, 10, 8);
+  await deliveryPhone.press('Damaged', 'radio');
+  await takePhoto(deliveryPhone);
+  await deliveryPhone.press('Complete');
+  await deliveryPhone.expectText('Delivery saved', 'Offline – 1 item waiting');
   expect((await scenario.getOrder()).status).toBe('dispatched');
 
-  await van.setConnected(true);
-  await van.expectText('Delivery complete');
-  await shop.expectText(
+  await deliveryPhone.setConnected(true);
+  await deliveryPhone.expectText('Delivery complete');
+  await retailerPhone.expectText(
     'Delivered short',
     'Delivered 8 of 10',
     '₹864.00',
     'Short because: Damaged',
   );
-  await expect(shop.getControl('img', 'Delivery photo')).toBeVisible();
+  await expect(retailerPhone.getControl('img', 'Delivery photo')).toBeVisible();
 });
 
 test('acceptance check 8: delivering 8 of 10 is blocked without a reason and partial with one', async ({
   openPhone,
 }) => {
   const scenario = await createDispatchedOrder(10);
-  const van = await openPhone(scenario.executive);
-  await openDeliveryForm(van);
-  await changeQty(van, 10, 8);
+  const deliveryPhone = await openPhone(scenario.executive);
+  await openDeliveryForm(deliveryPhone);
+  await changeQty(deliveryPhone, 10, 8);
 
-  await van.press('Complete');
-  await van.expectText('Choose a reason to complete this delivery');
+  await deliveryPhone.press('Complete');
+  await deliveryPhone.expectText('Choose a reason to complete this delivery');
   expect((await scenario.getOrder()).status).toBe('dispatched');
 
-  await van.press('Missing', 'radio');
-  await van.press('Complete');
-  await van.expectText('Delivery complete');
+  await deliveryPhone.press('Missing', 'radio');
+  await deliveryPhone.press('Complete');
+  await deliveryPhone.expectText('Delivery complete');
   expect(await scenario.getOrder()).toMatchObject({
     status: 'partially_delivered',
     deliveredNet: '864.00',
@@ -126,22 +126,22 @@ test('an offline delivery of a reassigned order fails and keeps its proof', asyn
   openPhone,
 }) => {
   const scenario = await createDispatchedOrder(10);
-  const van = await openPhone(scenario.executive);
-  await openDeliveryForm(van);
-  await van.setConnected(false);
-  await takePhoto(van);
-  await van.press('Complete');
-  await van.expectText('Delivery saved');
+  const deliveryPhone = await openPhone(scenario.executive);
+  await openDeliveryForm(deliveryPhone);
+  await deliveryPhone.setConnected(false);
+  await takePhoto(deliveryPhone);
+  await deliveryPhone.press('Complete');
+  await deliveryPhone.expectText('Delivery saved');
   await scenario.assignTo(await addMember(scenario.distributor, 'delivery'));
 
-  await van.setConnected(true);
-  await van.expectText('Delivery not sent');
+  await deliveryPhone.setConnected(true);
+  await deliveryPhone.expectText('Delivery not sent');
 
   await scenario.assignTo(scenario.executive);
-  await van.restart();
-  await van.press(/Lakshmi Stores.*Not sent/);
-  await van.press('Try again');
-  await van.expectText('Everything is sent');
+  await deliveryPhone.restart();
+  await deliveryPhone.press(/Lakshmi Stores.*Not sent/);
+  await deliveryPhone.press('Try again');
+  await deliveryPhone.expectText('Everything is sent');
   expect((await scenario.getOrder()).deliveries).toMatchObject([
     {receivedBy: 'Shop owner', photoUrl: expect.stringMatching(/^\/photos\//)},
   ]);
@@ -174,11 +174,13 @@ test('an optimized run keeps its order after a restart', async ({
       deliveryUserId: executive.userId,
     });
   }
-  const van = await openPhone(executive);
+  const deliveryPhone = await openPhone(executive);
 
-  await van.press('Optimize order');
-  await van.expectText('Undo');
-  await van.restart();
+  await deliveryPhone.press('Optimize order');
+  await deliveryPhone.expectText('Undo');
+  await deliveryPhone.restart();
 
-  await expect(van.getControl('button', 'Stop 3: South East')).toBeVisible();
+  await expect(
+    deliveryPhone.getControl('button', 'Stop 3: South East'),
+  ).toBeVisible();
 });

@@ -78,6 +78,7 @@ test('acceptance check 5: an order booked offline arrives exactly once', async (
   await phone.press('Back');
   await phone.openTab('My orders');
   await phone.expectText('Offline – 1 item waiting', 'Waiting');
+  expect(await admin.listItems('/orders')).toEqual([]);
 
   await phone.setConnected(true);
 
