@@ -94,7 +94,7 @@ export const buildShopRoutes = catalog => ({
   },
 });
 
-export const buildOrderLine = overrides => ({
+const buildOrderLine = overrides => ({
   productId: 'product-1',
   name: 'Sunflower Oil 1 L',
   sku: 'P-01',
