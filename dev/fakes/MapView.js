@@ -90,6 +90,8 @@ const SvgMap = ({
       </Svg>
       <Pressable
         testID="map"
+        accessible={false}
+        tabIndex={-1}
         disabled={!onPress}
         onPress={handlePress}
         style={StyleSheet.absoluteFill}
