@@ -13,7 +13,7 @@ from dev.demo.routes import DemoRoute, find_sales_booking
 from dev.demo.trends import calculate_demand_factor
 from shelfway.catalog.models import Product
 from shelfway.memberships.models import ActiveMembership
-from shelfway.orders.placement import place_order
+from shelfway.orders.placement import OrderRequest, place_orders
 from shelfway.orders.schemas import OrderCreate, OrderLineCreate
 
 HISTORY_DAYS = 90
@@ -128,7 +128,8 @@ def place_planned_order(network: DemoNetwork, plan: PlannedOrder) -> UUID:
         retailer_id=plan.shop.retailer.id,
         lines=[OrderLineCreate(product_id=key, qty=qty) for key, qty in plan.quantities.items()],
     )
-    return place_order(network.session, plan.placer, body).id
+    [placement] = place_orders(network.session, [OrderRequest(plan.placer, body)])
+    return placement.order.id
 
 
 def plan_current_orders(network: DemoNetwork, now: datetime) -> list[PlannedOrder]:

@@ -11,7 +11,7 @@ from dev.demo.routes import STOP_INTERVAL, DemoRoute
 from shelfway.companies.models import Company
 from shelfway.core.clock import get_local_date
 from shelfway.orders.models import Order, OrderChannel
-from shelfway.orders.placement import place_order
+from shelfway.orders.placement import OrderRequest, place_orders
 from shelfway.orders.schemas import OrderCreate, OrderLineCreate
 from shelfway.tracking.pings import store_pings
 from shelfway.tracking.schemas import Ping
@@ -75,7 +75,7 @@ def book_order(network: DemoNetwork, route: DemoRoute, shop: DemoShop, work_date
         lines=[OrderLineCreate(product_id=product.id, qty=6) for product in products],
         booked_at=route.get_arrival_time(shop, work_date) + timedelta(minutes=5),
     )
-    place_order(network.session, route.sales, body)
+    place_orders(network.session, [OrderRequest(route.sales, body)])
 
 
 def record_workday(
