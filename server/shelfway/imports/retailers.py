@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import Session
 
 from shelfway.areas.models import ROOT_AREA_NAME
@@ -29,6 +29,8 @@ from shelfway.retailers.service import check_can_edit_details, resolve_company_i
 
 DEFAULT_CATEGORY = "other"
 PHONE_KEY_LENGTH = 10
+# Few enough digits that all distinct suffixes fit in one statement's parameters.
+PHONE_SUFFIX_LENGTH = 4
 DETAIL_COLUMNS = {"name": "name", "ownerName": "owner_name", "lat": "lat", "lng": "lng"}
 COMPANY_LINK_COLUMNS = {"category": "category", "area": "area_id"}
 
@@ -36,6 +38,13 @@ COMPANY_LINK_COLUMNS = {"category": "category", "area": "area_id"}
 def build_phone_key(phone: str) -> str:
     """Drop the plus sign, leading zeros and country code, which spreadsheets often lose."""
     return phone.lstrip("+0")[-PHONE_KEY_LENGTH:]
+
+
+def build_phone_suffix_filter(rows: Sequence[ParsedRow]) -> ColumnElement[bool]:
+    """Match at least the shops that have the phone key of one of `rows`."""
+    start = func.length(Retailer.phone) - PHONE_SUFFIX_LENGTH + 1
+    suffixes = {row.values["phone"][-PHONE_SUFFIX_LENGTH:] for row in rows}
+    return func.substr(Retailer.phone, start).in_(suffixes)
 
 
 class RetailerPlanner:
@@ -56,7 +65,8 @@ class RetailerPlanner:
         self.columns = DETAIL_COLUMNS | ({} if self.is_company else {"category": "category"})
         self.link_columns = COMPANY_LINK_COLUMNS if self.is_company else {}
 
-        statement = self.select_records(membership).with_only_columns(
+        candidates = self.select_records(membership).where(build_phone_suffix_filter(rows))
+        statement = candidates.with_only_columns(
             Retailer.id,
             Retailer.phone,
             Retailer.created_by_org_id,
@@ -74,7 +84,10 @@ class RetailerPlanner:
         self.distributors = session.scalars(select_visible_distributors(membership)).all()
         self.distributors_by_name = index_by_text(self.distributors, lambda record: record.name)
         links = select(DistributorRetailer.distributor_id, DistributorRetailer.retailer_id).where(
-            DistributorRetailer.distributor_id.in_([record.id for record in self.distributors])
+            DistributorRetailer.distributor_id.in_([record.id for record in self.distributors]),
+            DistributorRetailer.retailer_id.in_(
+                candidates.with_only_columns(Retailer.id).correlate(None)
+            ),
         )
         self.distributor_links = {tuple(link) for link in session.execute(links)}
         self.plan.inserts[Retailer] = []

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, Row, and_, case, exists, func, or_, select
 from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.areas.models import Area
@@ -125,15 +125,22 @@ def list_rows(session: Session, scope: ReportScope) -> list[CoverageRow]:
 def count_by_area(session: Session, scope: ReportScope) -> Sequence[Row[UUID, int, int]]:
     """Count the active and the covered shops that are directly in each area."""
     has_order = CompanyRetailer.retailer_id.in_(select_covered_ids(scope))
-    return session.execute(
-        select(
-            CompanyRetailer.area_id,
-            func.count().label("active_count"),
-            count_matches(match_pattern(scope, has_order)).label("covered_count"),
-        )
+    # SQLite short-circuits an OR inside CASE, but not in a plain result column.
+    is_covered = case((match_pattern(scope, has_order), True), else_=False)
+    shops = (
+        select(CompanyRetailer.area_id, is_covered.label("is_covered"))
         .outerjoin_from(CompanyRetailer, ReorderPattern, IS_PATTERN_OF_LINK)
         .where(CompanyRetailer.company_id == scope.membership.org_id, CompanyRetailer.active)
-        .group_by(CompanyRetailer.area_id)
+        .cte()
+        # Otherwise SQLite reads the shops area by area, and so each page once per area.
+        .prefix_with("MATERIALIZED")
+    )
+    return session.execute(
+        select(
+            shops.c.area_id,
+            func.count().label("active_count"),
+            count_matches(shops.c.is_covered).label("covered_count"),
+        ).group_by(shops.c.area_id)
     ).all()
 
 
