@@ -1,5 +1,6 @@
 import {createSalesNetwork} from '../support/field';
 import {expect, test} from '../support/fixtures';
+import {createSalesMarket} from '../support/market';
 
 const OIL = 'Sunflower Oil 1 L';
 // The queue sends its 42 items one at a time.
@@ -124,4 +125,38 @@ test('acceptance check 7: denied location shows the settings link and creates no
     {type: 'settings'},
   ]);
   expect(await admin.listItems('/visits')).toEqual([]);
+});
+
+test('a past order is opened and repeated offline', async ({openPhone}) => {
+  const {sales} = await createSalesMarket();
+  const phone = await openPhone(sales);
+  await phone.expectText('Next');
+  await expect
+    .poll(async () => (await phone.callFake('storage', 'getAllKeys')).join())
+    .toContain(':order:');
+  await phone.waitForResponses();
+  await phone.setConnected(false);
+  await phone.restart();
+
+  await phone.openTab('My orders');
+  await phone.press(/SF-000003/);
+  await phone.press('Order again');
+
+  await phone.expectText('Place order · ₹3,196.00');
+});
+
+test("a distributor's rejection reaches the open route", async ({
+  openPhone,
+}) => {
+  const {distributor, sales, bookOrder} = await createSalesMarket();
+  const order = await bookOrder(sales);
+  const phone = await openPhone(sales);
+  await phone.expectText('Ordered', '₹1,576');
+  await phone.waitForResponses();
+
+  await distributor.post(`/orders/${order.id}/reject`, {
+    reason: 'Out of stock',
+  });
+
+  await phone.expectText('₹0');
 });

@@ -4,6 +4,8 @@ import {createDeliveryMarket} from '../support/market';
 import {createNetwork} from '../support/network';
 import {
   photographDataScreen,
+  photographEmptyState,
+  photographNoResults,
   photographOffline,
   photographScreen,
   photographState,
@@ -26,6 +28,7 @@ test('delivery run', async ({openPhone}) => {
   await phone.callFake('location', 'setPermission', 'denied');
   await phone.press(/^Start run/);
   await phone.expectText('Location is not shared');
+  await phone.expectNoText('You are out for delivery');
   await photographState(phone, 'my-deliveries-permission-denied');
   await phone.scrollToEnd();
   await phone.press(/Being prepared/);
@@ -108,6 +111,34 @@ test('a delivery that is reassigned at the shop', async ({openPhone}) => {
   await photographScreen(phone, 'order-detail-unassigned');
 });
 
+test('a refused delivery that is corrected', async ({openPhone}) => {
+  const {executive} = await createDeliveryMarket();
+  const phone = await openPhone(executive);
+  await phone.page.route(
+    '**/deliveries',
+    route =>
+      route.fulfill({
+        status: 422,
+        json: {
+          code: 'over_delivery',
+          params: {name: 'Assam Tea 250 g', max: 5},
+        },
+      }),
+    {times: 1},
+  );
+  await phone.press('Deliver');
+  await phone.fill({'Received by': 'Shop owner'});
+  await phone.press('Complete');
+  await phone.press('Sync status');
+  await photographState(phone, 'sync-status-editable-delivery');
+  await phone.press('Edit and resend');
+  await phone.press('One less Assam Tea 250 g');
+  await phone.press('Missing', 'radio');
+  await photographScreen(phone, 'delivery-correction');
+  await phone.press('Save and resend');
+  await phone.expectText('Delivery complete');
+});
+
 test('delivery history and menu', async ({openDemoPhone}) => {
   const phone = await openDemoPhone('Delivery executive');
   await phone.waitForResponses();
@@ -116,9 +147,7 @@ test('delivery history and menu', async ({openDemoPhone}) => {
     await phone.restartWithoutCache();
     await phone.openTab('History');
   });
-  await phone.fill({'Search by shop or order number': 'Zenith'});
-  await phone.expectText('Clear search');
-  await photographState(phone, 'delivery-history-no-results');
+  await photographNoResults(phone, 'delivery-history');
   await phone.openTab('Menu');
   await photographScreen(phone, 'menu-delivery');
 });
@@ -126,9 +155,7 @@ test('delivery history and menu', async ({openDemoPhone}) => {
 test('a delivery executive with no deliveries', async ({openPhone}) => {
   const {distributor} = await createNetwork();
   const phone = await openPhone(await addMember(distributor, 'delivery'));
-  await phone.expectText('No deliveries yet');
-  await photographState(phone, 'my-deliveries-empty');
+  await photographEmptyState(phone, 'my-deliveries', 'No deliveries yet');
   await phone.openTab('History');
-  await phone.expectText('No past deliveries');
-  await photographState(phone, 'delivery-history-empty');
+  await photographEmptyState(phone, 'delivery-history', 'No past deliveries');
 });

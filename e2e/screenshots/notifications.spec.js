@@ -3,6 +3,7 @@ import {test} from '../support/fixtures';
 import {createNetwork} from '../support/network';
 import {
   photographDataScreen,
+  photographEmptyState,
   photographScreen,
   photographState,
   photographSubmission,
@@ -44,8 +45,7 @@ test('bell and notifications', async ({openPhone}) => {
 test('notifications without data', async ({openPhone}) => {
   const phone = await openPhone(await createAdmin());
   await phone.press('Notifications');
-  await phone.expectText('No notifications yet');
-  await photographState(phone, 'notifications-empty');
+  await photographEmptyState(phone, 'notifications', 'No notifications yet');
   await phone.press('Back');
   await phone.callFake('notifications', 'setPermission', false);
   await phone.press('Notifications');

@@ -3,13 +3,14 @@ import {createMarket} from '../support/market';
 import {createNetwork} from '../support/network';
 import {
   photographDataScreen,
+  photographEmptyState,
+  photographNoResults,
   photographOffline,
   photographScreen,
   photographState,
 } from '../support/photograph';
 import {photographPendingCall} from '../support/photograph-pending-call';
-
-const SEARCH_LABEL = 'Search products, brands or SKU';
+import {holdRequests, isScreenRead} from '../support/requests';
 
 test('shop', async ({openDemoPhone}) => {
   const phone = await openDemoPhone('Retailer');
@@ -17,14 +18,12 @@ test('shop', async ({openDemoPhone}) => {
   await phone.press(/Ordering for/);
   await photographScreen(phone, 'shop-distributor-sheet');
   await phone.press('Metro Traders', 'radio');
-  await phone.fill({[SEARCH_LABEL]: 'cement'});
-  await photographState(phone, 'shop-no-results');
-  await phone.press('Clear search');
+  await photographNoResults(phone, 'shop');
   await phone.press(/^(Your usual order|Best sellers)/);
   await photographScreen(phone, 'shop-usual-order-sheet');
   await phone.press('Add all');
   await photographState(phone, 'shop-usual-order-added');
-  await phone.fill({[SEARCH_LABEL]: 'Brightline'});
+  await phone.fill({'Search products, brands or SKU': 'Brightline'});
   await phone.pressFirst(/^Add \D/);
   await phone.press(/View cart/);
   await phone.scrollToEnd();
@@ -34,13 +33,11 @@ test('shop', async ({openDemoPhone}) => {
 test('shop without products or distributor', async ({openPhone}) => {
   const {admin, distributor, retailer} = await createNetwork();
   const phone = await openPhone(retailer);
-  await phone.expectText('No products yet');
-  await photographState(phone, 'shop-empty');
+  await photographEmptyState(phone, 'shop', 'No products yet');
   await phone.openTab('Cart');
   await photographState(phone, 'cart-empty');
   await phone.openTab('My orders');
-  await phone.expectText('No orders yet');
-  await photographState(phone, 'my-orders-empty');
+  await photographEmptyState(phone, 'my-orders', 'No orders yet');
   await admin.patch(`/distributors/${distributor.orgId}`, {active: false});
   await phone.restart();
   await phone.expectText('No distributor yet');
@@ -77,15 +74,33 @@ test('cart and confirmation', async ({openPhone}) => {
   await photographScreen(phone, 'order-placed');
 });
 
+test('a cart whose catalog is not cached', async ({openPhone}) => {
+  const {retailer} = await createMarket();
+  const phone = await openPhone(retailer);
+  await phone.press('Add Sunflower Oil 1 L');
+  await phone.waitForResponses();
+  const keys = await phone.callFake('storage', 'getAllKeys');
+  await phone.callFake(
+    'storage',
+    'removeMany',
+    keys.filter(key => key.includes(':catalog:')),
+  );
+  const reads = await holdRequests(phone, isScreenRead);
+  await phone.restart();
+  await phone.openTab('Cart');
+  await photographState(phone, 'cart-loading');
+  await reads.fail();
+  await phone.expectText('Try again');
+  await photographState(phone, 'cart-error');
+});
+
 test("a retailer's orders", async ({openDemoPhone}) => {
   const phone = await openDemoPhone('Retailer');
   await photographDataScreen(phone, 'my-orders', async () => {
     await phone.restartWithoutCache();
     await phone.openTab('My orders');
   });
-  await phone.fill({'Search by order number': 'XY-1'});
-  await phone.expectText('Clear search');
-  await photographState(phone, 'my-orders-no-results');
+  await photographNoResults(phone, 'my-orders');
 });
 
 test("a retailer's menu and shop details", async ({openDemoPhone}) => {

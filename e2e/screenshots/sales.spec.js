@@ -3,12 +3,15 @@ import {test} from '../support/fixtures';
 import {createSalesMarket} from '../support/market';
 import {
   photographDataScreen,
+  photographEmptyState,
+  photographNoResults,
   photographOffline,
   photographScreen,
   photographState,
   photographToast,
 } from '../support/photograph';
 import {photographPendingCall} from '../support/photograph-pending-call';
+import {holdRequests} from '../support/requests';
 
 test('route', async ({openPhone}) => {
   const {sales} = await createSalesMarket();
@@ -64,6 +67,21 @@ test('a visit with an order', async ({openPhone}) => {
   await photographToast(phone, 'visit', 'Checked out');
 });
 
+test('a visit whose suggestions are not cached', async ({openPhone}) => {
+  const {sales} = await createSalesMarket();
+  const phone = await openPhone();
+  const queries = await holdRequests(phone, request =>
+    request.url().includes('/suggested-orders'),
+  );
+  await phone.signIn(sales);
+  await phone.press('Check in');
+  await phone.expectText('Suggested order');
+  await photographState(phone, 'visit-loading');
+  await queries.fail();
+  await phone.expectText('Try again');
+  await photographState(phone, 'visit-error');
+});
+
 test('a visit without an order', async ({openPhone}) => {
   const {sales} = await createSalesMarket();
   const phone = await openPhone(sales);
@@ -87,17 +105,14 @@ test('a visit without an order', async ({openPhone}) => {
 
 test("a sales executive's retailers", async ({openDemoPhone}) => {
   const phone = await openDemoPhone('Sales executive');
-  const searchRetailers = text =>
-    phone.fill({'Search shop, owner or phone': text});
   await phone.expectText('Booked today');
   await photographState(phone, 'route-demo');
   await photographDataScreen(phone, 'sales-retailers', async () => {
     await phone.restartWithoutCache();
     await phone.openTab('Retailers');
   });
-  await searchRetailers('Zenith');
-  await photographState(phone, 'sales-retailers-no-results');
-  await searchRetailers('Lakshmi Stores');
+  await photographNoResults(phone, 'sales-retailers');
+  await phone.fill({'Search shop, owner or phone': 'Lakshmi Stores'});
   await phone.press(/^Lakshmi Stores/);
   await phone.expectText('Start with these');
   await photographScreen(phone, 'visit-shop');
@@ -117,13 +132,22 @@ test("a sales executive's orders and menu", async ({openDemoPhone}) => {
   await photographScreen(phone, 'order-detail-sales');
 });
 
+test('a day with no route', async ({openPhone}) => {
+  const {admin, sales, route} = await createSalesMarket();
+  // getUTCDay counts from Sunday as 0, so this is tomorrow's ISO weekday.
+  await admin.patch(`/routes/${route.id}`, {
+    weekdays: [new Date().getUTCDay() + 1],
+  });
+  const phone = await openPhone(sales);
+  await phone.expectText('No route today');
+  await photographScreen(phone, 'route-day-off');
+});
+
 test('a sales executive with no route', async ({openPhone}) => {
   const phone = await openPhone(await addMember(await createAdmin(), 'sales'));
-  await phone.expectText(/^No route/);
-  await photographScreen(phone, 'route-empty');
+  await photographEmptyState(phone, 'route', 'No route yet');
   await phone.openTab('Retailers');
   await photographState(phone, 'sales-retailers-empty');
   await phone.openTab('My orders');
-  await phone.expectText('No orders yet');
-  await photographState(phone, 'my-orders-sales-empty');
+  await photographEmptyState(phone, 'my-orders-sales', 'No orders yet');
 });

@@ -3,6 +3,8 @@ import {test} from '../support/fixtures';
 import {createMarket} from '../support/market';
 import {
   photographDataScreen,
+  photographEmptyState,
+  photographNoResults,
   photographOffline,
   photographScreen,
   photographState,
@@ -24,17 +26,14 @@ test("a scout's surveys and menu", async ({openDemoPhone}) => {
   await photographScreen(phone, 'survey-detail');
   await photographOffline(phone, 'survey-detail');
   await phone.press('Back');
-  await phone.fill({'Search shop or brand': 'Zenith'});
-  await phone.expectText('Clear search');
-  await photographState(phone, 'surveys-no-results');
+  await photographNoResults(phone, 'surveys');
   await phone.openTab('Menu');
   await photographScreen(phone, 'menu-scout');
 });
 
 test('a first survey and its conversion', async ({openPhone}) => {
   const phone = await openScoutPhone(openPhone);
-  await phone.expectText('Survey your first shop');
-  await photographState(phone, 'surveys-empty');
+  await photographEmptyState(phone, 'surveys', 'Survey your first shop');
   await phone.callFake('location', 'setPermission', 'denied');
   await photographPendingCall(
     phone,

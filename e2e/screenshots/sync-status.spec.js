@@ -7,7 +7,7 @@ import {
 } from '../support/photograph';
 
 test('an offline visit whose route and prices changed', async ({openPhone}) => {
-  const {admin, sales, products, route} = await createSalesMarket();
+  const {admin, sales, products, route, addRoute} = await createSalesMarket();
   const phone = await openPhone(sales);
   await phone.openMenuEntry(/^Sync status/);
   await phone.expectText(/^5 products/);
@@ -31,6 +31,7 @@ test('an offline visit whose route and prices changed', async ({openPhone}) => {
   await phone.press(/^Offline/);
   await photographScreen(phone, 'sync-status-offline');
 
+  await addRoute();
   await admin.delete(`/routes/${route.id}`);
   await admin.patch(`/products/${products[0].id}`, {basePrice: '140'});
   await phone.setConnected(true);
@@ -47,7 +48,7 @@ test('an order that is refused at once', async ({openPhone}) => {
   const phone = await openPhone(retailer);
   await phone.openMenuEntry(/^Sync status/);
   await phone.press('Sync now');
-  await photographToast(phone, 'sync-status', 'This phone is up to date');
+  await photographToast(phone, 'sync-status', 'Nothing is left to send');
   await phone.press('Back');
   await phone.page.route('**/orders', route =>
     route.fulfill({

@@ -75,16 +75,18 @@ export const createMarket = async () => {
 export const createSalesMarket = async () => {
   const market = await createMarket();
   const sales = await addMember(market.admin, 'sales');
-  const route = await market.admin.post('/routes', {
-    name: 'Market Road route',
-    salesUserId: sales.userId,
-    weekdays: EVERY_WEEKDAY,
-    retailerIds: market.shops.map(shop => shop.id),
-  });
+  const addRoute = () =>
+    market.admin.post('/routes', {
+      name: 'Market Road route',
+      salesUserId: sales.userId,
+      weekdays: EVERY_WEEKDAY,
+      retailerIds: market.shops.map(shop => shop.id),
+    });
+  const route = await addRoute();
   for (const hoursAgo of [70, 48, 24]) {
     await market.bookOrder(sales, {lineCount: 4, hoursAgo});
   }
-  return {...market, sales, route};
+  return {...market, sales, route, addRoute};
 };
 
 /** Adds a delivery executive with an order for each shop. The last is not dispatched. */

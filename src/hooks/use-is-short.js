@@ -2,6 +2,6 @@ import {useWindowDimensions} from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 720;
 
-/** On a short screen, a picture above a form would push its fields under the keyboard. */
+/** Whether a picture or a map above the main control would push it out of view. */
 export const useIsShort = () =>
   useWindowDimensions().height < MIN_REGULAR_HEIGHT;

@@ -40,6 +40,7 @@ export const ReasonSheet = ({
           validate: text => text.trim() !== '' || t('common.reasonRequired'),
         }}
         label={t('common.reason')}
+        placeholder={t('common.reasonHint')}
         maxLength={MAX_REASON_LENGTH}
         onSubmitEditing={submitReason}
       />

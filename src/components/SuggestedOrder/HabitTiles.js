@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useIsNarrow} from '../../hooks';
 import {spacing} from '../../theme';
 import {formatDaysAgo} from '../../utils/dates';
 import {formatCurrency} from '../../utils/format-number';
@@ -8,12 +9,20 @@ import {Card} from '../Card/Card';
 import {Row} from '../Stack/Stack';
 import {Text} from '../Text/Text';
 
-const Tile = ({label, value}) => (
-  <Card accessible aria-label={`${label} ${value}`} style={styles.tile}>
-    <Text variant="caption">{label}</Text>
-    <Text variant="rowTitle">{value}</Text>
-  </Card>
-);
+const Tile = ({label, value}) => {
+  const isNarrow = useIsNarrow();
+  return (
+    <Card
+      accessible
+      aria-label={`${label} ${value}`}
+      style={[styles.tile, isNarrow && styles.narrowTile]}>
+      <Text variant="caption">{label}</Text>
+      <Text variant={isNarrow ? 'label' : 'rowTitle'} color="title">
+        {value}
+      </Text>
+    </Card>
+  );
+};
 
 /** When a shop last ordered, for how much it usually does, and how often. */
 export const HabitTiles = ({habits}) => {
@@ -43,4 +52,5 @@ export const HabitTiles = ({habits}) => {
 const styles = StyleSheet.create({
   tiles: {alignItems: 'stretch'},
   tile: {flexGrow: 1, gap: 2, padding: spacing.gap},
+  narrowTile: {alignItems: 'center', paddingHorizontal: 4},
 });

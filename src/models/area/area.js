@@ -32,3 +32,6 @@ export const flattenAreaTree = areas => {
   const [root] = childrenByParentId.get(null);
   return listDescendants(root.id, 0);
 };
+
+/** The root area says nothing about where a shop is, so a shop's caption omits it. */
+export const isRootAreaName = name => name === ROOT_AREA_NAME;

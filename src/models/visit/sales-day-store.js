@@ -171,8 +171,8 @@ export class SalesDayStore {
       return [];
     }
     const title = i18next.t('route.savedData', {
-      retailerCount: data.retailers.length,
-      routeCount: data.routes.length,
+      retailers: i18next.t('route.shopCount', {count: data.retailers.length}),
+      routes: i18next.t('route.routeCount', {count: data.routes.length}),
     });
     return [{key: 'salesDay', icon: 'store-outline', title, updatedAt}];
   }

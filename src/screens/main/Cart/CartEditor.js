@@ -7,11 +7,12 @@ import {
   ConfirmDialog,
   Header,
   IconButton,
+  ListSkeleton,
   Notice,
   ResourceView,
   Screen,
-  Skeleton,
 } from '../../../components';
+import {useWorkspace} from '../../../hooks';
 import {formatNetTotals} from '../../../models/cart/cart-totals';
 import {runWithToast} from '../../../utils/toasts';
 import {CartContents} from './CartContents';
@@ -44,6 +45,8 @@ const PlaceOrderButton = observer(({cart, onPlaced}) => {
 
 export const CartEditor = observer(({cart, title, onPlaced}) => {
   const {t} = useTranslation();
+  const {role} = useWorkspace().membership;
+  const {retailer, distributor} = cart;
   const [isClearing, setIsClearing] = useState(false);
   const clearButton = !cart.replacedClientId && (
     <IconButton
@@ -57,7 +60,11 @@ export const CartEditor = observer(({cart, title, onPlaced}) => {
       header={
         <Header
           title={title}
-          subtitle={cart.distributor.name}
+          subtitle={
+            role === 'retailer'
+              ? distributor.name
+              : `${retailer.name} · ${distributor.name}`
+          }
           action={clearButton}
         />
       }
@@ -66,7 +73,7 @@ export const CartEditor = observer(({cart, title, onPlaced}) => {
       }>
       <ResourceView
         resource={cart.catalogResource}
-        skeleton={<Skeleton hasTile count={3} />}>
+        skeleton={<ListSkeleton count={3} />}>
         {() => <CartContents cart={cart} />}
       </ResourceView>
       <ConfirmDialog

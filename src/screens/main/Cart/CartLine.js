@@ -1,9 +1,10 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {Button, IconTile, ListRow} from '../../../components';
+import {Button} from '../../../components';
 import {describeLineBenefit} from '../../../models/scheme/scheme-prompt';
 import {formatCurrency, formatNumber} from '../../../utils/format-number';
 import {CartProductRow} from '../Shop/CartProductRow';
+import {UnavailableProductRow} from './UnavailableProductRow';
 
 export const CartLine = observer(({cart, product, onEditQuantity}) => {
   // Renders the badge again when the language changes.
@@ -28,15 +29,9 @@ export const UnavailableCartLine = observer(
   ({cart, line: {productId, name}}) => {
     const {t} = useTranslation();
     return (
-      <ListRow
-        leading={<IconTile icon="cart-off" tone="danger" size={48} />}
-        title={name}
-        subtitle={
-          cart.catalog.productsById.has(productId)
-            ? t('shop.outOfStock')
-            : t('cart.noLongerSold')
-        }
-        subtitleColor="danger"
+      <UnavailableProductRow
+        name={name}
+        isInCatalog={cart.catalog.productsById.has(productId)}
         action={
           <Button
             compact

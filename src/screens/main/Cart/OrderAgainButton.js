@@ -2,10 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, IconTile, ListRow, Sheet, Text} from '../../../components';
+import {Button, Sheet, Text} from '../../../components';
 import {useWorkspace, useWorkspaceStore} from '../../../hooks';
 import {ReorderStore} from '../../../models/cart/reorder-store';
 import {runWithToast, showToast} from '../../../utils/toasts';
+import {UnavailableProductRow} from './UnavailableProductRow';
 
 export const canOrderAgain = ({role}) => ['retailer', 'sales'].includes(role);
 
@@ -27,12 +28,10 @@ const UnavailableSheet = ({plan, onContinue, onClose}) => {
       }>
       <View>
         {unavailableLines.map(({productId, name, product}) => (
-          <ListRow
+          <UnavailableProductRow
             key={productId}
-            leading={<IconTile icon="cart-off" tone="danger" size={48} />}
-            title={name}
-            subtitle={product ? t('shop.outOfStock') : t('cart.noLongerSold')}
-            subtitleColor="danger"
+            name={name}
+            isInCatalog={Boolean(product)}
           />
         ))}
       </View>

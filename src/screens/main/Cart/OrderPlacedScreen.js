@@ -4,12 +4,18 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   EmptyState,
+  IconTile,
   ListCard,
   ListRow,
   Screen,
   Text,
 } from '../../../components';
-import {useAccount, useQueueOutcome, useWorkspace} from '../../../hooks';
+import {
+  useAccount,
+  useIsNarrow,
+  useQueueOutcome,
+  useWorkspace,
+} from '../../../hooks';
 import {SalesDayStore} from '../../../models/visit/sales-day-store';
 import {getErrorMessage} from '../../../utils/errors';
 import {formatAmount} from '../../../utils/format-number';
@@ -17,10 +23,12 @@ import {CheckOutButton} from '../Visit/CheckOutButton';
 
 const PlacedOrderRow = observer(({item, onOpen}) => {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
   const order = useAccount().syncQueue.sentRecords.get(item.clientId);
   const {companyName, currency, lines} = item.summary;
   return (
     <ListRow
+      leading={!isNarrow && <IconTile icon="receipt-text-outline" />}
       title={order?.number ?? companyName}
       subtitle={t('common.itemCount', {count: lines.length})}
       trailing={

@@ -1,22 +1,59 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {
   Badge,
   Button,
+  Card,
   EmptyState,
-  ListCard,
-  ListRow,
   Row,
   Screen,
+  Text,
+  ValueRow,
 } from '../../../components';
 import {useQueueOutcome} from '../../../hooks';
 import {
   describeOutcome,
   describeQueueError,
-  describeQueueItem,
 } from '../../../models/delivery/delivery-labels';
+import {translateReason} from '../../../models/reason/preset-reasons';
+import {formatAmount} from '../../../utils/format-number';
+
+const OutcomeCard = ({
+  item: {
+    type,
+    payload,
+    summary: {stop, outcome},
+  },
+  hasFailed,
+}) => {
+  const {t} = useTranslation();
+  return (
+    <Card title={stop.retailerName}>
+      <Row spread wrap>
+        <Text>{stop.orderNumber}</Text>
+        {!hasFailed && <Badge {...describeOutcome(outcome)} />}
+      </Row>
+      {type === 'delivery' ? (
+        <>
+          <ValueRow
+            label={t('delivery.receivedBy')}
+            value={payload.receivedBy}
+          />
+          <ValueRow
+            label={t('delivery.deliveredValue')}
+            value={formatAmount(outcome.deliveredNet, stop.currency)}
+          />
+        </>
+      ) : (
+        <ValueRow
+          label={t('common.reason')}
+          value={translateReason(payload.reason)}
+        />
+      )}
+    </Card>
+  );
+};
 
 /** Follows a queued delivery or failed attempt until the server has it. */
 export const DeliveryConfirmation = observer(({item}) => {
@@ -44,20 +81,8 @@ export const DeliveryConfirmation = observer(({item}) => {
             ? describeQueueError({type: item.type, error})
             : t(`deliveryConfirmation.${outcome}Message`)
         }>
-        <ListCard>
-          <ListRow
-            title={item.summary.stop.retailerName}
-            subtitle={describeQueueItem(item)}>
-            {!error && (
-              <Row style={styles.outcome}>
-                <Badge {...describeOutcome(item.summary.outcome)} />
-              </Row>
-            )}
-          </ListRow>
-        </ListCard>
+        <OutcomeCard item={item} hasFailed={Boolean(error)} />
       </EmptyState>
     </Screen>
   );
 });
-
-const styles = StyleSheet.create({outcome: {marginTop: 6}});

@@ -1,10 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   ListRow,
   ProductThumbnail,
   QuantitySheet,
   QuantityStepper,
+  Row,
   Text,
   Touchable,
 } from '../../../components';
@@ -50,19 +52,23 @@ export const DeliveryLineRow = ({line, delivered, onChange}) => {
         )
       }>
       {line.freeQty > 0 && (
-        <Text variant="caption" color={isFreeQtyShort ? 'warning' : 'success'}>
-          {freeUnits}
-        </Text>
-      )}
-      {canEditFreeQty && (
-        <Touchable
-          label={t('delivery.freeUnitsOf', {name})}
-          hitSlop={15}
-          onPress={() => setIsEditingFreeQty(true)}>
-          <Text variant="label" color="primary">
-            {t('delivery.changeFreeUnits')}
+        <Row wrap style={styles.freeUnits}>
+          <Text
+            variant="caption"
+            color={isFreeQtyShort ? 'warning' : 'success'}>
+            {freeUnits}
           </Text>
-        </Touchable>
+          {canEditFreeQty && (
+            <Touchable
+              label={t('delivery.freeUnitsOf', {name})}
+              hitSlop={15}
+              onPress={() => setIsEditingFreeQty(true)}>
+              <Text variant="label" color="primary">
+                {t('delivery.changeFreeUnits')}
+              </Text>
+            </Touchable>
+          )}
+        </Row>
       )}
       {isEditingFreeQty && (
         <QuantitySheet
@@ -77,3 +83,5 @@ export const DeliveryLineRow = ({line, delivered, onChange}) => {
     </ListRow>
   );
 };
+
+const styles = StyleSheet.create({freeUnits: {rowGap: 0}});

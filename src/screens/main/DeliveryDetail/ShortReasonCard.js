@@ -3,6 +3,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, Chips, Field, Input} from '../../../components';
 import {MAX_REASON_LENGTH} from '../../../constants/limits';
+import {useIsNarrow} from '../../../hooks';
 import {
   listPresetReasons,
   translateReason,
@@ -11,6 +12,7 @@ import {
 /** The form's `shortReason`, which is required for as long as this card is mounted. */
 export const ShortReasonCard = ({control}) => {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
   const {field, fieldState} = useController({
     control,
     name: 'shortReason',
@@ -37,7 +39,7 @@ export const ShortReasonCard = ({control}) => {
     <Card title={t('delivery.whyShort')}>
       <Field error={fieldState.error?.message}>
         <Chips
-          wrap
+          wrap={isNarrow}
           options={[...presets, otherLabel].map(label => ({
             value: label,
             label,

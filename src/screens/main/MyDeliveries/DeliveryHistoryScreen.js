@@ -53,7 +53,7 @@ const DeliveryHistoryScreen = observer(({navigation}) => {
     <Screen header={<Header title={t('tabs.DeliveryHistoryTab')} />}>
       {!list.isEmpty && (
         <Toolbar>
-          <SearchField list={list} placeholder={t('orders.search')} />
+          <SearchField list={list} placeholder={t('inbox.search')} />
         </Toolbar>
       )}
       <PagedListView

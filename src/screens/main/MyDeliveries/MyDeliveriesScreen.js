@@ -9,13 +9,13 @@ import {
   OptimizeOrderControl,
   ResourceView,
   Screen,
-  Skeleton,
   TrackingNotice,
 } from '../../../components';
-import {useServices, useWorkspaceStore} from '../../../hooks';
+import {useIsShort, useServices, useWorkspaceStore} from '../../../hooks';
 import {hasSyncError} from '../../../models/delivery/delivery';
 import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
 import {runWithToast} from '../../../utils/toasts';
+import {RouteSkeleton} from '../Route/RouteSkeleton';
 import {NextStopCard} from './NextStopCard';
 import {RunMap} from './RunMap';
 import {RunProgressCard} from './RunProgressCard';
@@ -24,16 +24,19 @@ import {StopRow} from './StopRow';
 const RunHeader = observer(() => {
   const {t} = useTranslation();
   const store = useWorkspaceStore(DeliveryRunStore);
+  const isShort = useIsShort();
   const {stops, nextStop} = store;
+  const map = <RunMap stops={stops} nextStop={nextStop} />;
   return (
     <>
       <RunProgressCard stops={stops} />
       <TrackingNotice />
-      <RunMap stops={stops} nextStop={nextStop} />
+      {!isShort && map}
       {nextStop && <NextStopCard stop={nextStop} isOut={store.isOut} />}
       {store.openStops.length === 0 && !stops.some(hasSyncError) && (
         <Notice tone="success" text={t('delivery.runFinished')} />
       )}
+      {isShort && map}
       <OptimizeOrderControl
         retailerIds={store.openRetailerIds}
         onChange={retailerIds => store.reorderStops(retailerIds)}
@@ -69,7 +72,7 @@ const MyDeliveriesScreen = observer(() => {
 
   return (
     <Screen header={<HomeHeader />} footer={startButton}>
-      <ResourceView resource={resource} skeleton={<Skeleton hasTile />}>
+      <ResourceView resource={resource} skeleton={<RouteSkeleton />}>
         {() =>
           stops.length === 0 ? (
             <EmptyState

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Badge, IconTile, ListRow} from '../../../components';
+import {isRootAreaName} from '../../../models/area/area';
 import {hasSyncError, isOpen} from '../../../models/delivery/delivery';
 import {describeOutcome} from '../../../models/delivery/delivery-labels';
 import {translateReason} from '../../../models/reason/preset-reasons';
@@ -40,7 +41,7 @@ export const StopRow = ({stop, tone, trailing}) => {
   const isReady = isOpen(stop) && stop.orderStatus === 'dispatched';
   const details = isOpen(stop)
     ? [
-        stop.areaName,
+        isRootAreaName(stop.areaName) ? stop.orderNumber : stop.areaName,
         t('common.itemCount', {count: stop.lineCount}),
         formatAmount(stop.net, stop.currency, {trimZeros: true}),
       ]

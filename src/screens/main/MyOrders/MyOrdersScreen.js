@@ -60,7 +60,7 @@ const MyOrdersScreen = observer(({navigation}) => {
           <SearchField
             list={store.searchResults}
             placeholder={
-              isRetailer ? t('orders.searchByNumber') : t('orders.search')
+              isRetailer ? t('orders.searchByNumber') : t('inbox.search')
             }
           />
         </Toolbar>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ListRow, ProductThumbnail, Text} from '../../../components';
+import {useIsNarrow} from '../../../hooks';
 import {
   describeDeliveredLine,
   isShortDelivered,
@@ -10,6 +11,7 @@ import {formatAmount, formatNumber} from '../../../utils/format-number';
 
 export const OrderLineRow = ({line, currency}) => {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
   const {qty, orderedQty, freeQty, scheme} = line;
   const benefit =
     freeQty > 0
@@ -17,7 +19,7 @@ export const OrderLineRow = ({line, currency}) => {
       : scheme && describeScheme(parseScheme(scheme), currency);
   return (
     <ListRow
-      leading={<ProductThumbnail product={line} size={44} />}
+      leading={!isNarrow && <ProductThumbnail product={line} size={44} />}
       title={line.name}
       subtitle={[
         `${formatNumber(qty)} × ${formatAmount(line.unitPrice, currency)}`,

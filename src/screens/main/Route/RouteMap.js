@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useIsNarrow, useServices} from '../../../hooks';
+import {useServices} from '../../../hooks';
 import {radii, useColors} from '../../../theme';
 import {hasPin} from '../../../utils/distance';
 import {STOP_TONES} from './stop-labels';
@@ -11,7 +11,6 @@ export const RouteMap = ({stops, currentStopId}) => {
   const colors = useColors();
   const navigation = useNavigation();
   const {MapView} = useServices();
-  const isNarrow = useIsNarrow();
 
   const getColor = ({id, status}) => {
     if (id === currentStopId) {
@@ -41,7 +40,7 @@ export const RouteMap = ({stops, currentStopId}) => {
             retailer: stops.find(stop => stop.id === id).retailer,
           })
         }
-        style={[styles.map, isNarrow && styles.shortMap]}
+        style={styles.map}
       />
     )
   );
@@ -49,6 +48,4 @@ export const RouteMap = ({stops, currentStopId}) => {
 
 const styles = StyleSheet.create({
   map: {height: 170, borderRadius: radii.card},
-  // Keeps "Check in" in view on a small phone.
-  shortMap: {height: 140},
 });

@@ -10,7 +10,7 @@ import {
   Screen,
   Toolbar,
 } from '../../../components';
-import {useWorkspaceStore} from '../../../hooks';
+import {useIsShort, useWorkspaceStore} from '../../../hooks';
 import {SalesDayStore} from '../../../models/visit/sales-day-store';
 import {formatWithPattern} from '../../../utils/dates';
 import {
@@ -20,7 +20,9 @@ import {
 } from '../../../utils/distance';
 import {CurrentStopCard} from './CurrentStopCard';
 import {DaySummaryCard} from './DaySummaryCard';
+import {NoRetailersState} from './NoRetailersState';
 import {RouteMap} from './RouteMap';
+import {RouteSkeleton} from './RouteSkeleton';
 import {SalesDayView} from './SalesDayView';
 import {StopRow} from './StopRow';
 import {WorkdayControl} from './WorkdayControl';
@@ -41,6 +43,7 @@ const describeRoute = (t, {today, stops}) => {
 const RouteScreen = observer(({navigation}) => {
   const {t} = useTranslation();
   const day = useWorkspaceStore(SalesDayStore);
+  const isShort = useIsShort();
   const {stops, currentStop, resource} = day;
   const currentStopCard = currentStop && (
     <CurrentStopCard
@@ -50,6 +53,7 @@ const RouteScreen = observer(({navigation}) => {
     />
   );
 
+  const map = <RouteMap stops={stops} currentStopId={currentStop?.id} />;
   const stopList = (
     <List
       isGrouped
@@ -60,33 +64,41 @@ const RouteScreen = observer(({navigation}) => {
         <Column>
           <DaySummaryCard day={day} />
           <WorkdayControl day={day} />
-          <RouteMap stops={stops} currentStopId={currentStop?.id} />
+          {!isShort && map}
           {currentStopCard ?? (
             <Notice tone="success" text={t('route.complete')} />
           )}
+          {isShort && map}
         </Column>
       }
     />
   );
-  const emptyState = (
-    <>
-      <Toolbar>
-        <DaySummaryCard day={day} />
-        <WorkdayControl day={day} />
-        {currentStopCard}
-      </Toolbar>
-      <EmptyState
+  const emptyState =
+    day.retailersById.size === 0 && !day.activity ? (
+      <NoRetailersState
+        day={day}
         icon="map-marker-path"
-        title={t('route.emptyTitle')}
-        message={t('route.emptyMessage')}
-        onRefresh={resource.load}>
-        <Button
-          title={t('route.findRetailer')}
-          onPress={() => navigation.navigate('SalesRetailersTab')}
-        />
-      </EmptyState>
-    </>
-  );
+        title={t('route.unassignedTitle')}
+      />
+    ) : (
+      <>
+        <Toolbar>
+          <DaySummaryCard day={day} />
+          <WorkdayControl day={day} />
+          {currentStopCard}
+        </Toolbar>
+        <EmptyState
+          icon="map-marker-path"
+          title={t('route.emptyTitle')}
+          message={t('route.emptyMessage')}
+          onRefresh={resource.load}>
+          <Button
+            title={t('route.findRetailer')}
+            onPress={() => navigation.navigate('SalesRetailersTab')}
+          />
+        </EmptyState>
+      </>
+    );
 
   return (
     <Screen
@@ -96,7 +108,7 @@ const RouteScreen = observer(({navigation}) => {
           subtitle={describeRoute(t, day)}
         />
       }>
-      <SalesDayView resource={resource}>
+      <SalesDayView resource={resource} skeleton={<RouteSkeleton />}>
         {stops.length > 0 ? stopList : emptyState}
       </SalesDayView>
     </Screen>

@@ -83,3 +83,12 @@ test('a failed load shows the route after "Try again"', async () => {
 
   expect(await screen.findByText('0 of 1')).toBeOnTheScreen();
 });
+
+test('"Check again" shows the first route of a new executive', async () => {
+  const {user, server} = await renderRoute({routes: [], retailers: []});
+  server.routes['GET /sales-day'] = buildSalesDay();
+
+  await pressButton(user, 'Check again');
+
+  expect(await screen.findByText('0 of 1')).toBeOnTheScreen();
+});

@@ -1,13 +1,13 @@
 import {observer} from 'mobx-react-lite';
-import {ErrorState, Skeleton, StaleDataNotice} from '../../../components';
+import {ErrorState, StaleDataNotice} from '../../../components';
 
-/** Like ResourceView, but without a reload on focus: a rep returns here after every shop. */
-export const SalesDayView = observer(({resource, children}) => {
+/** Like ResourceView, but without a reload on focus: an executive returns here after every shop. */
+export const SalesDayView = observer(({resource, skeleton, children}) => {
   if (resource.data === undefined) {
     return resource.error ? (
       <ErrorState error={resource.error} onRetry={resource.load} />
     ) : (
-      <Skeleton hasTile />
+      skeleton
     );
   }
   return (

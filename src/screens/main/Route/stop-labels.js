@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import {isRootAreaName} from '../../../models/area/area';
 import {translateReason} from '../../../models/reason/preset-reasons';
 import {formatCategory} from '../../../models/retailer/category';
 import {describeOutcome} from '../../../models/visit/visit';
@@ -14,11 +15,18 @@ export const STOP_TONES = {
   skipped: 'warning',
 };
 
-/** The executive's last order at the shop, or else its area. */
-export const describeRetailer = ({recentOrders, areaName}) =>
-  recentOrders.length > 0
-    ? i18next.t('route.lastOrder', {age: formatAge(recentOrders[0].bookedAt)})
-    : areaName;
+export const describeCategoryAndArea = ({category, areaName}) =>
+  isRootAreaName(areaName)
+    ? formatCategory(category)
+    : `${formatCategory(category)} · ${areaName}`;
+
+/** The executive's last order at the shop, or else its category and area. */
+export const describeRetailer = retailer => {
+  const [lastOrder] = retailer.recentOrders;
+  return lastOrder
+    ? i18next.t('route.lastOrder', {age: formatAge(lastOrder.bookedAt)})
+    : describeCategoryAndArea(retailer);
+};
 
 /** The total of `orders`, and the time of the last one. */
 export const describeOrders = (orders, currency) => {
@@ -40,6 +48,6 @@ export const describeStop = (
     case 'skipped':
       return translateReason(skip.reason);
     default:
-      return `${formatCategory(retailer.category)} · ${describeRetailer(retailer)}`;
+      return describeRetailer(retailer);
   }
 };

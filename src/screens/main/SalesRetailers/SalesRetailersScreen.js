@@ -2,9 +2,9 @@ import {observer} from 'mobx-react-lite';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  EmptyState,
   Header,
   List,
+  ListSkeleton,
   NoResults,
   Notice,
   PagedListView,
@@ -14,6 +14,7 @@ import {
 } from '../../../components';
 import {useStores, useWorkspaceStore} from '../../../hooks';
 import {SalesDayStore} from '../../../models/visit/sales-day-store';
+import {NoRetailersState} from '../Route/NoRetailersState';
 import {SalesDayView} from '../Route/SalesDayView';
 import {StopRow} from '../Route/StopRow';
 
@@ -67,11 +68,10 @@ const SavedRetailers = observer(({day}) => {
   const [query, setQuery] = useState('');
   if (day.retailersById.size === 0) {
     return (
-      <EmptyState
+      <NoRetailersState
+        day={day}
         icon="store-outline"
         title={t('salesRetailers.emptyTitle')}
-        message={t('salesRetailers.emptyMessage')}
-        onRefresh={day.resource.load}
       />
     );
   }
@@ -94,7 +94,7 @@ const SalesRetailersScreen = observer(() => {
   const day = useWorkspaceStore(SalesDayStore);
   return (
     <Screen header={<Header title={t('tabs.SalesRetailersTab')} />}>
-      <SalesDayView resource={day.resource}>
+      <SalesDayView resource={day.resource} skeleton={<ListSkeleton />}>
         {day.resource.data?.hasMoreRetailers ? (
           <ServerRetailers day={day} />
         ) : (

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Icon, Text, Touchable} from '../../../components';
 import {formatNetTotals} from '../../../models/cart/cart-totals';
 import {createStyles, radii, shadows, sizes, spacing} from '../../../theme';
@@ -15,24 +16,25 @@ export const CartBar = observer(({cart, onPress}) => {
     formatNetTotals(cart.totals),
   ];
   return (
-    <Touchable shrinksOnPress onPress={onPress} style={styles.bar}>
-      <Text variant="rowTitle" color="onInverse" style={styles.summary}>
-        {summary.filter(Boolean).join(' · ')}
-      </Text>
-      <Text variant="rowTitle" color="onInverse">
-        {t('shop.viewCart')}
-      </Text>
-      <Icon name="chevron-right" size={20} color="onInverse" />
-    </Touchable>
+    <View style={styles.container}>
+      <Touchable shrinksOnPress onPress={onPress} style={styles.bar}>
+        <Text variant="rowTitle" color="onInverse" style={styles.summary}>
+          {summary.filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant="rowTitle" color="onInverse">
+          {t('shop.viewCart')}
+        </Text>
+        <Icon name="chevron-right" size={20} color="onInverse" />
+      </Touchable>
+    </View>
   );
 });
 
 const useStyles = createStyles(colors => ({
+  container: {paddingHorizontal: spacing.screen, paddingBottom: spacing.inner},
   bar: {
-    position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
-    bottom: spacing.gap,
+    // The list ends behind the bar's upper corners.
+    marginTop: -radii.control,
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   Badge,
   Button,
@@ -12,7 +12,10 @@ import {
 import {useIsNarrow} from '../../../hooks';
 import {SchemePrompt} from './SchemePrompt';
 
-/** The layout that Shop and Cart share: a product, an amount with its badge, and a stepper. */
+/**
+ * The layout that Shop and Cart share: a product, an amount with its badge, and a stepper. On a
+ * narrow screen the stepper is below the name, which otherwise has no room.
+ */
 export const CartProductRow = ({
   cart,
   product,
@@ -59,10 +62,12 @@ export const CartProductRow = ({
         subtitle={subtitle}
         subtitleColor={subtitleColor}
         action={!isNarrow && control}>
-        <Row wrap gap={4} style={styles.amount}>
-          <Text variant="rowTitle">{amount}</Text>
-          {badgeText && <Badge tone="success" text={badgeText} />}
-          {isNarrow && <View style={styles.inlineControl}>{control}</View>}
+        <Row>
+          <Row grow wrap gap={4} style={styles.amount}>
+            <Text variant="rowTitle">{amount}</Text>
+            {badgeText && <Badge tone="success" text={badgeText} />}
+          </Row>
+          {isNarrow && control}
         </Row>
       </ListRow>
       <SchemePrompt cart={cart} product={product} qty={qty} />
@@ -72,6 +77,4 @@ export const CartProductRow = ({
 
 const styles = StyleSheet.create({
   amount: {minHeight: 24, rowGap: 2},
-  // Beside the name, the control would leave it a few letters on a narrow screen.
-  inlineControl: {marginLeft: 'auto'},
 });

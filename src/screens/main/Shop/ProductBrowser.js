@@ -10,6 +10,7 @@ import {
   SearchField,
   Toolbar,
 } from '../../../components';
+import {useIsShort} from '../../../hooks';
 import {ProductRow} from './ProductRow';
 import {UsualOrderCard} from './UsualOrderCard';
 import {useQuantitySheet} from './use-quantity-sheet';
@@ -36,6 +37,7 @@ export const ProductBrowser = observer(({cart}) => {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(ALL);
   const [quantitySheet, editQuantity] = useQuantitySheet(cart);
+  const isShort = useIsShort();
   const {catalog, catalogResource} = cart;
 
   if (catalog.products.length === 0) {
@@ -60,6 +62,14 @@ export const ProductBrowser = observer(({cart}) => {
       .slice(0, MAX_BRAND_CHIP_COUNT)
       .map(brand => ({value: BRAND_PREFIX + brand, label: brand})),
   ];
+  // On a short screen the card scrolls with the products, to leave them room.
+  const usualOrderCard = (
+    <UsualOrderCard
+      cart={cart}
+      isHidden={searchText !== ''}
+      isInList={isShort}
+    />
+  );
   const emptyState = searchText.trim() ? (
     <NoResults query={searchText.trim()} onClear={() => setSearchText('')} />
   ) : (
@@ -83,7 +93,7 @@ export const ProductBrowser = observer(({cart}) => {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <UsualOrderCard cart={cart} isHidden={searchText !== ''} />
+        {!isShort && usualOrderCard}
         <Chips options={filterOptions} value={filter} onChange={setFilter} />
       </Toolbar>
       {products.length === 0 ? (
@@ -91,8 +101,8 @@ export const ProductBrowser = observer(({cart}) => {
       ) : (
         <List
           isGrouped
-          hasFloatingControl
           items={products}
+          ListHeaderComponent={isShort ? usualOrderCard : null}
           scrollResetKey={`${filter} ${searchText}`}
           onRefresh={catalogResource.load}
           renderItem={product => (

@@ -4,11 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   Avatar,
+  ChoiceRow,
   Header,
   HomeHeader,
-  Icon,
   IconButton,
-  ListRow,
   Sheet,
 } from '../../../components';
 import {useIsInTabs} from '../../../hooks';
@@ -60,17 +59,12 @@ export const ShopHeader = observer(({shop, retailer, distributor}) => {
         onClose={() => setIsChoosing(false)}>
         <View role="radiogroup">
           {distributors.map(({id, name}) => (
-            <ListRow
+            <ChoiceRow
               key={id}
               role="radio"
-              aria-checked={id === distributor.id}
+              isSelected={id === distributor.id}
               leading={<Avatar name={name} />}
               title={name}
-              trailing={
-                id === distributor.id && (
-                  <Icon name="check-circle" color="primary" />
-                )
-              }
               onPress={() => chooseDistributor(id)}
             />
           ))}

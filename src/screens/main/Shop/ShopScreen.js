@@ -1,6 +1,12 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, ResourceView, Screen, Skeleton} from '../../../components';
+import {
+  Button,
+  EmptyState,
+  ListSkeleton,
+  ResourceView,
+  Screen,
+} from '../../../components';
 import {useCart} from '../../../hooks';
 import {CartBar} from './CartBar';
 import {ProductBrowser} from './ProductBrowser';
@@ -10,7 +16,7 @@ import {ShopHeader} from './ShopHeader';
 const ShopScreen = observer(({navigation, route}) => {
   const {t} = useTranslation();
   const {shop, retailer, cart} = useCart(route.params?.retailer);
-  const skeleton = <Skeleton hasTile />;
+  const skeleton = <ListSkeleton />;
   const openCart = () =>
     route.params?.retailer
       ? navigation.navigate('Cart', route.params)
@@ -41,8 +47,13 @@ const ShopScreen = observer(({navigation, route}) => {
               icon="truck-outline"
               title={t('shop.noDistributorTitle')}
               message={t('shop.noDistributorMessage')}
-              onRefresh={shop.distributors.load}
-            />
+              onRefresh={shop.distributors.load}>
+              <Button
+                variant="secondary"
+                title={t('sync.checkAgain')}
+                onPress={shop.distributors.load}
+              />
+            </EmptyState>
           )}
         </ResourceView>
       )}

@@ -9,7 +9,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import {useSuggestions} from '../../../hooks';
+import {useSuggestions, useWorkspace} from '../../../hooks';
 import {
   formatRoundedNetTotals,
   splitIntoOrders,
@@ -53,20 +53,23 @@ const AddAllButton = observer(({cart, suggestions}) => {
 });
 
 /** The suggested basket: one tap adds it, and a tap on its title lists it. */
-export const UsualOrderCard = observer(({cart, isHidden}) => {
+export const UsualOrderCard = observer(({cart, isHidden, isInList}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {role} = useWorkspace().membership;
   const {suggestions} = useSuggestions(cart);
   if (isHidden || suggestions.length === 0) {
     return null;
   }
+  const usualOrderTitle =
+    role === 'retailer' ? t('suggestions.usualOrder') : t('suggestions.title');
   const title = isBestSeller(suggestions[0])
     ? t('suggestions.bestSellers')
-    : t('suggestions.usualOrder');
+    : usualOrderTitle;
 
   return (
-    <HeroCard style={styles.card}>
+    <HeroCard style={[styles.card, isInList && styles.listCard]}>
       <Touchable onPress={() => setIsSheetOpen(true)} style={styles.summary}>
         <Row gap={2}>
           <Text variant="title" color="onHero" style={styles.title}>
@@ -101,6 +104,7 @@ const useStyles = createStyles(colors => ({
     marginVertical: 4,
     paddingVertical: spacing.gap,
   },
+  listCard: {marginTop: 0, marginBottom: spacing.gap},
   summary: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center'},
   title: {flexShrink: 1},
   button: {

@@ -39,7 +39,9 @@ export const PositionField = ({form, isRequired, capturesOnMount}) => {
   }
   const accuracyM = field.value?.accuracyM;
   return (
-    <Field error={fieldState.error?.message}>
+    <Field
+      hint={!isRequired && !field.value && t('newRetailer.locationHint')}
+      error={fieldState.error?.message}>
       {errorCode && <LocationErrorNotice code={errorCode} />}
       {field.value ? (
         <Notice

@@ -16,7 +16,7 @@ export const ShopFields = ({form, editedItem, ...positionProps}) => {
         position={position}
         editedItem={editedItem}
       />
-      <CategoryField control={control} />
+      <CategoryField wrap control={control} />
     </Card>
   );
 };

@@ -59,11 +59,18 @@ const SurveysScreen = observer(({navigation}) => {
                 : t('surveys.adminEmptyMessage')
             }
             onRefresh={list.load}>
-            {isScout && (
+            {isScout ? (
               <Button
                 icon="plus"
                 title={t('surveys.add')}
                 onPress={addSurvey}
+              />
+            ) : (
+              <Button
+                title={t('members.invite')}
+                onPress={() =>
+                  navigation.navigate('Invite', {initialRole: 'scout'})
+                }
               />
             )}
           </EmptyState>

@@ -31,7 +31,11 @@ export const FailedItemCard = ({item}) => {
     <Card style={styles.card}>
       <ListRow
         {...description}
-        leading={<IconTile icon={view.icon} tone="danger" />}
+        leading={
+          view.renderThumbnail?.(item) || (
+            <IconTile icon={view.icon} tone="danger" />
+          )
+        }
         trailing={<Badge tone="danger" text={t('sync.failed')} />}
       />
       <Column>

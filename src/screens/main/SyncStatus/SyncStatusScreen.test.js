@@ -71,7 +71,7 @@ test('"Sync now" confirms an empty queue', async () => {
 
   await pressButton(user, 'Sync now');
 
-  expect(await screen.findByText('This phone is up to date')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing is left to send')).toBeOnTheScreen();
 });
 
 test('"Sync now" reports a missing connection', async () => {

@@ -15,14 +15,15 @@ const buildOutcomeView = icon => ({
       name: item.summary.stop.retailerName,
     }),
     subtitle: describeQueueItem(item),
-    children: item.error && item.summary.photoPath && (
+  }),
+  renderThumbnail: item =>
+    item.summary.photoPath && (
       <Photo
         path={item.summary.photoPath}
         label={i18next.t('delivery.photo')}
         style={styles.photo}
       />
     ),
-  }),
 });
 
 /** @type {Record<string, import('./item-views').ItemView>} */
@@ -49,5 +50,5 @@ export const DELIVERY_ITEM_VIEWS = {
 };
 
 const styles = StyleSheet.create({
-  photo: {width: 72, height: 72, marginTop: 6},
+  photo: {width: 48, height: 48},
 });

@@ -9,6 +9,7 @@ import {photoItemView} from './photo-item-view';
  * @property {(item: object) => {title: string, subtitle: string}} describe
  * @property {(item: object) => string} [describeError] Replaces the server's message.
  * @property {(item: object) => ?{title: string, changes: object}} [getConfirmation] A one-tap fix.
+ * @property {(item: object) => ?object} [renderThumbnail] Replaces the icon of a failed item.
  * @property {string} [editRoute] The screen that edits a refused item; it receives `{item}`.
  * @property {(item: object, workspace: object) => boolean} [canEdit] Limits `editRoute`.
  * @property {string} [reasonKind] For an item whose only editable value is `payload.reason`.

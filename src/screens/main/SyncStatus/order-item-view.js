@@ -16,6 +16,9 @@ export const orderItemView = {
   }),
 
   describeError(item) {
+    if (item.error.status === 404) {
+      return i18next.t('sync.orderPartyNotFound');
+    }
     if (!hasPriceChanged(item)) {
       return getErrorMessage(item.error);
     }

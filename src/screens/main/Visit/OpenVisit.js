@@ -5,12 +5,14 @@ import {useTranslation} from 'react-i18next';
 import {
   Badge,
   Button,
+  Column,
   ConfirmDialog,
   IconTile,
   ListCard,
   ListRow,
   PhotoErrorNotice,
   ReasonSheet,
+  Row,
   Screen,
   ScreenContent,
   SuggestedOrderCard,
@@ -18,6 +20,7 @@ import {
 import {usePhotoCapture, useWorkspace, useWorkspaceStore} from '../../../hooks';
 import {listPresetReasons} from '../../../models/reason/preset-reasons';
 import {VisitStore} from '../../../models/visit/visit-store';
+import {spacing} from '../../../theme';
 import {runWithToast, showToast} from '../../../utils/toasts';
 import {describeOrders} from '../Route/stop-labels';
 import {StopBadge} from '../Route/StopRow';
@@ -66,7 +69,7 @@ export const OpenVisit = observer(({visit, retailer}) => {
   };
   const openShop = () => navigation.navigate('Shop', {retailer});
 
-  const footer = hasOrder ? (
+  const buttons = hasOrder ? (
     <>
       <Button
         variant="secondary"
@@ -89,6 +92,12 @@ export const OpenVisit = observer(({visit, retailer}) => {
         onPress={openShop}
       />
     </>
+  );
+  const footer = (
+    <Column grow>
+      <PhotoErrorNotice errorCode={photoErrorCode} />
+      <Row gap={spacing.gap}>{buttons}</Row>
+    </Column>
   );
 
   return (
@@ -128,7 +137,6 @@ export const OpenVisit = observer(({visit, retailer}) => {
             />
           )}
         </ListCard>
-        <PhotoErrorNotice errorCode={photoErrorCode} />
         <RecentOrders retailer={retailer} />
       </ScreenContent>
       {chosenOutcome === 'no_order' && (

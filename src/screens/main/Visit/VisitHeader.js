@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {CallButton, Header} from '../../../components';
-import {formatCategory} from '../../../models/retailer/category';
+import {describeCategoryAndArea} from '../Route/stop-labels';
 
 export const VisitHeader = ({retailer: {name, category, areaName, phone}}) => {
   // Renders the category again when the language changes.
@@ -8,7 +8,7 @@ export const VisitHeader = ({retailer: {name, category, areaName, phone}}) => {
   return (
     <Header
       title={name}
-      subtitle={category && `${formatCategory(category)} · ${areaName}`}
+      subtitle={category && describeCategoryAndArea({category, areaName})}
       action={phone && <CallButton isPlain name={name} phone={phone} />}
     />
   );
