@@ -63,6 +63,19 @@ export class PagedList extends Resource {
     return this.data?.search ?? '';
   }
 
+  /** Replaces the item with the id of `item`, or else adds `item` first, until the next load. */
+  upsertItem(item) {
+    if (this.data?.search !== '') {
+      return;
+    }
+    const items = this.items.some(({id}) => id === item.id)
+      ? this.items.map(listedItem =>
+          listedItem.id === item.id ? item : listedItem,
+        )
+      : [item, ...this.items];
+    this.setData({...this.data, items});
+  }
+
   setSearchText = text => {
     this.searchText = text;
     clearTimeout(this.#searchTimer);

@@ -1,9 +1,11 @@
 import {listSurveys} from '../../services/api/surveys';
 import {PagedList} from '../data/paged-list';
+import {watchSentRecords} from '../sync/watch-sent-records';
 
 /** The surveys that a scout or an admin can read. */
 export class SurveyStore {
   #workspace;
+  #disposers;
 
   constructor(workspace) {
     this.#workspace = workspace;
@@ -12,6 +14,14 @@ export class SurveyStore {
       topics: ['survey'],
       fetchPage: params => listSurveys(workspace.api, params),
     });
+    this.#disposers = [
+      watchSentRecords(workspace, 'survey', survey =>
+        this.list.upsertItem(survey),
+      ),
+      watchSentRecords(workspace, 'conversion', (retailer, {payload}) =>
+        this.#markConverted(payload.surveyClientId, retailer.id),
+      ),
+    ];
   }
 
   /** Surveys that are not on the server yet, in the server's shape, newest first. */
@@ -39,6 +49,19 @@ export class SurveyStore {
       return null;
     }
     return item.error ? 'failed' : 'waiting';
+  }
+
+  dispose() {
+    this.#disposers.forEach(dispose => dispose());
+  }
+
+  #markConverted(surveyClientId, convertedRetailerId) {
+    const survey = this.list.items.find(
+      ({clientId}) => clientId === surveyClientId,
+    );
+    if (survey) {
+      this.list.upsertItem({...survey, convertedRetailerId});
+    }
   }
 
   #findConversion({clientId}) {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildRefusal} from '../../../../test/fake-server';
-import {buildScoutRoutes} from '../../../../test/field-records';
+import {buildScoutRoutes, buildSurvey} from '../../../../test/field-records';
 import {pressButton} from '../../../../test/press-button';
 import {renderScreen} from '../../../../test/render-screen';
 import SurveysScreen from './SurveysScreen';
@@ -11,6 +11,14 @@ const renderSurveys = () =>
 const openForm = async (user, shopName) => {
   await pressButton(user, 'New survey');
   await user.paste(await screen.findByLabelText('Shop name'), shopName);
+};
+
+const convertSurvey = async user => {
+  await user.press(await screen.findByText('Green Basket'));
+  await pressButton(user, 'Add as a retailer');
+  await user.paste(screen.getByLabelText("Owner's name"), 'Shop Owner');
+  await user.paste(screen.getByLabelText('Phone'), '9845011111');
+  await pressButton(user, 'Add retailer');
 };
 
 test('unchecking the top brand clears it', async () => {
@@ -84,11 +92,7 @@ test('a refused conversion is edited and resent for the same survey', async () =
   server.routes['POST /surveys/conversions'] = () => {
     throw buildRefusal(422, 'invalid_value');
   };
-  await user.press(await screen.findByText('Green Basket'));
-  await pressButton(user, 'Add as a retailer');
-  await user.paste(screen.getByLabelText("Owner's name"), 'Shop Owner');
-  await user.paste(screen.getByLabelText('Phone'), '9845011111');
-  await pressButton(user, 'Add retailer');
+  await convertSurvey(user);
 
   await user.press(await screen.findByText('Failed'));
   await pressButton(user, 'Edit and resend');
@@ -97,4 +101,29 @@ test('a refused conversion is edited and resent for the same survey', async () =
 
   const [first, second] = server.listRequests('POST /surveys/conversions');
   expect(second.body).toEqual({...first.body, phone: '9845022222'});
+});
+
+test('a sent survey stays listed when the list cannot be reloaded', async () => {
+  const {user, server} = await renderSurveys();
+  await openForm(user, 'Lotus Mart');
+  Object.assign(server.routes, {
+    'GET /surveys': () => Promise.reject(buildRefusal(500, 'internal_error')),
+    'POST /surveys': buildSurvey({id: 'survey-2', shopName: 'Lotus Mart'}),
+  });
+
+  await pressButton(user, 'Save survey');
+
+  expect(await screen.findByText('Lotus Mart')).toBeOnTheScreen();
+});
+
+test('a sent conversion stays shown when the list cannot be reloaded', async () => {
+  const {user, server} = await renderSurveys();
+  Object.assign(server.routes, {
+    'GET /surveys': () => Promise.reject(buildRefusal(500, 'internal_error')),
+    'POST /surveys/conversions': {id: 'retailer-1'},
+  });
+
+  await convertSurvey(user);
+
+  expect(await screen.findByText('Retailer')).toBeOnTheScreen();
 });
