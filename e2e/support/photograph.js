@@ -48,6 +48,7 @@ export const photographScreen = async (phone, name) => {
   await waitForContent(phone);
   await savePicture(phone, name, 'hindi');
   await setLanguage(phone, 'en');
+  await waitForContent(phone);
 
   await setFontScale(phone, LARGE_FONT_SCALE);
   await savePicture(phone, name, 'large-text');
