@@ -38,6 +38,7 @@ test('an admin imports retailers, and a repeated phone is left out', async ({
   const network = await createNetwork();
   const phone = await openPhone(network.admin);
   await phone.openTab('Network');
+  await phone.openTab('Retailers');
   await phone.press('Import retailers');
   await chooseCsvFile(phone, [
     'Shop,Mobile',

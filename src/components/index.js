@@ -79,6 +79,7 @@ export * from './SuggestedOrder/SuggestedOrderCard';
 export * from './SuggestedOrder/SuggestionSheet';
 export * from './SyncBanner/SyncBanner';
 export * from './Text/Text';
+export * from './Text/join-details';
 export * from './TextField/TextField';
 export * from './ToastHost/ToastHost';
 export * from './Toggle/Toggle';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useIsInTabs} from '../../hooks';
-import {sizes} from '../../theme';
+import {sizes, spacing} from '../../theme';
 import {IconButton} from '../IconButton/IconButton';
 import {Column, Row} from '../Stack/Stack';
 import {Text} from '../Text/Text';
@@ -29,7 +29,7 @@ export const Header = ({
           />
         )}
       </View>
-      <Column grow gap={0}>
+      <Column grow gap={0} style={styles.titles}>
         <Text variant="title" role="heading" align="center" numberOfLines={1}>
           {title}
         </Text>
@@ -47,4 +47,5 @@ export const Header = ({
 const styles = StyleSheet.create({
   header: {minHeight: sizes.header, paddingHorizontal: 4},
   side: {minWidth: sizes.touchTarget},
+  titles: {paddingVertical: spacing.inner},
 });

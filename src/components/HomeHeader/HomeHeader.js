@@ -29,7 +29,7 @@ export const HomeHeader = observer(
           onPress={onPress ?? (() => setIsSheetOpen(true))}
           style={styles.selector}>
           <Avatar name={avatarName ?? membership.orgName} />
-          <Column grow gap={0}>
+          <Column grow gap={0} style={styles.titles}>
             <Row gap={4}>
               <Text variant="title" numberOfLines={1} style={styles.title}>
                 {title ?? membership.orgName}
@@ -65,4 +65,5 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
   },
   title: {flexShrink: 1},
+  titles: {paddingVertical: spacing.inner},
 });

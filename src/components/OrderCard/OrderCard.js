@@ -3,10 +3,9 @@ import {spacing} from '../../theme';
 import {Card} from '../Card/Card';
 import {ChoiceIcon} from '../ChoiceRow/ChoiceRow';
 import {Column, Row} from '../Stack/Stack';
+import {joinDetails} from '../Text/join-details';
 import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
-
-const preventWrapping = text => text.replaceAll(' ', '\u00A0');
 
 /**
  * An order in a list. `details` are joined into one caption; `children` are its buttons.
@@ -45,7 +44,7 @@ export const OrderCard = ({
           </Row>
           <Row>
             <Text variant="caption" numberOfLines={2} style={styles.grow}>
-              {details.map(preventWrapping).join(' · ')}
+              {joinDetails(details)}
             </Text>
             {badge}
           </Row>

@@ -25,6 +25,7 @@ export const PagedListView = ({
   list,
   emptyState,
   isHeaderContent,
+  skeleton,
   ...props
 }) => {
   const hasOwnContent = Boolean(isHeaderContent && props.header);
@@ -56,7 +57,7 @@ export const PagedListView = ({
   return (
     <ResourceView
       resource={list}
-      skeleton={props.isGrouped ? <ListSkeleton /> : <Skeleton />}
+      skeleton={skeleton ?? (props.isGrouped ? <ListSkeleton /> : <Skeleton />)}
       fallback={hasOwnContent ? <List items={[]} {...props} /> : undefined}>
       {renderContent}
     </ResourceView>

@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {NoResults} from '../EmptyState/NoResults';
@@ -7,18 +8,20 @@ import {Toolbar} from '../Screen/Screen';
 import {SearchField} from '../SearchField/SearchField';
 
 /** Searches the PagedList that `createList` returns. */
-export const ServerChoices = ({createList, ...props}) => {
+export const ServerChoices = observer(({createList, ...props}) => {
   const {t} = useTranslation();
   const [list] = useState(createList);
   return (
     <>
-      <Toolbar>
-        <SearchField list={list} placeholder={t('common.search')} />
-      </Toolbar>
+      {!list.isEmpty && (
+        <Toolbar>
+          <SearchField list={list} placeholder={t('common.search')} />
+        </Toolbar>
+      )}
       <PagedListView isGrouped list={list} {...props} />
     </>
   );
-};
+});
 
 /** Searches `items` by name. */
 export const LocalChoices = ({items, emptyState, renderItem}) => {

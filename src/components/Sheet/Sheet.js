@@ -39,7 +39,7 @@ const SheetPanel = ({title, onClose, isTall, footer, children}) => {
       style={[
         styles.panel,
         isTall && styles.tall,
-        {marginTop: insets.top + 24, paddingBottom: insets.bottom},
+        {marginTop: insets.top + spacing.inner, paddingBottom: insets.bottom},
         slideStyle,
       ]}>
       <GestureDetector gesture={drag}>
@@ -69,7 +69,7 @@ const SheetPanel = ({title, onClose, isTall, footer, children}) => {
           {children}
         </InputScrollView>
       )}
-      {footer && <View style={styles.content}>{footer}</View>}
+      {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );
 };
@@ -102,6 +102,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.border,
   },
   header: {paddingLeft: spacing.screen, paddingRight: 4, paddingTop: 4},
-  title: {flexShrink: 1},
+  title: {flexShrink: 1, paddingVertical: spacing.inner},
   content: {gap: spacing.gap, padding: spacing.screen, paddingTop: 4},
+  footer: {gap: spacing.gap, padding: spacing.screen, paddingTop: spacing.gap},
 }));

@@ -1,8 +1,9 @@
 import {observer} from 'mobx-react-lite';
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../hooks';
+import {spacing} from '../../theme';
 import {getErrorMessage} from '../../utils/errors';
 import {Divider} from '../Card/Card';
 import {ConfirmDialog} from '../ConfirmDialog/ConfirmDialog';
@@ -23,7 +24,13 @@ export const WorkspaceList = observer(({onChosen}) => {
 
   return (
     <View>
-      {error && <Notice tone="danger" text={getErrorMessage(error)} />}
+      {error && (
+        <Notice
+          tone="danger"
+          text={getErrorMessage(error)}
+          style={styles.error}
+        />
+      )}
       {account.memberships.data.map((membership, index) => (
         <Fragment key={membership.id}>
           {index > 0 && <Divider />}
@@ -50,3 +57,5 @@ export const WorkspaceList = observer(({onChosen}) => {
     </View>
   );
 });
+
+const styles = StyleSheet.create({error: {marginTop: spacing.card}});

@@ -64,6 +64,7 @@ const CompanySetupScreen = () => {
           maxLength={MAX_NAME_LENGTH}
           autoCapitalize="words"
           autoComplete="organization"
+          autoFocus
         />
         <SelectField
           control={form.control}

@@ -1,11 +1,14 @@
 import {observer} from 'mobx-react-lite';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   Button,
   EmptyState,
   Header,
+  IllustratedHeading,
   ListCard,
   ListSkeleton,
+  Notice,
   ResourceView,
   Screen,
   ScreenContent,
@@ -13,11 +16,13 @@ import {
   SignOutButton,
   WorkspaceList,
 } from '../../../components';
-import {useAccount} from '../../../hooks';
+import {useAccount, useStores} from '../../../hooks';
+import {spacing} from '../../../theme';
 
 const WorkspacePickerScreen = observer(() => {
   const {t} = useTranslation();
   const {user, memberships} = useAccount();
+  const {connectivity} = useStores();
   return (
     <Screen
       header={
@@ -44,6 +49,19 @@ const WorkspacePickerScreen = observer(() => {
             </EmptyState>
           ) : (
             <ScreenContent onRefresh={memberships.load}>
+              <IllustratedHeading
+                icon="briefcase-outline"
+                title={t('workspaces.greeting', {name: user.name})}
+                message={t('workspaces.chooseHint')}
+                style={styles.heading}
+              />
+              {!connectivity.isOnline && (
+                <Notice
+                  tone="muted"
+                  icon="cloud-off-outline"
+                  text={t('sync.offline')}
+                />
+              )}
               <ListCard>
                 <WorkspaceList />
               </ListCard>
@@ -56,5 +74,7 @@ const WorkspacePickerScreen = observer(() => {
     </Screen>
   );
 });
+
+const styles = StyleSheet.create({heading: {padding: spacing.screen}});
 
 export default WorkspacePickerScreen;

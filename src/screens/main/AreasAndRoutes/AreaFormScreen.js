@@ -45,6 +45,7 @@ const AreaFormScreen = ({route}) => {
           label={t('areas.name')}
           maxLength={MAX_NAME_LENGTH}
           autoCapitalize="words"
+          autoFocus={!id}
         />
         <AreaField
           control={form.control}

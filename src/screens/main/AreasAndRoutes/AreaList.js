@@ -1,13 +1,13 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {IconButton, IconTile, ListRow, RecordList} from '../../../components';
+import {Button, IconTile, ListRow, RecordList} from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
 import {formatAreaName} from '../../../models/area/area';
 import {AreaStore} from '../../../models/area/area-store';
 
 const INDENT_WIDTH = 20;
-// Deeper areas are told apart by their subtitle, so that the name keeps its room.
+// Deeper areas are told apart by their subtitle, which leaves the name enough width.
 const MAX_INDENT_COUNT = 3;
 
 const AreaRow = ({area, onEdit, onAddChild}) => {
@@ -31,9 +31,10 @@ const AreaRow = ({area, onEdit, onAddChild}) => {
         !isTopLevel && t('areas.inside', {name: formatAreaName(parentName)})
       }
       action={
-        <IconButton
+        <Button
+          variant="link"
           icon="plus"
-          color="primary"
+          title={t('areas.subarea')}
           label={t('areas.addInside', {name})}
           onPress={onAddChild}
         />

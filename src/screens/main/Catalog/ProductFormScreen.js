@@ -82,6 +82,7 @@ const ProductFormScreen = ({route}) => {
           label={t('catalog.name')}
           maxLength={MAX_NAME_LENGTH}
           autoCapitalize="words"
+          autoFocus={!id}
           {...linkToNextField(form, 'sku')}
         />
         <TextField

@@ -87,6 +87,18 @@ const DeliveryAssignmentScreen = observer(({navigation}) => {
       </>
     );
   };
+  const nextStepButton =
+    overview?.assignedCount > 0 ? (
+      <Button
+        title={t('assignment.showAssigned')}
+        onPress={() => setFilters({state: 'assigned'})}
+      />
+    ) : (
+      <Button
+        title={t('assignment.openInbox')}
+        onPress={() => navigation.navigate('InboxTab')}
+      />
+    );
 
   return (
     <OrderSelectionLayout
@@ -122,12 +134,7 @@ const DeliveryAssignmentScreen = observer(({navigation}) => {
             title={t(`assignment.states.${state}.emptyTitle`)}
             message={t(`assignment.states.${state}.emptyMessage`)}
             onRefresh={list.load}>
-            {state === 'unassigned' && (
-              <Button
-                title={t('assignment.openInbox')}
-                onPress={() => navigation.navigate('InboxTab')}
-              />
-            )}
+            {state === 'unassigned' && nextStepButton}
           </EmptyState>
         }
       />
@@ -136,7 +143,7 @@ const DeliveryAssignmentScreen = observer(({navigation}) => {
 });
 
 const styles = StyleSheet.create({
-  heading: {marginTop: -10, marginBottom: -20},
+  heading: {marginTop: -10, marginBottom: -16},
   areaName: {flex: 1},
 });
 

@@ -10,6 +10,7 @@ import {
   PagedListView,
   PeriodControl,
   Screen,
+  Skeleton,
   Text,
   Toolbar,
 } from '../../../components';
@@ -142,6 +143,7 @@ const InsightsScreen = observer(() => {
         <PagedListView
           list={list}
           isGrouped
+          skeleton={<Skeleton hasTile count={5} />}
           scrollResetKey={shownInsight?.id}
           header={shownInsight && <InsightResult insight={shownInsight} />}
           renderItem={renderHistoryRow}

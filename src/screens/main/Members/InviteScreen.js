@@ -51,17 +51,20 @@ const InviteScreen = ({route}) => {
           control={form.control}
           hint={t('members.identifierHint')}
           autoComplete="off"
+          autoFocus={!identifier}
         />
-        <PickerField
-          control={form.control}
-          name="role"
-          label={t('members.role')}
-          hint={t(`members.roleHints.${form.watch('role')}`)}
-          options={roles.map(role => ({
-            value: role,
-            label: t(`roles.${role}`),
-          }))}
-        />
+        {roles.length > 1 && (
+          <PickerField
+            control={form.control}
+            name="role"
+            label={t('members.role')}
+            hint={t(`members.roleHints.${form.watch('role')}`)}
+            options={roles.map(role => ({
+              value: role,
+              label: t(`roles.${role}`),
+            }))}
+          />
+        )}
       </Card>
     </FormScreen>
   );

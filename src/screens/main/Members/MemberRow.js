@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Avatar, Badge, ListRow} from '../../../components';
+import {Avatar, Badge, ListRow, Text} from '../../../components';
 import {useAccount} from '../../../hooks';
 
 const STATUS_TONES = {invited: 'warning', disabled: 'muted'};
@@ -13,13 +13,16 @@ export const MemberRow = ({member, onManage}) => {
     <ListRow
       leading={<Avatar name={name} tone={tone} />}
       title={isOwn ? t('members.ownName', {name}) : name || identifier}
-      subtitle={[t(`roles.${role}`), name && identifier]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={t(`roles.${role}`)}
       trailing={
         tone && <Badge tone={tone} text={t(`members.statuses.${status}`)} />
       }
-      onPress={allowedActions.length > 0 ? () => onManage(member) : undefined}
-    />
+      onPress={allowedActions.length > 0 ? () => onManage(member) : undefined}>
+      {Boolean(name) && (
+        <Text variant="caption" numberOfLines={1}>
+          {identifier}
+        </Text>
+      )}
+    </ListRow>
   );
 };

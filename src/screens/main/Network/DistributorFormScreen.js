@@ -28,6 +28,9 @@ const DistributorFormScreen = ({navigation, route}) => {
     areaIds: listChosenAreas(areas),
   });
   const {control} = form;
+  const editTitle = isAdmin
+    ? t('distributors.edit')
+    : t('companies.ownBusiness');
 
   const saveDistributor = async values => {
     const body = {
@@ -47,7 +50,7 @@ const DistributorFormScreen = ({navigation, route}) => {
   return (
     <FormScreen
       form={form}
-      title={id ? t('distributors.edit') : t('distributors.new')}
+      title={id ? editTitle : t('distributors.new')}
       onSubmit={saveDistributor}
       onSaved={id ? undefined : openDetail}>
       <Card>
@@ -58,6 +61,7 @@ const DistributorFormScreen = ({navigation, route}) => {
           label={t('distributors.name')}
           maxLength={MAX_NAME_LENGTH}
           autoCapitalize="words"
+          autoFocus={!id}
           {...linkToNextField(form, 'phone')}
         />
         <TextField

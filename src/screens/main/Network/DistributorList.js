@@ -9,10 +9,9 @@ export const DistributorList = ({navigation}) => {
   const {t} = useTranslation();
   const store = useWorkspaceStore(DistributorStore);
   const list = useMemo(() => store.createList(), [store]);
-  const joinButton = (
+  const renderJoinButton = variant => (
     <Button
-      compact
-      variant="dashed"
+      variant={variant}
       icon="link-variant"
       title={t('distributors.join')}
       onPress={() => navigation.navigate('JoinDistributor')}
@@ -24,12 +23,12 @@ export const DistributorList = ({navigation}) => {
       isGrouped
       list={list}
       searchPlaceholder={t('distributors.search')}
-      header={joinButton}
+      header={renderJoinButton('dashed')}
       empty={{
         icon: 'warehouse',
         title: t('distributors.emptyTitle'),
         message: t('distributors.emptyMessage'),
-        children: joinButton,
+        children: renderJoinButton('secondary'),
       }}
       addTitle={t('distributors.add')}
       onAdd={() => navigation.navigate('DistributorForm')}

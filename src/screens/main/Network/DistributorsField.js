@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SelectField} from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
@@ -13,13 +13,16 @@ export const DistributorsField = ({form: {control, getValues, resetField}}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const store = useWorkspaceStore(DistributorStore);
-  useEffect(() => {
-    store.findSoleDistributor().then(distributor => {
-      if (distributor && getValues(FIELD_NAME).length === 0) {
-        resetField(FIELD_NAME, {defaultValue: [distributor]});
-      }
-    });
-  }, [store, getValues, resetField]);
+  // Runs on each focus, since the user can return from adding the first distributor.
+  useFocusEffect(
+    useCallback(() => {
+      store.findSoleDistributor().then(distributor => {
+        if (distributor && getValues(FIELD_NAME).length === 0) {
+          resetField(FIELD_NAME, {defaultValue: [distributor]});
+        }
+      });
+    }, [store, getValues, resetField]),
+  );
 
   return (
     <SelectField

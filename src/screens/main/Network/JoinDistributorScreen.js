@@ -1,7 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {Card, FormScreen, Text, TextField} from '../../../components';
+import {
+  Card,
+  FormScreen,
+  IllustratedHeading,
+  TextField,
+} from '../../../components';
 import {MAX_LABEL_LENGTH} from '../../../constants/limits';
-import {useServerForm, useWorkspaceStore} from '../../../hooks';
+import {useIsShort, useServerForm, useWorkspaceStore} from '../../../hooks';
 import {DistributorStore} from '../../../models/distributor/distributor-store';
 import {showToast} from '../../../utils/toasts';
 import {requiredRules} from '../../../utils/validation';
@@ -9,6 +14,7 @@ import {requiredRules} from '../../../utils/validation';
 const JoinDistributorScreen = ({navigation}) => {
   const {t} = useTranslation();
   const store = useWorkspaceStore(DistributorStore);
+  const isShort = useIsShort();
   const form = useServerForm({code: ''});
 
   const openDetail = ({id, name}) => {
@@ -23,8 +29,13 @@ const JoinDistributorScreen = ({navigation}) => {
       submitTitle={t('distributors.joinSubmit')}
       onSubmit={({code}) => store.redeemLinkCode(code)}
       onSaved={openDetail}>
+      <IllustratedHeading
+        icon="link-variant"
+        title={t('distributors.joinTitle')}
+        message={t('distributors.joinMessage')}
+        hasIllustration={!isShort}
+      />
       <Card>
-        <Text>{t('distributors.joinMessage')}</Text>
         <TextField
           control={form.control}
           name="code"

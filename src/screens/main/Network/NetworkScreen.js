@@ -1,16 +1,18 @@
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Header, ImportButton, Screen, TopTabs} from '../../../components';
 import {DistributorList} from './DistributorList';
 import {RetailerList} from './RetailerList';
 
-const NetworkScreen = () => {
+const NetworkScreen = ({route}) => {
   const {t} = useTranslation();
+  const showsRetailers = getFocusedRouteNameFromRoute(route) === 'RetailerList';
   return (
     <Screen
       header={
         <Header
           title={t('tabs.NetworkTab')}
-          action={<ImportButton kind="retailers" />}
+          action={showsRetailers && <ImportButton kind="retailers" />}
         />
       }>
       <TopTabs

@@ -8,7 +8,6 @@ import {
   ListRow,
 } from '../../../components';
 import {useServices} from '../../../hooks';
-import {formatCoordinate} from '../../../models/retailer/pin';
 import {hasPin} from '../../../utils/distance';
 
 export const PinCard = ({retailer}) => {
@@ -23,7 +22,7 @@ export const PinCard = ({retailer}) => {
         <ListRow
           leading={<IconTile icon="map-marker-outline" />}
           title={t('pin.title')}
-          subtitle={`${formatCoordinate(lat)}, ${formatCoordinate(lng)}`}
+          subtitle={t('pin.isSet')}
           trailing={<Icon name="pencil-outline" size={20} color="muted" />}
           action={
             <IconButton

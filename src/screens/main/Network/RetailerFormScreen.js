@@ -95,6 +95,7 @@ const RetailerFormScreen = ({navigation, route}) => {
       <Card>
         <RetailerNameField
           control={control}
+          autoFocus={!id}
           {...linkToNextField(form, 'ownerName')}
         />
         <RetailerOwnerFields form={form} />

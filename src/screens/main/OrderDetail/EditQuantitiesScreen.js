@@ -11,12 +11,12 @@ import {
   Notice,
   ProductThumbnail,
   QuantityStepper,
+  RetryNotice,
   Text,
   ValueRow,
 } from '../../../components';
 import {useIsNarrow, useServerForm, useWorkspaceStore} from '../../../hooks';
 import {OrderBookStore} from '../../../models/order/order-book-store';
-import {getErrorMessage} from '../../../utils/errors';
 import {formatAmount, formatNumber} from '../../../utils/format-number';
 import {showToast} from '../../../utils/toasts';
 
@@ -138,11 +138,7 @@ const EditQuantitiesScreen = observer(({route}) => {
           color={isPreviewCurrent ? 'title' : 'muted'}
         />
         {preview.error && (
-          <Notice
-            tone="warning"
-            text={getErrorMessage(preview.error)}
-            action={{title: t('common.tryAgain'), onPress: preview.load}}
-          />
+          <RetryNotice error={preview.error} onRetry={preview.load} />
         )}
       </Card>
     </FormScreen>

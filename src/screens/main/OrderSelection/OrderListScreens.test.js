@@ -185,6 +185,16 @@ describe('delivery assignment', () => {
     });
   });
 
+  test('leads to the assigned orders once nothing is left to assign', async () => {
+    const {user} = await renderAssignment([], {
+      'GET /deliveries/overview': {...buildOverview(), assignedCount: 2},
+    });
+
+    await pressControl(user, 'See assigned orders');
+
+    expect(screen.getByRole('tab', {name: 'Assigned 2'})).toBeSelected();
+  });
+
   test('chooses the only executive in advance', async () => {
     const {user} = await renderAssignment([{areaName: 'Lake View'}]);
 

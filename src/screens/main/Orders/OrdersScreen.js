@@ -58,7 +58,7 @@ const OrdersScreen = observer(({route}) => {
           <EmptyState
             icon="receipt-text-outline"
             title={t('inbox.emptyTitle')}
-            message={t('orders.emptyMessage')}
+            message={t('inbox.emptyMessage')}
             onRefresh={list.load}
           />
         }

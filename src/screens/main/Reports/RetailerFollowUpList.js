@@ -6,7 +6,9 @@ import {
   ListRow,
   RecordList,
   Text,
+  joinDetails,
 } from '../../../components';
+import {useIsNarrow} from '../../../hooks';
 import {formatAreaName} from '../../../models/area/area';
 import {formatDate} from '../../../utils/dates';
 
@@ -20,6 +22,7 @@ export const RetailerFollowUpList = ({
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
 
   const renderRetailer = retailer => {
     const lastOrder = retailer.lastOrderDate
@@ -27,14 +30,14 @@ export const RetailerFollowUpList = ({
       : t('followUp.noOrder');
     return (
       <ListRow
-        leading={<Avatar name={retailer.name} />}
+        leading={!isNarrow && <Avatar name={retailer.name} />}
         title={retailer.name}
         onPress={() =>
           navigation.navigate('RetailerDetail', {retailerId: retailer.id})
         }
         subtitle={
           showsArea
-            ? `${formatAreaName(retailer.areaName)} · ${lastOrder}`
+            ? joinDetails([formatAreaName(retailer.areaName), lastOrder])
             : lastOrder
         }
         action={<CallButton name={retailer.name} phone={retailer.phone} />}>

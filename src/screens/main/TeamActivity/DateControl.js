@@ -3,15 +3,22 @@ import {formatISO} from 'date-fns/formatISO';
 import {parseISO} from 'date-fns/parseISO';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Column, IconButton, Row, Text, Touchable} from '../../../components';
+import {
+  Column,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components';
 import {useServices} from '../../../hooks';
-import {sizes} from '../../../theme';
+import {createStyles, radii, shadows, sizes, spacing} from '../../../theme';
 import {formatWithPattern} from '../../../utils/dates';
 
 /** Steps through the days up to `today`, or picks one from a calendar. */
 export const DateControl = ({date, today, onChange}) => {
   const {t, i18n} = useTranslation();
+  const styles = useStyles();
   const {DatePicker} = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const shiftDate = dayCount =>
@@ -20,7 +27,7 @@ export const DateControl = ({date, today, onChange}) => {
     );
   return (
     <Column gap={0} style={styles.dateControl}>
-      <Row spread>
+      <Row spread style={styles.bar}>
         <IconButton
           icon="chevron-left"
           label={t('team.previousDay')}
@@ -30,10 +37,11 @@ export const DateControl = ({date, today, onChange}) => {
           accessibilityHint={t('team.chooseDate')}
           onPress={() => setIsPickerOpen(!isPickerOpen)}
           style={styles.date}>
+          <Icon name="calendar-outline" size={18} color="primary" />
           <Text variant="rowTitle" color="primary">
             {date === today
               ? t('time.today')
-              : formatWithPattern(date, 'EEEE, d MMM')}
+              : formatWithPattern(date, 'EEE, d MMM')}
           </Text>
         </Touchable>
         <IconButton
@@ -57,12 +65,23 @@ export const DateControl = ({date, today, onChange}) => {
   );
 };
 
-const styles = StyleSheet.create({
-  dateControl: {paddingHorizontal: 4},
+const useStyles = createStyles(colors => ({
+  dateControl: {
+    paddingHorizontal: spacing.screen,
+    paddingTop: 4,
+    paddingBottom: spacing.inner,
+  },
+  bar: {
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
   date: {
     flex: 1,
     minHeight: sizes.touchTarget,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 6,
   },
-});
+}));

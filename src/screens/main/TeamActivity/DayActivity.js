@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
+  Card,
   Column,
   EmptyState,
   HeroCard,
@@ -8,6 +9,8 @@ import {
   List,
   Notice,
   Row,
+  SkeletonBar,
+  SkeletonGroup,
 } from '../../../components';
 import {useServices} from '../../../hooks';
 import {radii, useColors} from '../../../theme';
@@ -15,6 +18,19 @@ import {formatDistance} from '../../../utils/distance';
 import {formatNumber} from '../../../utils/format-number';
 import {buildTimeline} from './timeline';
 import {TimelineRow} from './TimelineRow';
+
+const MAP_HEIGHT = 220;
+
+export const DayActivitySkeleton = () => (
+  <SkeletonGroup>
+    <SkeletonBar height={76} />
+    <SkeletonBar height={MAP_HEIGHT} />
+    <Card>
+      <SkeletonBar width="45%" />
+      <SkeletonBar width="70%" />
+    </Card>
+  </SkeletonGroup>
+);
 
 /** The figures, trail and timeline of one `day` of a member with `role`. */
 export const DayActivity = ({day, role, onRefresh}) => {
@@ -91,5 +107,5 @@ export const DayActivity = ({day, role, onRefresh}) => {
 };
 
 const styles = StyleSheet.create({
-  map: {height: 220, borderRadius: radii.card},
+  map: {height: MAP_HEIGHT, borderRadius: radii.card},
 });

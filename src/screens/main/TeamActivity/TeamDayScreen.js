@@ -5,7 +5,7 @@ import {Header, ResourceView, Screen} from '../../../components';
 import {useWorkspaceStore} from '../../../hooks';
 import {TeamStore} from '../../../models/tracking/team-store';
 import {DateControl} from './DateControl';
-import {DayActivity} from './DayActivity';
+import {DayActivity, DayActivitySkeleton} from './DayActivity';
 
 /** One date of `route.params.member`, at first today. */
 const TeamDayScreen = observer(({route}) => {
@@ -29,7 +29,7 @@ const TeamDayScreen = observer(({route}) => {
           onChange={date => setDateSelection({date, today})}
         />
       )}
-      <ResourceView resource={resource}>
+      <ResourceView resource={resource} skeleton={<DayActivitySkeleton />}>
         {day => <DayActivity day={day} role={role} onRefresh={resource.load} />}
       </ResourceView>
     </Screen>
