@@ -3,14 +3,14 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, bindparam, select, true
+from sqlalchemy import ColumnElement, ScalarSelect, bindparam, select, true, union_all
 from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.auth.models import User
 from shelfway.catalog.models import Product
 from shelfway.companies.models import Company
 from shelfway.core.errors import NotFoundError
-from shelfway.core.pagination import Page, fetch_dict_page
+from shelfway.core.pagination import Page, fetch_dict_page, limit_to_page
 from shelfway.core.queries import (
     AnySelect,
     execute_core,
@@ -98,6 +98,25 @@ def filter_order_summaries(
     return statement.where(Order.status.in_(statuses)) if statuses else statement
 
 
+@lru_cache(maxsize=64)
+def narrow_to_status_pages(
+    statement: AnySelect, statuses: frozenset[OrderStatus], *, has_cursor: bool
+) -> AnySelect:
+    """Start from one page of ids per status.
+
+    For several statuses SQLite ignores the status index, and reads every newer order to find the
+    first closed one.
+    """
+    ids = statement.with_only_columns(Order.id).correlate(None)
+    pages = (
+        limit_to_page(
+            ids.where(Order.status == status), [Order.id], has_cursor=has_cursor, descending=True
+        )
+        for status in statuses
+    )
+    return statement.where(Order.id.in_(union_all(*(select(page.subquery()) for page in pages))))
+
+
 @ScopedStatement
 def select_order_detail(membership: ActiveMembership) -> AnySelect:
     return select_orders(membership, DETAIL_COLUMNS).where(Order.id == bindparam("order_id"))
@@ -116,6 +135,10 @@ def list_orders(
     if query.search:
         search = ShopNameSearch(session, query.search)
         statement = statement.where(build_search_filter(membership, search))
+    elif len(query.status) > 1:
+        statement = narrow_to_status_pages(
+            statement, frozenset(query.status), has_cursor=bool(query.cursor)
+        )
     parameters = get_id_parameters(membership) | party_ids
     orders, next_cursor = fetch_dict_page(
         session, statement, parameters, query, (Order.id,), descending=True

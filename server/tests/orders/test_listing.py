@@ -28,6 +28,20 @@ def test_status_filter_excludes_other_statuses(network):
     assert [order["id"] for order in orders] == [accepted_order["id"]]
 
 
+def test_pages_of_several_statuses_are_newest_first(network):
+    for actions in (["accept"], ["accept", "dispatch"], ["accept"], [], ["accept"], ["accept"]):
+        network.advance_order(network.place_order(), *actions)
+    params = {"status": ["accepted", "dispatched"], "limit": 2}
+
+    first_page = expect_json(network.admin.get("/orders", params=params))
+    second_page = network.admin.list_items(
+        "/orders", cursor=first_page["nextCursor"], **params | {"limit": 3}
+    )
+
+    numbers = [order["number"] for order in first_page["items"] + second_page]
+    assert numbers == ["SF-000006", "SF-000005", "SF-000003", "SF-000002", "SF-000001"]
+
+
 def test_search_treats_wildcards_as_text(network):
     network.place_order()
 
