@@ -34,8 +34,9 @@ router = APIRouter(tags=["catalog"])
 async def list_products(
     query: PageQueryDependency, membership: TradingMembership, database: DatabaseDependency
 ) -> Page[ProductRead]:
-    return await database.run_read(
-        lambda session: products.list_products(session, membership, query)
+    return await database.run_page_read(
+        lambda session: products.list_products(session, membership, query),
+        may_scan=bool(query.search),
     )
 
 
@@ -70,8 +71,9 @@ async def list_prices(
     membership: TradingMembership,
     database: DatabaseDependency,
 ) -> Page[PriceListItemRead]:
-    return await database.run_read(
-        lambda session: price_lists.list_prices(session, membership, query)
+    return await database.run_page_read(
+        lambda session: price_lists.list_prices(session, membership, query),
+        may_scan=bool(query.search),
     )
 
 

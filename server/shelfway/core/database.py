@@ -3,7 +3,7 @@ import sqlite3
 import threading
 from collections.abc import Callable, Iterator, Mapping, Sequence
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -57,19 +57,23 @@ class Database:
         if self.is_sqlite:
             self.write_engine = create_sqlite_engine(url, pool_size=1)
             self.read_engine = create_sqlite_engine(url, pool_size=4)
+            # The event loop uses it, so it must never wait for a connection.
             self._lookup_engine = create_sqlite_engine(url, pool_size=1, max_overflow=-1)
         else:
             self.write_engine = create_postgresql_engine(url, "READ COMMITTED")
             self.read_engine = create_postgresql_engine(url, "REPEATABLE READ")
             self._lookup_engine = create_postgresql_engine(url, "AUTOCOMMIT")
-        self._postgresql_read_executor = ThreadPoolExecutor(4, "reader")
+        self._read_executor = ThreadPoolExecutor(4, "reader")
         self._postgresql_write_executor = ThreadPoolExecutor(4, "writer")
         self._sqlite_committer = GroupCommitter(self.begin_write)
 
-    @contextmanager
-    def begin_read(self) -> Iterator[Session]:
+    def begin_read(self) -> AbstractContextManager[Session]:
         """Read one consistent snapshot."""
-        with Session(self.read_engine) as session:
+        return self._begin_snapshot(self.read_engine)
+
+    @contextmanager
+    def _begin_snapshot(self, engine: Engine) -> Iterator[Session]:
+        with Session(engine) as session:
             if self.is_sqlite:
                 session.connection().exec_driver_sql("BEGIN")
             yield session
@@ -91,17 +95,18 @@ class Database:
                     acquire_advisory_locks(session, partition_id)
                     yield session
 
-    async def run_read(self, read: Callable[[Session], Value]) -> Value:
-        """Run a `read` of a few milliseconds. On SQLite it blocks the event loop."""
+    async def run_page_read(self, read: Callable[[Session], Value], *, may_scan: bool) -> Value:
+        """Read one page of a hot path. Pass `may_scan` unless an index finds its rows."""
 
-        def run_transaction() -> Value:
-            with self.begin_read() as session:
+        def run_transaction(engine: Engine) -> Value:
+            with self._begin_snapshot(engine) as session:
                 return read(session)
 
-        if self.is_sqlite:
+        if self.is_sqlite and not may_scan:
             # It waits for no writer, and a thread would only contend for the interpreter lock.
-            return run_transaction()
-        return await asyncio.wrap_future(self._postgresql_read_executor.submit(run_transaction))
+            return run_transaction(self._lookup_engine)
+        future = self._read_executor.submit(run_transaction, self.read_engine)
+        return await asyncio.wrap_future(future)
 
     async def run_write(
         self, write: Callable[[Session], Value], *, partition_id: UUID | None = None
@@ -133,12 +138,16 @@ class Database:
 
         return fetch_row() if self.is_sqlite else await asyncio.to_thread(fetch_row)
 
-    def close(self) -> None:
-        self._postgresql_read_executor.shutdown()
-        self._postgresql_write_executor.shutdown()
-        self._sqlite_committer.close()
+    def close_read_connections(self) -> None:
+        """Later reads open new connections."""
         self._lookup_engine.dispose()
         self.read_engine.dispose()
+
+    def close(self) -> None:
+        self._read_executor.shutdown()
+        self._postgresql_write_executor.shutdown()
+        self._sqlite_committer.close()
+        self.close_read_connections()
         self.write_engine.dispose()
 
 

@@ -38,7 +38,7 @@ def update_statistics(database: Database) -> list[str]:
             analyze_target(session, name)
     if table_names:
         # A connection keeps the statistics that it loaded when it opened.
-        database.read_engine.dispose()
+        database.close_read_connections()
     return table_names
 
 

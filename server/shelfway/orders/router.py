@@ -32,7 +32,9 @@ router = APIRouter(prefix="/orders", tags=["orders"])
 async def list_orders(
     query: Annotated[OrderQuery, Query()], membership: AnyMembership, database: DatabaseDependency
 ) -> Page[OrderSummary]:
-    return await database.run_read(lambda session: reading.list_orders(session, membership, query))
+    return await database.run_page_read(
+        lambda session: reading.list_orders(session, membership, query), may_scan=bool(query.search)
+    )
 
 
 @router.post("", status_code=201, responses=describe_replay(OrderRead))

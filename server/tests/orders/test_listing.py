@@ -1,3 +1,5 @@
+from contextlib import ExitStack
+
 import pytest
 
 from shelfway.retailers import search as shop_search
@@ -93,3 +95,11 @@ def test_company_filter_selects_the_company_of_each_request(network):
     ]
 
     assert [order["id"] for page in pages for order in page] == order_ids
+
+
+def test_list_does_not_wait_for_long_reads(network, database):
+    with ExitStack() as stack:
+        for _ in range(database.read_engine.pool.size()):
+            stack.enter_context(database.read_engine.connect())
+
+        assert network.retailer.get("/orders").status_code == 200
