@@ -1,12 +1,18 @@
-import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  useNavigationState,
+} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Header, ImportButton, Screen, TopTabs} from '../../../components';
 import {DistributorList} from './DistributorList';
 import {RetailerList} from './RetailerList';
 
-const NetworkScreen = ({route}) => {
+const NetworkScreen = () => {
   const {t} = useTranslation();
-  const showsRetailers = getFocusedRouteNameFromRoute(route) === 'RetailerList';
+  const showsRetailers = useNavigationState(
+    ({routes, index}) =>
+      getFocusedRouteNameFromRoute(routes[index]) === 'RetailerList',
+  );
   return (
     <Screen
       header={
