@@ -23,7 +23,7 @@ from shelfway.orders.models import Order
 from shelfway.orders.scope import select_visible_orders
 from shelfway.orders.states import ACTION_RULES, OrderAction, list_allowed_actions
 from shelfway.retailers.models import Retailer
-from shelfway.retailers.search import ShopNameSearch
+from shelfway.retailers.search import RetailerNameSearch
 
 HAS_FAILED_ATTEMPT = exists().where(
     Delivery.order_id == Order.id, Delivery.status == DeliveryStatus.FAILED
@@ -64,7 +64,7 @@ def list_open_orders(
     if query.delivery_user_id:
         statement = statement.where(Order.delivery_user_id == query.delivery_user_id)
     if query.search:
-        search = ShopNameSearch(session, query.search)
+        search = RetailerNameSearch(session, query.search)
         statement = statement.where(build_search_filter(membership, search))
     rows, next_cursor = fetch_page(session, statement, query, [Area.name_key, Order.id])
     deliveries = read_order_deliveries(session, [row.id for row in rows])

@@ -24,7 +24,7 @@ from shelfway.orders.filters import build_search_filter
 from shelfway.orders.models import Order, OrderLine
 from shelfway.orders.reading import describe_line
 from shelfway.retailers.models import Retailer
-from shelfway.retailers.search import ShopNameSearch
+from shelfway.retailers.search import RetailerNameSearch
 
 # Covers the phone's current day in any time zone.
 FINISHED_STOP_LIFETIME = timedelta(hours=24)
@@ -63,7 +63,7 @@ def select_delivery_rows(
     )
     if not search:
         return statement
-    return statement.where(build_search_filter(membership, ShopNameSearch(session, search)))
+    return statement.where(build_search_filter(membership, RetailerNameSearch(session, search)))
 
 
 def read_delivery(

@@ -36,13 +36,17 @@ SORT_KEY = func.lower(func.coalesce(func.nullif(User.name, ""), IDENTIFIER), typ
 def select_visible_members(caller: ActiveMembership) -> Select[Membership]:
     conditions: list[ColumnElement[bool]] = [Membership.org_id == caller.org_id]
     if caller.role is Role.DISTRIBUTOR:
-        shop_ids = select(DistributorRetailer.retailer_id).filter_by(distributor_id=caller.org_id)
-        conditions.append(Membership.org_id.in_(shop_ids))
+        retailer_ids = select(DistributorRetailer.retailer_id).filter_by(
+            distributor_id=caller.org_id
+        )
+        conditions.append(Membership.org_id.in_(retailer_ids))
     elif caller.role is Role.ADMIN:
-        shop_ids = select(CompanyRetailer.retailer_id).filter_by(company_id=caller.org_id)
+        retailer_ids = select(CompanyRetailer.retailer_id).filter_by(company_id=caller.org_id)
         conditions += [
             Membership.org_id.in_(select_exclusive_distributor_ids(caller.org_id)),
-            and_(Membership.invited_by_org_id == caller.org_id, Membership.org_id.in_(shop_ids)),
+            and_(
+                Membership.invited_by_org_id == caller.org_id, Membership.org_id.in_(retailer_ids)
+            ),
         ]
     is_user_deleted = (
         exists()

@@ -14,7 +14,7 @@ from shelfway.orders.scope import select_visible_orders
 from shelfway.orders.states import OrderStatus
 from shelfway.reports.figures import sum_integers
 from shelfway.reports.models import CLOSED_COUNT_COLUMNS, ClosedOrderCounts
-from shelfway.retailers.search import ShopNameSearch
+from shelfway.retailers.search import RetailerNameSearch
 
 OPEN_STATUSES = [status for status in OrderStatus if status not in CLOSED_COUNT_COLUMNS]
 
@@ -33,7 +33,7 @@ def count_orders(
     counts = {status: StatusCount(status=status) for status in OrderStatus}
 
     if query.search:
-        search = ShopNameSearch(session, query.search)
+        search = RetailerNameSearch(session, query.search)
         open_orders = open_orders.where(build_search_filter(membership, search))
         closed_counts = search.filter_aggregate(closed_counts, ClosedOrderCounts.retailer_id)
         if number := parse_order_number(query.search):

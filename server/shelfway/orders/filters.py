@@ -6,11 +6,11 @@ from shelfway.core.queries import match_any_by_index
 from shelfway.memberships.models import ActiveMembership
 from shelfway.orders.models import Order
 from shelfway.orders.numbers import parse_order_number
-from shelfway.retailers.search import ShopNameSearch
+from shelfway.retailers.search import RetailerNameSearch
 
 
 def build_search_filter(
-    membership: ActiveMembership, search: ShopNameSearch
+    membership: ActiveMembership, search: RetailerNameSearch
 ) -> ColumnElement[bool]:
     """Match the order number or a part of the shop's name."""
     name_filter = search.build_filter(Order.retailer_id)

@@ -28,7 +28,7 @@ from shelfway.orders.schemas import OrderLineRead, OrderQuery, OrderRead, OrderS
 from shelfway.orders.scope import select_visible_orders
 from shelfway.orders.states import OrderStatus, list_allowed_actions
 from shelfway.retailers.models import Retailer
-from shelfway.retailers.search import ShopNameSearch
+from shelfway.retailers.search import RetailerNameSearch
 
 PARTY_FILTER_NAMES = {"company_id", "distributor_id", "retailer_id"}
 
@@ -133,7 +133,7 @@ def list_orders(
     party_ids = query.model_dump(include=PARTY_FILTER_NAMES, exclude_none=True)
     statement = filter_order_summaries(membership.role, tuple(query.status), tuple(party_ids))
     if query.search:
-        search = ShopNameSearch(session, query.search)
+        search = RetailerNameSearch(session, query.search)
         statement = statement.where(build_search_filter(membership, search))
     elif len(query.status) > 1:
         statement = narrow_to_status_pages(

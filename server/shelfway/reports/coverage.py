@@ -127,7 +127,7 @@ def count_by_area(session: Session, scope: ReportScope) -> Sequence[Row[UUID, in
     has_order = CompanyRetailer.retailer_id.in_(select_covered_ids(scope))
     # SQLite short-circuits an OR inside CASE, but not in a plain result column.
     is_covered = case((match_pattern(scope, has_order), True), else_=False)
-    shops = (
+    retailers = (
         select(CompanyRetailer.area_id, is_covered.label("is_covered"))
         .outerjoin_from(CompanyRetailer, ReorderPattern, IS_PATTERN_OF_LINK)
         .where(CompanyRetailer.company_id == scope.membership.org_id, CompanyRetailer.active)
@@ -137,10 +137,10 @@ def count_by_area(session: Session, scope: ReportScope) -> Sequence[Row[UUID, in
     )
     return session.execute(
         select(
-            shops.c.area_id,
+            retailers.c.area_id,
             func.count().label("active_count"),
-            count_matches(shops.c.is_covered).label("covered_count"),
-        ).group_by(shops.c.area_id)
+            count_matches(retailers.c.is_covered).label("covered_count"),
+        ).group_by(retailers.c.area_id)
     ).all()
 
 

@@ -7,12 +7,12 @@ from shelfway.core.queries import MAX_LOOKUP_COUNT, AnySelect, count_rows, exclu
 from shelfway.core.search_indexes import RETAILER_INDEX, can_use_search_index
 from shelfway.retailers.models import Retailer
 
-MAX_RARE_NAME_SHOP_COUNT = 200
+MAX_RARE_NAME_RETAILER_COUNT = 200
 # With more candidates than this, a scan fills a page before the index could list them.
 MAX_FILTER_COUNT = 10_000
 
 
-class ShopNameSearch:
+class RetailerNameSearch:
     """Filters the records that refer to a shop, such as orders, by a part of the shop's name."""
 
     def __init__(self, session: Session, text: str) -> None:
@@ -20,14 +20,18 @@ class ShopNameSearch:
         statement = select(Retailer.id).where(build_name_filter(text))
         if can_use_search_index(session, text):
             statement = RETAILER_INDEX.join_matches(statement, "name_key", text.casefold())
-        self._retailer_ids = session.scalars(statement.limit(MAX_RARE_NAME_SHOP_COUNT + 1)).all()
-        self.is_rare = len(self._retailer_ids) <= MAX_RARE_NAME_SHOP_COUNT
+        self._retailer_ids = session.scalars(
+            statement.limit(MAX_RARE_NAME_RETAILER_COUNT + 1)
+        ).all()
+        self.is_rare = len(self._retailer_ids) <= MAX_RARE_NAME_RETAILER_COUNT
 
     def build_filter(self, retailer_id: QueryableAttribute[UUID]) -> ColumnElement[bool]:
         if self.is_rare:
             return retailer_id.in_(self._retailer_ids)
-        shop = select(Retailer.id).where(Retailer.id == retailer_id, build_name_filter(self.text))
-        return shop.correlate_except(Retailer).exists()
+        retailer = select(Retailer.id).where(
+            Retailer.id == retailer_id, build_name_filter(self.text)
+        )
+        return retailer.correlate_except(Retailer).exists()
 
     def filter_aggregate(
         self, statement: AnySelect, retailer_id: QueryableAttribute[UUID]

@@ -22,8 +22,8 @@ StopPins = dict[UUID, Coordinates | None]
 def select_possible_stops(membership: ActiveMembership) -> Select[Retailer]:
     if membership.role is not Role.DELIVERY:
         return select_visible_retailers(membership)
-    shop_orders = select_visible_orders(membership).where(Order.retailer_id == Retailer.id)
-    return select(Retailer).where(shop_orders.exists())
+    retailer_orders = select_visible_orders(membership).where(Order.retailer_id == Retailer.id)
+    return select(Retailer).where(retailer_orders.exists())
 
 
 def get_stop_pins(

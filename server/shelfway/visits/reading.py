@@ -6,7 +6,7 @@ from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.core.pagination import Page, fetch_page
 from shelfway.memberships.models import ActiveMembership
-from shelfway.retailers.search import ShopNameSearch
+from shelfway.retailers.search import RetailerNameSearch
 from shelfway.visits.models import StopSkip, Visit, Workday
 from shelfway.visits.schemas import DayRecords, VisitQuery, VisitRead
 from shelfway.visits.scope import (
@@ -22,7 +22,7 @@ def list_visits(
     filters = query.model_dump(include={"retailer_id", "sales_user_id"}, exclude_none=True)
     statement = select_visible_visits(membership).filter_by(**filters)
     if query.search:
-        search = ShopNameSearch(session, query.search)
+        search = RetailerNameSearch(session, query.search)
         statement = statement.where(search.build_filter(Visit.retailer_id))
     rows, next_cursor = fetch_page(session, statement, query, [Visit.id], descending=True)
     return Page(items=[VisitRead.model_validate(row[0]) for row in rows], next_cursor=next_cursor)

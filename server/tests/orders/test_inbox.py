@@ -1,6 +1,6 @@
 import pytest
 
-from shelfway.retailers import search as shop_search
+from shelfway.retailers import search as retailer_search
 from tests.support.actors import expect_json
 from tests.support.deliveries import add_executive, get_order
 from tests.support.network import create_network
@@ -59,7 +59,7 @@ def test_closed_orders_of_another_distributor_are_not_counted(api, network):
     assert get_counts(network) == {}
 
 
-@pytest.mark.parametrize("max_shop_count", [0, 200])
+@pytest.mark.parametrize("max_retailer_count", [0, 200])
 @pytest.mark.parametrize(
     ("search", "expected_counts"),
     [
@@ -70,9 +70,9 @@ def test_closed_orders_of_another_distributor_are_not_counted(api, network):
     ],
 )
 def test_search_counts_each_matching_order_once(
-    network, monkeypatch, max_shop_count, search, expected_counts
+    network, monkeypatch, max_retailer_count, search, expected_counts
 ):
-    monkeypatch.setattr(shop_search, "MAX_RARE_NAME_SHOP_COUNT", max_shop_count)
+    monkeypatch.setattr(retailer_search, "MAX_RARE_NAME_RETAILER_COUNT", max_retailer_count)
     network.admin.patch(f"/retailers/{network.retailer.org_id}", {"name": "Mart 2"})
     place_cancelled_order(network)
     place_cancelled_order(network)

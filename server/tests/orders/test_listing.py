@@ -2,7 +2,7 @@ from contextlib import ExitStack
 
 import pytest
 
-from shelfway.retailers import search as shop_search
+from shelfway.retailers import search as retailer_search
 from tests.support.actors import expect_json
 
 
@@ -66,9 +66,9 @@ def test_search_finds_an_order_by_its_number(network, search):
     assert [order["number"] for order in orders] == ["SF-000002"]
 
 
-@pytest.mark.parametrize("max_shop_count", [0, 200])
-def test_search_finds_orders_by_part_of_the_shop_name(network, monkeypatch, max_shop_count):
-    monkeypatch.setattr(shop_search, "MAX_RARE_NAME_SHOP_COUNT", max_shop_count)
+@pytest.mark.parametrize("max_retailer_count", [0, 200])
+def test_search_finds_orders_by_part_of_the_shop_name(network, monkeypatch, max_retailer_count):
+    monkeypatch.setattr(retailer_search, "MAX_RARE_NAME_RETAILER_COUNT", max_retailer_count)
     order = network.place_order()
     network.add_competitor().place_order()
 

@@ -3,7 +3,7 @@ from sqlalchemy import text
 
 from shelfway.cli import create_parser
 from shelfway.core import queries
-from shelfway.retailers import search as shop_search
+from shelfway.retailers import search as retailer_search
 from tests.support.bodies import build_retailer
 from tests.support.network import create_network
 
@@ -12,8 +12,8 @@ from tests.support.network import create_network
 def each_query_plan(request, monkeypatch):
     max_lookup_count, max_filter_count = request.param
     monkeypatch.setattr(queries, "MAX_LOOKUP_COUNT", max_lookup_count)
-    monkeypatch.setattr(shop_search, "MAX_LOOKUP_COUNT", max_lookup_count)
-    monkeypatch.setattr(shop_search, "MAX_FILTER_COUNT", max_filter_count)
+    monkeypatch.setattr(retailer_search, "MAX_LOOKUP_COUNT", max_lookup_count)
+    monkeypatch.setattr(retailer_search, "MAX_FILTER_COUNT", max_filter_count)
 
 
 def list_shop_names(actor, **params):
