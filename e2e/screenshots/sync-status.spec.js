@@ -63,3 +63,25 @@ test('an order that is refused at once', async ({openPhone}) => {
   await phone.press('Discard');
   await photographState(phone, 'sync-status-discard-dialog');
 });
+
+test('a refused check-out', async ({openPhone}) => {
+  const {sales} = await createSalesMarket();
+  const phone = await openPhone(sales);
+  await phone.page.route(
+    '**/visits/check-outs',
+    route =>
+      route.fulfill({status: 422, json: {code: 'no_order_reason_required'}}),
+    {times: 1},
+  );
+  await phone.press('Check in');
+  await phone.press(/^No order/);
+  await phone.press('Enough stock', 'radio');
+  await phone.press('Check out');
+  await phone.press(/needs your attention/);
+  await phone.expectNoText('Checked out');
+  await phone.press('Edit and resend');
+  await photographScreen(phone, 'sync-status-reason-sheet');
+  await phone.press('Owner away', 'radio');
+  await phone.press('Save and resend');
+  await phone.expectText('Everything is sent');
+});

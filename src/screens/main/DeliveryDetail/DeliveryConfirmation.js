@@ -32,7 +32,11 @@ const OutcomeCard = ({
     <Card title={stop.retailerName}>
       <Row spread wrap>
         <Text>{stop.orderNumber}</Text>
-        {!hasFailed && <Badge {...describeOutcome(outcome)} />}
+        {hasFailed ? (
+          <Badge tone="danger" text={t('delivery.notSent')} />
+        ) : (
+          <Badge {...describeOutcome(outcome)} />
+        )}
       </Row>
       {type === 'delivery' ? (
         <>

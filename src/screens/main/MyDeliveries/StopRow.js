@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Badge, IconTile, ListRow} from '../../../components';
+import {StyleSheet} from 'react-native';
+import {Badge, IconTile, ListRow, Row} from '../../../components';
+import {useIsNarrow} from '../../../hooks';
 import {isRootAreaName} from '../../../models/area/area';
 import {hasSyncError, isOpen} from '../../../models/delivery/delivery';
 import {describeOutcome} from '../../../models/delivery/delivery-labels';
@@ -37,6 +39,7 @@ const StopBadge = ({stop}) => {
 export const StopRow = ({stop, tone, trailing}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const destination = getDestination(stop);
   const isReady = isOpen(stop) && stop.orderStatus === 'dispatched';
   const details = isOpen(stop)
@@ -61,10 +64,17 @@ export const StopRow = ({stop, tone, trailing}) => {
       }
       title={stop.retailerName}
       subtitle={details.join(' · ')}
-      trailing={isReady ? trailing : <StopBadge stop={stop} />}
+      trailing={isReady ? trailing : !isNarrow && <StopBadge stop={stop} />}
       onPress={
         destination ? () => navigation.navigate(...destination) : undefined
-      }
-    />
+      }>
+      {!isReady && isNarrow && (
+        <Row style={styles.badge}>
+          <StopBadge stop={stop} />
+        </Row>
+      )}
+    </ListRow>
   );
 };
+
+const styles = StyleSheet.create({badge: {marginTop: 4}});

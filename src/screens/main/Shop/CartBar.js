@@ -31,10 +31,13 @@ export const CartBar = observer(({cart, onPress}) => {
 });
 
 const useStyles = createStyles(colors => ({
-  container: {paddingHorizontal: spacing.screen, paddingBottom: spacing.inner},
-  bar: {
+  container: {
     // The list ends behind the bar's upper corners.
     marginTop: -radii.control,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.inner,
+  },
+  bar: {
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

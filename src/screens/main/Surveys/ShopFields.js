@@ -16,7 +16,7 @@ export const ShopFields = ({form, editedItem, ...positionProps}) => {
         position={position}
         editedItem={editedItem}
       />
-      <CategoryField wrap control={control} />
+      <CategoryField control={control} />
     </Card>
   );
 };
