@@ -150,17 +150,17 @@ class OrderSummary(ApiModel):
     gross: Money
     discount: Money
     net: Money
+    free_qty: int
     delivered_qty: int | None
     delivered_net: Money | None
     reject_reason: str | None
     booked_at: datetime
+    order_date: date
     created_at: datetime
     allowed_actions: list[OrderAction]
 
 
 class OrderRead(OrderSummary):
-    order_date: date
-    free_qty: int
     note: str | None
     placed_by_name: str
     retailer_phone: str
