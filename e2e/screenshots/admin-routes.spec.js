@@ -1,4 +1,4 @@
-import {addMember} from '../support/api';
+import {addMember, createAdmin} from '../support/api';
 import {test} from '../support/fixtures';
 import {createNetwork} from '../support/network';
 import {
@@ -69,4 +69,20 @@ test('the first area and route', async ({openPhone}) => {
   await photographSubmission(phone, 'route-form', saveForm);
   await saveForm();
   await photographToast(phone, 'route-form', 'Route saved');
+});
+
+test('nested areas', async ({openPhone}) => {
+  const admin = await createAdmin();
+  let parent;
+  for (const name of [
+    'North Zone',
+    'Bengaluru',
+    'Malleshwaram',
+    'Market Road',
+  ]) {
+    parent = await admin.post('/areas', {name, parentId: parent?.id});
+  }
+  const phone = await openPhone(admin);
+  await phone.openMenuEntry('Areas & Routes');
+  await photographScreen(phone, 'areas-nested');
 });

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, IconTile, ListRow, RecordList} from '../../../components';
-import {useWorkspaceStore} from '../../../hooks';
+import {useIsNarrow, useWorkspaceStore} from '../../../hooks';
 import {formatAreaName} from '../../../models/area/area';
 import {AreaStore} from '../../../models/area/area-store';
 
@@ -12,6 +12,7 @@ const MAX_INDENT_COUNT = 3;
 
 const AreaRow = ({area, onEdit, onAddChild}) => {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
   const {name, parentName, depth} = area;
   const isTopLevel = depth === 0;
   const marginLeft = Math.min(depth ?? 0, MAX_INDENT_COUNT) * INDENT_WIDTH;
@@ -19,11 +20,13 @@ const AreaRow = ({area, onEdit, onAddChild}) => {
     <ListRow
       leading={
         <View style={{marginLeft}}>
-          <IconTile
-            icon={isTopLevel ? 'map-outline' : 'map-marker-radius-outline'}
-            tone={isTopLevel ? 'primary' : 'violet'}
-            size={36}
-          />
+          {(isTopLevel || !isNarrow) && (
+            <IconTile
+              icon={isTopLevel ? 'map-outline' : 'map-marker-radius-outline'}
+              tone={isTopLevel ? 'primary' : 'violet'}
+              size={36}
+            />
+          )}
         </View>
       }
       title={name}
