@@ -38,6 +38,8 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         # The documentation page loads its scripts from a third-party host.
         docs=None,
+        # A span would hold the query string, and a search can be a phone number.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)

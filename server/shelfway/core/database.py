@@ -27,7 +27,9 @@ WRITE_LOCK_KEY = 0
 Value = TypeVar("Value")
 
 
-def create_sqlite_engine(url: str, *, pool_size: int, max_overflow: int = 0) -> Engine:
+def create_sqlite_engine(
+    url: str, *, pool_size: int, max_overflow: int = 0, cache_kib: int = 2000
+) -> Engine:
     engine = create_engine(
         url, pool_size=pool_size, max_overflow=max_overflow, hide_parameters=True
     )
@@ -36,7 +38,7 @@ def create_sqlite_engine(url: str, *, pool_size: int, max_overflow: int = 0) -> 
     def configure_connection(connection: sqlite3.Connection, _record: object) -> None:
         # The driver's implicit BEGIN skips reads, which loses read-then-write updates.
         connection.isolation_level = None
-        for pragma in SQLITE_PRAGMAS:
+        for pragma in (*SQLITE_PRAGMAS, f"cache_size=-{cache_kib}"):
             connection.execute(f"PRAGMA {pragma}")
 
     return engine
@@ -55,7 +57,7 @@ class Database:
         self.is_sqlite = make_url(url).get_backend_name() == "sqlite"
         self._sqlite_write_lock = threading.Lock()
         if self.is_sqlite:
-            self.write_engine = create_sqlite_engine(url, pool_size=1)
+            self.write_engine = create_sqlite_engine(url, pool_size=1, cache_kib=8000)
             self.read_engine = create_sqlite_engine(url, pool_size=4)
             # The event loop uses it, so it must never wait for a connection.
             self._lookup_engine = create_sqlite_engine(url, pool_size=1, max_overflow=-1)
