@@ -1,11 +1,16 @@
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, true
+from sqlalchemy import bindparam, exists, func, select, true
 from sqlalchemy.orm import Session
 
 from shelfway.catalog.events import publish_catalog_event
 from shelfway.catalog.models import PriceListItem, Product
-from shelfway.catalog.products import fetch_product_page, select_visible_products
+from shelfway.catalog.products import (
+    PRODUCT_SORT_COLUMNS,
+    fetch_product_page,
+    select_visible_products,
+)
 from shelfway.catalog.schemas import (
     PriceListItemRead,
     PriceListItemUpdate,
@@ -14,13 +19,17 @@ from shelfway.catalog.schemas import (
 )
 from shelfway.companies.models import Company
 from shelfway.core.errors import NotFoundError, RequiredValueError
-from shelfway.core.pagination import Page
-from shelfway.core.queries import AnySelect, IdOrParameter, list_schema_columns
+from shelfway.core.pagination import Page, narrow_to_partition_pages
+from shelfway.core.queries import AnySelect, IdOrParameter, execute_core, list_schema_columns
 from shelfway.distributors.models import CompanyDistributor
 from shelfway.distributors.service import check_distributor_visible
 from shelfway.memberships.models import ActiveMembership, Role
 from shelfway.memberships.statements import ScopedStatement, get_id_parameters
 from shelfway.retailers.models import CompanyRetailer
+
+SELECT_COMPANY_IDS = select(CompanyDistributor.company_id).filter_by(
+    distributor_id=bindparam("distributor_id")
+)
 
 
 def select_priced_products(
@@ -78,6 +87,17 @@ def select_price_list(membership: ActiveMembership) -> AnySelect:
     )
 
 
+@lru_cache(maxsize=64)
+def narrow_to_company_pages(role: Role, company_count: int, *, has_cursor: bool) -> AnySelect:
+    return narrow_to_partition_pages(
+        select_price_list.get_statement(role),
+        (Product.company_id == bindparam(f"company_{index}") for index in range(company_count)),
+        PRODUCT_SORT_COLUMNS,
+        has_cursor=has_cursor,
+        descending=False,
+    )
+
+
 def list_prices(
     session: Session, membership: ActiveMembership, query: PriceListQuery
 ) -> Page[PriceListItemRead]:
@@ -85,8 +105,15 @@ def list_prices(
         raise RequiredValueError(field="distributorId")
     distributor_id = query.distributor_id or membership.org_id
     check_distributor_visible(session, membership, distributor_id)
-    statement = select_price_list.get_statement(membership.role)
     parameters = get_id_parameters(membership) | {"distributor_id": distributor_id}
+    company_ids = execute_core(session, SELECT_COMPANY_IDS, parameters).scalars().all()
+    if query.search or not company_ids:
+        statement = select_price_list.get_statement(membership.role)
+    else:
+        statement = narrow_to_company_pages(
+            membership.role, len(company_ids), has_cursor=bool(query.cursor)
+        )
+        parameters |= {f"company_{index}": value for index, value in enumerate(company_ids)}
     items, next_cursor = fetch_product_page(session, statement, parameters, query)
     return Page[PriceListItemRead](items=items, next_cursor=next_cursor)
 

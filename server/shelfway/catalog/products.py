@@ -15,6 +15,8 @@ from shelfway.core.queries import AnySelect, assign_attributes, get_one, list_sc
 from shelfway.memberships.models import ActiveMembership, OrgType
 from shelfway.memberships.statements import ScopedStatement, get_id_parameters
 
+PRODUCT_SORT_COLUMNS = (Product.name_key, Product.id)
+
 
 def select_visible_products(membership: ActiveMembership) -> Select[Product]:
     if membership.org_type is OrgType.COMPANY:
@@ -46,7 +48,7 @@ def fetch_product_page(
 ) -> tuple[list[dict[str, Any]], str | None]:
     if query.search:
         statement = statement.where(build_search_filter(query.search))
-    return fetch_dict_page(session, statement, parameters, query, (Product.name_key, Product.id))
+    return fetch_dict_page(session, statement, parameters, query, PRODUCT_SORT_COLUMNS)
 
 
 def list_products(

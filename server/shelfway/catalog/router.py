@@ -71,9 +71,9 @@ async def list_prices(
     membership: TradingMembership,
     database: DatabaseDependency,
 ) -> Page[PriceListItemRead]:
-    # No index sorts the products of several companies by name.
     return await database.run_page_read(
-        lambda session: price_lists.list_prices(session, membership, query), may_scan=True
+        lambda session: price_lists.list_prices(session, membership, query),
+        may_scan=bool(query.search),
     )
 
 

@@ -1,7 +1,7 @@
 """Keyset pagination: a cursor holds the sort values of the last row of a page."""
 
 import base64
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import date, datetime
 from functools import lru_cache
 from typing import Annotated, Any, Generic, TypeVar
@@ -10,7 +10,7 @@ from uuid import UUID
 from fastapi import Query
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, select, tuple_, union_all
 from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.core.errors import InvalidValueError
@@ -104,6 +104,29 @@ def limit_to_page(
 
 # For a statement that is itself built once, so that an unfiltered page builds nothing.
 limit_to_cached_page = lru_cache(maxsize=64)(limit_to_page)
+
+
+def narrow_to_partition_pages(
+    statement: AnySelect,
+    partitions: Iterable[ColumnElement[bool]],
+    sort_columns: SortColumns,
+    *,
+    has_cursor: bool,
+    descending: bool,
+) -> AnySelect:
+    """Make `statement` start from one page of ids per partition. The id is the last sort column.
+
+    An index sorts the rows of one partition only, so SQLite would read those of all partitions.
+    """
+    id_column = sort_columns[-1]
+    ids = statement.with_only_columns(id_column).correlate(None)
+    pages = (
+        limit_to_page(
+            ids.where(partition), sort_columns, has_cursor=has_cursor, descending=descending
+        )
+        for partition in partitions
+    )
+    return statement.where(id_column.in_(union_all(*(select(page.subquery()) for page in pages))))
 
 
 def get_page_parameters(query: PageQuery, sort_columns: SortColumns) -> dict[str, Any]:

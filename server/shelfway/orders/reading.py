@@ -3,14 +3,14 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, bindparam, select, true, union_all
+from sqlalchemy import ColumnElement, ScalarSelect, bindparam, select, true
 from sqlalchemy.orm import QueryableAttribute, Session
 
 from shelfway.auth.models import User
 from shelfway.catalog.models import Product
 from shelfway.companies.models import Company
 from shelfway.core.errors import NotFoundError
-from shelfway.core.pagination import Page, fetch_dict_page, limit_to_page
+from shelfway.core.pagination import Page, fetch_dict_page, narrow_to_partition_pages
 from shelfway.core.queries import (
     AnySelect,
     execute_core,
@@ -102,19 +102,10 @@ def filter_order_summaries(
 def narrow_to_status_pages(
     statement: AnySelect, statuses: frozenset[OrderStatus], *, has_cursor: bool
 ) -> AnySelect:
-    """Start from one page of ids per status.
-
-    For several statuses SQLite ignores the status index, and reads every newer order to find the
-    first closed one.
-    """
-    ids = statement.with_only_columns(Order.id).correlate(None)
-    pages = (
-        limit_to_page(
-            ids.where(Order.status == status), [Order.id], has_cursor=has_cursor, descending=True
-        )
-        for status in statuses
+    partitions = (Order.status == status for status in statuses)
+    return narrow_to_partition_pages(
+        statement, partitions, [Order.id], has_cursor=has_cursor, descending=True
     )
-    return statement.where(Order.id.in_(union_all(*(select(page.subquery()) for page in pages))))
 
 
 @ScopedStatement

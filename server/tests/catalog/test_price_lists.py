@@ -94,3 +94,25 @@ def test_snapshot_lists_the_descendants_of_a_scheme_area(api, network):
     snapshot = sales.get(f"/distributors/{network.distributor.org_id}/catalog").json()
 
     assert set(snapshot["schemes"][0]["areaIds"]) == {north["id"], hills["id"]}
+
+
+def test_pages_merge_the_products_of_two_companies_by_name(network):
+    competitor = network.add_competitor()
+    for owner, name in [(network, "A1"), (competitor, "A2"), (competitor, "A3"), (network, "A4")]:
+        owner.add_product(name=name, sku=name)
+
+    first_page = expect_json(network.distributor.get("/price-list?limit=2"))
+    next_items = network.distributor.list_items(
+        "/price-list", limit=2, cursor=first_page["nextCursor"]
+    )
+
+    assert [item["name"] for item in first_page["items"] + next_items] == ["A1", "A2", "A3", "A4"]
+
+
+def test_search_finds_a_product_past_the_first_page(network):
+    for name in ("A1", "A2", "Zinc Soap"):
+        network.add_product(name=name, sku=name)
+
+    items = network.distributor.list_items("/price-list", limit=1, search="zinc")
+
+    assert [item["name"] for item in items] == ["Zinc Soap"]
