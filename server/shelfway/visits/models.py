@@ -47,7 +47,15 @@ class Visit(StopRecord):
     __table_args__ = (
         UniqueConstraint("membership_id", "client_id"),
         UniqueConstraint("membership_id", "check_out_client_id"),
-        Index(None, "company_id", "work_date"),
+        # Lets the compliance report group the visits by stop without reading the rows.
+        Index(
+            "ix_visits_stops",
+            "company_id",
+            "work_date",
+            "sales_user_id",
+            "retailer_id",
+            "compliant",
+        ),
         Index(None, "membership_id", "work_date"),
         Index(None, "check_out_at", "membership_id"),
         Index(None, "company_id", "id"),
