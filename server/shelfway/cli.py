@@ -29,6 +29,8 @@ KEEP_ALIVE_SECONDS = 75
 MAX_SOCKET_MESSAGE_BYTES = 16 * 1024
 # At the default of 700, one page of a list starts several collections that find no garbage.
 GC_ALLOCATION_THRESHOLD = 20_000
+# After each SQLite call, a thread waits up to this long for the interpreter lock (default 0.005).
+THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
 
 
 def run_serve(arguments: argparse.Namespace) -> None:
@@ -39,6 +41,7 @@ def run_serve(arguments: argparse.Namespace) -> None:
     # Objects created by imports live forever, so the garbage collector need not visit them.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
     structlog.get_logger().info("starting", host=arguments.host, port=arguments.port)
     uvicorn.run(
         app,
