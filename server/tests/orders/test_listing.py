@@ -66,6 +66,17 @@ def test_search_finds_an_order_by_its_number(network, search):
     assert [order["number"] for order in orders] == ["SF-000002"]
 
 
+def test_retailer_finds_an_order_of_a_former_supplier_by_its_number(network):
+    network.place_order()
+    expect_json(
+        network.admin.patch(f"/retailers/{network.retailer.org_id}", {"distributorIds": []})
+    )
+
+    orders = network.retailer.list_items("/orders", search="SF-000001")
+
+    assert [order["number"] for order in orders] == ["SF-000001"]
+
+
 @pytest.mark.parametrize("max_retailer_count", [0, 200])
 def test_search_finds_orders_by_part_of_the_shop_name(network, monkeypatch, max_retailer_count):
     monkeypatch.setattr(retailer_search, "MAX_RARE_NAME_RETAILER_COUNT", max_retailer_count)
