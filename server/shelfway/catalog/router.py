@@ -26,6 +26,7 @@ from shelfway.memberships.dependencies import (
     DistributorMembership,
     TradingMembership,
 )
+from shelfway.memberships.models import OrgType
 
 router = APIRouter(tags=["catalog"])
 
@@ -36,7 +37,7 @@ async def list_products(
 ) -> Page[ProductRead]:
     return await database.run_page_read(
         lambda session: products.list_products(session, membership, query),
-        may_scan=bool(query.search),
+        may_scan=bool(query.search) or membership.org_type is not OrgType.COMPANY,
     )
 
 

@@ -118,6 +118,15 @@ def add_allowed_actions(order: dict[str, Any], role: Role) -> None:
     order["allowed_actions"] = actions
 
 
+def may_scan_orders(role: Role, query: OrderQuery) -> bool:
+    """Return whether the page can read many more orders than it returns.
+
+    The indexes cover one party and the status. None has the delivery executive.
+    """
+    has_party_filter = any(getattr(query, name) for name in PARTY_FILTER_NAMES)
+    return bool(query.search) or has_party_filter or role is Role.DELIVERY
+
+
 def list_orders(
     session: Session, membership: ActiveMembership, query: OrderQuery
 ) -> Page[OrderSummary]:

@@ -33,7 +33,8 @@ async def list_orders(
     query: Annotated[OrderQuery, Query()], membership: AnyMembership, database: DatabaseDependency
 ) -> Page[OrderSummary]:
     return await database.run_page_read(
-        lambda session: reading.list_orders(session, membership, query), may_scan=bool(query.search)
+        lambda session: reading.list_orders(session, membership, query),
+        may_scan=reading.may_scan_orders(membership.role, query),
     )
 
 
