@@ -20,6 +20,11 @@ class BackupError(Exception):
 def create_backup(settings: StorageSettings, output_directory: Path) -> None:
     """Create `output_directory`, which appears only once the backup is complete."""
     database_path = get_database_path(settings.database_url)
+    if not settings.upload_directory.is_dir() and has_photos(database_path):
+        raise BackupError(
+            "the database has photos, but UPLOAD_DIRECTORY names a directory that does not exist: "
+            f"{settings.upload_directory}"
+        )
     staging_directory = output_directory.with_name(f"{output_directory.name}.partial")
     for directory in (output_directory, staging_directory):
         if directory.exists():
@@ -48,6 +53,11 @@ def get_database_path(database_url: str) -> Path:
     if not database_path.is_file():
         raise BackupError(f"DATABASE_URL names a file that does not exist: {database_path}")
     return database_path
+
+
+def has_photos(database_path: Path) -> bool:
+    with closing(sqlite3.connect(database_path)) as connection:
+        return connection.execute("SELECT 1 FROM photos LIMIT 1").fetchone() is not None
 
 
 def copy_unless_deleted(source_path: str, target_path: str) -> None:

@@ -60,6 +60,16 @@ def test_backup_during_a_write_holds_only_committed_rows(
     assert [product["basePrice"] for product in admin.list_items("/products")] == ["120.00"]
 
 
+def test_backup_that_would_omit_the_photos_is_refused(
+    run_command, open_installation, sender, tmp_path
+):
+    network = create_network(Api(open_installation(tmp_path), sender))
+    upload_photo(network.admin, subjectType="product", subjectId=network.product_id)
+
+    with pytest.raises(SystemExit, match=r"UPLOAD_DIRECTORY .* does not exist: missing"):
+        run_command("backup", "backup", UPLOAD_DIRECTORY="missing")
+
+
 def test_backup_does_not_overwrite_a_directory(run_command, tmp_path):
     run_command("migrate")
 
