@@ -37,6 +37,22 @@ def test_16_simultaneous_sends_of_one_client_id_create_one_order(client, network
     assert {response.json()["id"] for response in responses} == {order["id"]}
 
 
+def test_refused_and_replayed_orders_leave_no_gap_in_the_numbers_of_two_companies(client, network):
+    networks = [network, network.add_competitor()]
+    retailer = replace(network.retailer, client=client)
+    bodies = []
+    for own_network in networks * 8:
+        body = own_network.build_order()
+        bodies += [body, own_network.build_order(expectedNet="1.00"), body]
+
+    responses = run_simultaneously(48, lambda index: retailer.post("/orders", bodies[index]))
+
+    assert count_status_codes(responses) == {201: 16, 200: 16, 422: 16}
+    for own_network in networks:
+        numbers = [order["number"] for order in own_network.admin.list_items("/orders")]
+        assert sorted(numbers) == [f"SF-{number:06d}" for number in range(1, 9)]
+
+
 def test_256_simultaneous_clients_all_succeed(client, network):
     networks = [network.add_retailer() for _ in range(8)]
     distributor = replace(network.distributor, client=client)
