@@ -8,7 +8,7 @@ from pathlib import Path
 import structlog
 import uvicorn
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DatabaseError
 
 from shelfway.auth.identifiers import normalize_identifier
 from shelfway.auth.service import get_or_create_user
@@ -141,7 +141,7 @@ def main(command_line: list[str] | None = None) -> None:
         sys.exit(
             "\n".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
         )
-    except OperationalError as error:
+    except DatabaseError as error:
         sys.exit(f"DATABASE_URL: {error.orig}")
     except (DomainError, BackupError) as error:
         sys.exit(str(error))

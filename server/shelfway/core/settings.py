@@ -4,6 +4,8 @@ from typing import Literal
 import phonenumbers
 from pydantic import HttpUrl, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_JWT_SECRET_BYTES = 32
 DATABASE_URL_PREFIXES = ("sqlite:///", "postgresql+psycopg://", "postgresql://")
@@ -21,9 +23,15 @@ class StorageSettings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def check_database_url(cls, url: str) -> str:
+        # No message quotes the value, because it can hold a password.
         if not url.startswith(DATABASE_URL_PREFIXES):
-            # The value is not quoted, because it can hold a password.
             raise ValueError(f"must start with {' or '.join(DATABASE_URL_PREFIXES)}")
+        try:
+            database_name = make_url(url).database
+        except ArgumentError:
+            raise ValueError("must have the form driver://user:password@host:port/name") from None
+        if url.startswith("sqlite") and database_name in (None, "", ":memory:"):
+            raise ValueError("must name a database file")
         return url
 
     @field_validator("default_phone_region")

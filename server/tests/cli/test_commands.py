@@ -20,12 +20,21 @@ def test_serve_refuses_a_31_byte_secret_without_printing_it(run_command):
     [
         ("DATABASE_URL", "shelfway.db", "must start with sqlite:///"),
         ("DATABASE_URL", "sqlite:///missing/shelfway.db", "unable to open database file"),
+        ("DATABASE_URL", "sqlite:///:memory:", "must name a database file"),
+        ("DATABASE_URL", "postgresql://127.0.0.1:port/shelfway", "host:port/name"),
         ("DEFAULT_PHONE_REGION", "India", "ISO 3166 code"),
     ],
 )
 def test_unusable_setting_is_named(run_command, name, value, expected_message):
     with pytest.raises(SystemExit, match=f"{name}: .*{expected_message}"):
         run_command("migrate", **{name: value})
+
+
+def test_file_that_is_not_a_database_is_reported_at_its_setting(run_command, tmp_path):
+    (tmp_path / "shelfway.db").write_text("plain text")
+
+    with pytest.raises(SystemExit, match="DATABASE_URL: file is not a database"):
+        run_command("migrate")
 
 
 def test_create_company_makes_its_admin_a_member(run_command, app, api):
