@@ -33,6 +33,9 @@ test('delivery run', async ({openPhone}) => {
   await phone.scrollToEnd();
   await phone.press(/Being prepared/);
   await photographScreen(phone, 'delivery-detail-not-dispatched');
+  await phone.press('Back');
+  await phone.press(/Corner Provisions.*items/);
+  await photographScreen(phone, 'delivery-detail-later-stop');
 });
 
 test('a short delivery', async ({openPhone}) => {

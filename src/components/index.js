@@ -17,6 +17,7 @@ export * from './ConfirmDialog/ConfirmDialog';
 export * from './CredentialFields/CredentialFields';
 export * from './DateField/DateField';
 export * from './DirectionsButton/DirectionsButton';
+export * from './DirectionsRow/DirectionsRow';
 export * from './EmptyState/EmptyState';
 export * from './EmptyState/ErrorState';
 export * from './EmptyState/IllustratedHeading';

@@ -41,7 +41,6 @@ export const ScreenContent = ({ref, onRefresh, style, children}) => {
   return (
     <InputScrollView
       ref={ref}
-
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, style]}>
       {children}

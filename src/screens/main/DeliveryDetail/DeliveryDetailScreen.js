@@ -2,6 +2,8 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  CallButton,
+  DirectionsRow,
   Header,
   ListCard,
   Notice,
@@ -15,7 +17,7 @@ import {
   isOpen,
 } from '../../../models/delivery/delivery';
 import {DeliveryRunStore} from '../../../models/delivery/delivery-run-store';
-import {StopContactButtons} from '../MyDeliveries/StopContactButtons';
+import {hasPin} from '../../../utils/distance';
 import {DeliveryConfirmation} from './DeliveryConfirmation';
 import {DeliveryForm} from './DeliveryForm';
 import {DeliveryLineRow} from './DeliveryLineRow';
@@ -38,6 +40,8 @@ const DeliveryDetailScreen = observer(({route}) => {
   if (currentStop && isOpen(currentStop) && currentStop !== stop) {
     setStop(currentStop);
   }
+  // The next stop's card in My deliveries has its own directions button.
+  const [isNextStop] = useState(stop.id === store.nextStop?.id);
   const [queuedItem, setQueuedItem] = useState(null);
   if (queuedItem) {
     return <DeliveryConfirmation item={queuedItem} />;
@@ -46,13 +50,21 @@ const DeliveryDetailScreen = observer(({route}) => {
   const headerProps = {
     title: stop.retailerName,
     subtitle: `${t('delivery.stopNumber', {number: stop.number, total: Math.max(store.stops.length, stop.number)})} · ${stop.orderNumber}`,
-    headerAction: <StopContactButtons isPlain stop={stop} />,
+    headerAction: (
+      <CallButton isPlain name={stop.retailerName} phone={stop.retailerPhone} />
+    ),
   };
+  const pin = {lat: stop.retailerLat, lng: stop.retailerLng};
   const notices = (
     <>
       {!currentStop && <Notice tone="danger" text={t('delivery.reassigned')} />}
       {stop.orderNote && (
         <Notice icon="text-box-outline" text={stop.orderNote} />
+      )}
+      {!isNextStop && !refusedItem && hasPin(pin) && (
+        <ListCard>
+          <DirectionsRow name={stop.retailerName} {...pin} />
+        </ListCard>
       )}
     </>
   );

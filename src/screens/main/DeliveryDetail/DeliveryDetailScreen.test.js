@@ -23,6 +23,12 @@ const openFilledForm = async (stop = buildStop(), routes = {}) => {
   return context;
 };
 
+const recordFailedAttempt = async (user, reason) => {
+  await pressButton(user, 'Not delivered');
+  await user.press(screen.getByRole('radio', {name: reason}));
+  await pressButton(user, 'Record failed attempt');
+};
+
 const listSentDeliveries = server =>
   server.listRequests('POST /deliveries').map(request => request.body);
 
@@ -88,15 +94,50 @@ test('"Not delivered" records a failed attempt with its reason', async () => {
     [route]: {id: 'delivery-1'},
   });
 
-  await pressButton(user, 'Not delivered');
-  await user.press(screen.getByRole('radio', {name: 'Shop closed'}));
-  await pressButton(user, 'Record failed attempt');
+  await recordFailedAttempt(user, 'Shop closed');
 
   await screen.findByText('Attempt recorded');
   expect(server.listRequests(route)[0].body).toMatchObject({
     orderId: 'order-1',
     reason: 'Shop closed',
   });
+});
+
+test('a failed attempt that is refused with 422 is resent with a new reason', async () => {
+  const route = 'POST /deliveries/failed-attempts';
+  const {user, server} = await openFilledForm(buildStop(), {
+    [route]: () => Promise.reject(buildRefusal(422, 'invalid_value')),
+  });
+  await recordFailedAttempt(user, 'Shop closed');
+  await pressButton(user, 'Sync status');
+
+  await pressButton(user, 'Edit and resend');
+  await user.press(screen.getByRole('radio', {name: 'Owner away'}));
+  await pressButton(user, 'Save and resend');
+
+  const [first, second] = server.listRequests(route);
+  expect(second.body).toEqual({...first.body, reason: 'Owner away'});
+});
+
+test('a later stop opens in the maps app', async () => {
+  const laterStop = buildStop({
+    id: 'delivery-2',
+    orderId: 'order-2',
+    retailerName: 'City Mart',
+    retailerLat: 13,
+    retailerLng: 78,
+  });
+  const {user, services} = await renderScreen(MyDeliveriesScreen, {
+    role: 'delivery',
+    routes: {'GET /deliveries/stops': buildPage([buildStop(), laterStop])},
+  });
+  await pressButton(user, /City Mart/);
+
+  await pressButton(user, 'Open in maps');
+
+  expect(services.links.state.opened).toEqual([
+    {type: 'maps', lat: 13, lng: 78, label: 'City Mart'},
+  ]);
 });
 
 test('a reassignment keeps what was entered and says so', async () => {

@@ -1,8 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Badge, Button, HighlightedCard, Row} from '../../../components';
-import {StopContactButtons} from './StopContactButtons';
+import {
+  Badge,
+  Button,
+  CallButton,
+  DirectionsButton,
+  HighlightedCard,
+  Row,
+} from '../../../components';
 import {StopRow} from './StopRow';
 
 export const NextStopCard = ({stop, isOut}) => {
@@ -26,7 +32,14 @@ export const NextStopCard = ({stop, isOut}) => {
             navigation.navigate('DeliveryDetail', {deliveryId: stop.id})
           }
         />
-        <StopContactButtons stop={stop} />
+        <Row gap={0}>
+          <DirectionsButton
+            name={stop.retailerName}
+            lat={stop.retailerLat}
+            lng={stop.retailerLng}
+          />
+          <CallButton name={stop.retailerName} phone={stop.retailerPhone} />
+        </Row>
       </Row>
     </HighlightedCard>
   );

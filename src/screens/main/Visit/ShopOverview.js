@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Column,
+  DirectionsRow,
   IconTile,
   ListCard,
   ListRow,
@@ -34,7 +35,7 @@ export const ShopOverview = observer(({day, stop}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const visits = useWorkspaceStore(VisitStore);
-  const {membership, services} = useWorkspace();
+  const {membership} = useWorkspace();
   const {runAction, errorCode} = useLocationAction();
   const [isSkipping, setIsSkipping] = useState(false);
   const {retailer, status} = stop;
@@ -91,16 +92,10 @@ export const ShopOverview = observer(({day, stop}) => {
             subtitle={retailer.phone}
           />
           {hasPin(retailer) && (
-            <ListRow
-              leading={<IconTile icon="directions" />}
-              title={t('visit.directions')}
-              onPress={() =>
-                services.links.openMaps({
-                  lat: retailer.lat,
-                  lng: retailer.lng,
-                  label: retailer.name,
-                })
-              }
+            <DirectionsRow
+              name={retailer.name}
+              lat={retailer.lat}
+              lng={retailer.lng}
             />
           )}
           {canSkip && (
