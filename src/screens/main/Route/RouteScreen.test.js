@@ -15,6 +15,12 @@ const renderRoute = salesDay =>
     routes: buildSalesRoutes(salesDay),
   });
 
+const skipStop = async (user, reason) => {
+  await pressButton(user, 'Skip');
+  await user.press(screen.getByRole('radio', {name: reason}));
+  await pressButton(user, 'Skip this shop');
+};
+
 test.each([
   ['setPermission', 'denied', /needs your location/],
   ['setPermission', 'approximate', /Turn on precise location/],
@@ -36,11 +42,24 @@ test.each([
 test('a skipped stop shows its status', async () => {
   const {user} = await renderRoute();
 
-  await pressButton(user, 'Skip');
-  await user.press(screen.getByRole('radio', {name: 'Road blocked'}));
-  await pressButton(user, 'Skip this shop');
+  await skipStop(user, 'Road blocked');
 
   expect(await screen.findByText('Skipped')).toBeOnTheScreen();
+});
+
+test('a skip that is refused with 422 is resent with a new reason', async () => {
+  const {user, server} = await renderRoute();
+  server.routes['POST /visits/skips'] = () =>
+    Promise.reject(buildRefusal(422, 'invalid_value'));
+  await skipStop(user, 'Road blocked');
+  await pressButton(user, /needs your attention/);
+
+  await pressButton(user, 'Edit and resend');
+  await user.paste(screen.getByLabelText('Reason'), 'Market closed');
+  await pressButton(user, 'Save and resend');
+
+  const [first, second] = server.listRequests('POST /visits/skips');
+  expect(second.body).toEqual({...first.body, reason: 'Market closed'});
 });
 
 test('a visited stop whose order is void says so', async () => {
