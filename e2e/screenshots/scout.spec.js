@@ -11,6 +11,7 @@ import {
   photographToast,
 } from '../support/photograph';
 import {photographPendingCall} from '../support/photograph-pending-call';
+import {refuseNextWrite} from '../support/requests';
 
 const openScoutPhone = async openPhone => {
   const {admin} = await createMarket();
@@ -92,4 +93,37 @@ test('new retailer', async ({openPhone}) => {
     () => phone.press('Add retailer'),
   );
   await photographToast(phone, 'new-retailer', 'Retailer saved');
+});
+
+test('a refused survey', async ({openPhone}) => {
+  const phone = await openScoutPhone(openPhone);
+  await refuseNextWrite(phone, '/surveys', 422, 'invalid_value');
+  await phone.press('New survey');
+  await phone.fill({'Shop name': 'Green Basket'});
+  await phone.press('Sunfield', 'checkbox');
+  await phone.press('Save survey');
+  await phone.press(/Failed/);
+  await phone.press('Edit and resend');
+  await phone.expectNoText('Survey saved');
+  await photographScreen(phone, 'edit-queued-survey');
+  await phone.press('Save and resend');
+  await phone.expectText('Everything is sent');
+});
+
+test('a refused retailer', async ({openPhone}) => {
+  const phone = await openScoutPhone(openPhone);
+  await refuseNextWrite(phone, '/retailers', 404, 'not_found');
+  await phone.openTab('New retailer');
+  await phone.fill({
+    'Shop name': 'Green Basket',
+    "Owner's name": 'Shop Owner',
+    Phone: '9845011111',
+  });
+  await phone.press('Add retailer');
+  await phone.press(/needs your attention/);
+  await phone.press('Edit and resend');
+  await phone.expectNoText('Retailer saved');
+  await photographScreen(phone, 'edit-queued-retailer');
+  await phone.press('Save and resend');
+  await phone.expectText('Everything is sent');
 });

@@ -5,6 +5,7 @@ import {
   photographState,
   photographToast,
 } from '../support/photograph';
+import {refuseNextWrite} from '../support/requests';
 
 test('an offline visit whose route and prices changed', async ({openPhone}) => {
   const {admin, sales, products, route, addRoute} = await createSalesMarket();
@@ -67,11 +68,11 @@ test('an order that is refused at once', async ({openPhone}) => {
 test('a refused check-out', async ({openPhone}) => {
   const {sales} = await createSalesMarket();
   const phone = await openPhone(sales);
-  await phone.page.route(
-    '**/visits/check-outs',
-    route =>
-      route.fulfill({status: 422, json: {code: 'no_order_reason_required'}}),
-    {times: 1},
+  await refuseNextWrite(
+    phone,
+    '/visits/check-outs',
+    422,
+    'no_order_reason_required',
   );
   await phone.press('Check in');
   await phone.press(/^No order/);

@@ -32,3 +32,15 @@ export const holdRequests = async ({page}, isMatch) => {
     release: () => setHandler(route => route.fallback()),
   };
 };
+
+/** Answers the next write to `path` with `status` and the error `code`. */
+export const refuseNextWrite = ({page}, path, status, code) => {
+  let hasRefused = false;
+  return page.route(API_URL + path, route => {
+    if (hasRefused || !isWrite(route.request())) {
+      return route.fallback();
+    }
+    hasRefused = true;
+    return route.fulfill({status, json: {code}});
+  });
+};

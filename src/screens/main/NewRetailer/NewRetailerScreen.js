@@ -63,8 +63,8 @@ const RetailerForm = ({shop, item, onSaved}) => {
   return (
     <FormScreen
       form={form}
-      title={t('tabs.NewRetailerTab')}
-      submitTitle={t('newRetailer.save')}
+      title={item ? t('retailers.edit') : t('tabs.NewRetailerTab')}
+      submitTitle={item ? t('sync.resend') : t('newRetailer.save')}
       onSubmit={saveRetailer}
       onSaved={onSaved}>
       {isConversion ? (

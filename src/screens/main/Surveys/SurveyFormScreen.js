@@ -62,14 +62,15 @@ const SurveyFormScreen = ({navigation, route}) => {
       navigation.goBack();
     }
   };
+  const saveTitle = addsRetailer
+    ? t('surveyForm.continue')
+    : t('surveyForm.save');
 
   return (
     <FormScreen
       form={form}
       title={item ? t('surveyForm.editTitle') : t('surveys.add')}
-      submitTitle={
-        addsRetailer ? t('surveyForm.continue') : t('surveyForm.save')
-      }
+      submitTitle={item ? t('sync.resend') : saveTitle}
       onSubmit={saveSurvey}
       onSaved={handleSaved}>
       <ShopFields form={form} isRequired capturesOnMount={!item} />

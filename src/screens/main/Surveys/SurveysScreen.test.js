@@ -81,7 +81,7 @@ test('a refused survey is edited and resent under its clientId', async () => {
   await user.press(await screen.findByText('Failed'));
   await pressButton(user, 'Edit and resend');
   await user.paste(screen.getByLabelText('Shop name'), 'Lotus Bazaar');
-  await pressButton(user, 'Save survey');
+  await pressButton(user, 'Save and resend');
 
   const [first, second] = server.listRequests('POST /surveys');
   expect(second.body).toEqual({...first.body, shopName: 'Lotus Bazaar'});
@@ -97,7 +97,7 @@ test('a refused conversion is edited and resent for the same survey', async () =
   await user.press(await screen.findByText('Failed'));
   await pressButton(user, 'Edit and resend');
   await user.paste(screen.getByLabelText('Phone'), '9845022222');
-  await pressButton(user, 'Add retailer');
+  await pressButton(user, 'Save and resend');
 
   const [first, second] = server.listRequests('POST /surveys/conversions');
   expect(second.body).toEqual({...first.body, phone: '9845022222'});
