@@ -99,6 +99,9 @@ test('the first orders', async ({openPhone}) => {
   await phone.press('Assign 1');
   await phone.press('Assign');
   await photographToast(phone, 'assignment', 'Assigned 1 of 1');
+  await phone.press('See assigned orders');
+  await phone.press(/^Select all in /);
+  await photographScreen(phone, 'assignment-assigned-selection');
 });
 
 test('a bulk action that fails for one order', async ({openPhone}) => {

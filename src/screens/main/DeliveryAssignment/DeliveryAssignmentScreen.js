@@ -103,6 +103,7 @@ const DeliveryAssignmentScreen = observer(({navigation}) => {
   return (
     <OrderSelectionLayout
       selection={selection}
+      areAssigned={state === 'assigned'}
       header={<Header title={t('tabs.DeliveryAssignmentTab')} />}>
       <Toolbar>
         {overview?.executives.length > 0 && (

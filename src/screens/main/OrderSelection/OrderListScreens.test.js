@@ -195,6 +195,24 @@ describe('delivery assignment', () => {
     expect(screen.getByRole('tab', {name: 'Assigned 2'})).toBeSelected();
   });
 
+  test('offers to reassign the assigned orders, and to dispatch them last', async () => {
+    const {user} = await renderAssignment([
+      {
+        status: 'accepted',
+        allowedActions: ['assign', 'dispatch'],
+        delivery: buildOrderDelivery(),
+      },
+    ]);
+    await pressControl(user, 'Assigned', 'tab');
+
+    await pressControl(user, 'Select all in Market Road');
+
+    const titles = screen
+      .getAllByText(/^(Reassign|Dispatch 1)$/)
+      .map(text => text.props.children);
+    expect(titles).toEqual(['Reassign', 'Dispatch 1']);
+  });
+
   test('chooses the only executive in advance', async () => {
     const {user} = await renderAssignment([{areaName: 'Lake View'}]);
 

@@ -10,8 +10,16 @@ import {runWithToast, showToast} from '../../../utils/toasts';
 import {AssignSheet} from './AssignSheet';
 import {BulkResultSheet, summarizeResults} from './BulkResultSheet';
 
-/** A Screen whose footer acts on the selected orders. Each action takes those that allow it. */
-export const OrderSelectionLayout = ({selection, header, children}) => {
+/**
+ * A Screen whose footer acts on the selected orders. Each action takes those that allow it. The
+ * last button is the next step: assigning, or dispatching if the orders `areAssigned`.
+ */
+export const OrderSelectionLayout = ({
+  selection,
+  areAssigned,
+  header,
+  children,
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const store = useWorkspaceStore(OrderBookStore);
@@ -38,6 +46,16 @@ export const OrderSelectionLayout = ({selection, header, children}) => {
   const performWithToast = action => orders =>
     runWithToast(() => performBulkAction(action, orders));
 
+  const dispatchButton = {
+    name: 'dispatch',
+    action: 'dispatch',
+    handleOrders: performWithToast('dispatch'),
+  };
+  const assignButton = {
+    name: areAssigned ? 'reassign' : 'assign',
+    action: 'assign',
+    handleOrders: setOrdersToAssign,
+  };
   const buttons = [
     {name: 'pickList', action: 'assign', handleOrders: openPickList},
     {
@@ -45,12 +63,9 @@ export const OrderSelectionLayout = ({selection, header, children}) => {
       action: 'accept',
       handleOrders: performWithToast('accept'),
     },
-    {
-      name: 'dispatch',
-      action: 'dispatch',
-      handleOrders: performWithToast('dispatch'),
-    },
-    {name: 'assign', action: 'assign', handleOrders: setOrdersToAssign},
+    ...(areAssigned
+      ? [assignButton, dispatchButton]
+      : [dispatchButton, assignButton]),
   ]
     .map(button => ({
       ...button,
