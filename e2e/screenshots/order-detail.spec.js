@@ -101,3 +101,19 @@ test('short and refused deliveries', async ({openPhone}) => {
   await openOrder(phone, refusedOrder);
   await photographState(phone, 'order-detail-nothing-delivered');
 });
+
+test('an order after a failed attempt', async ({openPhone}) => {
+  const {distributor, retailer, assignOrder, bookOrder} = await createMarket();
+  const executive = await addMember(distributor, 'delivery');
+  const order = await bookOrder(retailer);
+  await assignOrder(order, executive);
+  await executive.post('/deliveries/failed-attempts', {
+    clientId: randomUUID(),
+    orderId: order.id,
+    reason: 'Shop closed',
+  });
+
+  const phone = await openPhone(retailer);
+  await openOrder(phone, order);
+  await photographScreen(phone, 'order-detail-failed-attempt');
+});

@@ -36,6 +36,22 @@ test('Try again reloads after a failure', async () => {
   expect(await screen.findByText('Waiting to be accepted')).toBeOnTheScreen();
 });
 
+test('the headline after a failed attempt says that the order is waiting', async () => {
+  const delivery = buildOrderDelivery({
+    status: 'failed',
+    failureReason: 'Shop closed',
+  });
+
+  await renderOrder({
+    'GET /orders/order-1': buildOrder({
+      status: 'dispatched',
+      deliveries: [delivery],
+    }),
+  });
+
+  expect(screen.getByText('Waiting for another attempt')).toBeOnTheScreen();
+});
+
 test('the order is shared as text', async () => {
   const {user, services} = await renderOrder({
     'GET /orders/order-1': buildOrder(),

@@ -28,13 +28,15 @@ export const OrderProgressCard = ({order}) => {
   const changedAt =
     findDeliveryProof(order)?.deliveredAt ?? order.history.at(-1).at;
   const lastDelivery = order.deliveries.at(-1);
+  const hasFailedAttempt = lastDelivery?.status === 'failed';
+  const headlineKey = hasFailedAttempt ? 'attemptFailed' : status;
   return (
     <Card>
       <Row gap={spacing.gap}>
         <IconTile icon={STATUS_ICONS[status]} tone={STATUS_TONES[status]} />
         <Column grow gap={1}>
           <Text variant="rowTitle" role="heading">
-            {t(`orderDetail.headlines.${status}`)}
+            {t(`orderDetail.headlines.${headlineKey}`)}
           </Text>
           <Text variant="caption">{`${t(`orderStatus.${status}`)} · ${formatDateTime(changedAt)}`}</Text>
         </Column>
@@ -46,7 +48,7 @@ export const OrderProgressCard = ({order}) => {
           text={translateReason(order.rejectReason)}
         />
       )}
-      {lastDelivery?.status === 'failed' && (
+      {hasFailedAttempt && (
         <Notice
           tone="warning"
           text={t('orderDetail.attemptFailed', {
