@@ -34,6 +34,16 @@ test('dashboard', async ({openDemoPhone}) => {
   await photographNoResults(phone, 'overdue-shops');
 });
 
+test('overdue shops that have all ordered since', async ({openDemoPhone}) => {
+  const phone = await openDemoPhone('Company admin');
+  await phone.expectText(/overdue to reorder/);
+  await phone.page.route('**/dashboard/overdue-retailers*', route =>
+    route.fulfill({json: {items: [], nextCursor: null}}),
+  );
+  await phone.press(/overdue to reorder/);
+  await photographEmptyState(phone, 'overdue-shops', 'No shop is overdue');
+});
+
 test('orders', async ({openDemoPhone}) => {
   const phone = await openDemoPhone('Company admin');
   await photographDataScreen(phone, 'admin-orders', () =>

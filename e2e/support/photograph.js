@@ -59,7 +59,8 @@ export const photographScreen = async (phone, name) => {
   await savePicture(phone, name, 'narrow');
   await expectAccessibleControls(phone, `${name} at 320 dp`);
   await page.setViewportSize(viewport);
-  // FlashList throws if a row's layout event arrives after the list has become shorter.
+  // react-native-web calls a row's previous onLayout from a timer, and FlashList throws if the
+  // list has become shorter by then (Shopify/flash-list#2291).
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 };
 
