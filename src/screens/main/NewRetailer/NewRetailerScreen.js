@@ -26,8 +26,7 @@ const buildDefaultValues = ({areas, distributors}, shop, details = {}) => ({
   phone: details.phone ?? '',
   area: areas.find(({id}) => id === details.areaId) ?? null,
   distributor:
-    distributors.find(({id}) => details.distributorIds?.includes(id)) ??
-    (distributors.length === 1 ? distributors[0] : null),
+    distributors.find(({id}) => details.distributorIds?.includes(id)) ?? null,
 });
 
 const RetailerForm = ({shop, item, onSaved}) => {

@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {useEffect} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -14,8 +15,14 @@ import {phoneRules} from '../../../utils/validation';
 export const RetailerDetailsFields = observer(({form, editedItem}) => {
   const {t} = useTranslation();
   const scout = useWorkspaceStore(ScoutStore);
-  const {control} = form;
+  const {control, getValues, resetField} = form;
   const {areas, distributors} = scout.reference;
+  // The only distributor is chosen in advance. The list can load after the form has mounted.
+  useEffect(() => {
+    if (distributors.length === 1 && !getValues('distributor')) {
+      resetField('distributor', {defaultValue: distributors[0]});
+    }
+  }, [distributors, getValues, resetField]);
   const phone = useWatch({control, name: 'phone'});
   const isDuplicate =
     phoneRules.validate(phone) === true &&
