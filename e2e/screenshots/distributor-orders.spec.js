@@ -33,6 +33,7 @@ test('order inbox', async ({openDemoPhone}) => {
 
 test('order detail', async ({openDemoPhone}) => {
   const phone = await openDemoPhone('Distributor');
+  await phone.expectText('Review');
   await photographDataScreen(phone, 'order-detail-distributor', () =>
     phone.pressFirst(/^Review/),
   );
