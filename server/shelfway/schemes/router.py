@@ -1,22 +1,25 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
 from shelfway.core.dependencies import DatabaseDependency
 from shelfway.core.pagination import Page
-from shelfway.memberships.dependencies import AdminMembership, CompanyMembership
+from shelfway.memberships.dependencies import AdminMembership, require_roles
+from shelfway.memberships.models import ActiveMembership, Role
 from shelfway.schemes import service
 from shelfway.schemes.reading import read_scheme
 from shelfway.schemes.schemas import SchemeCreate, SchemeQuery, SchemeRead, SchemeUpdate
 
 router = APIRouter(prefix="/schemes", tags=["schemes"])
 
+ReaderMembership = Annotated[ActiveMembership, Depends(require_roles(Role.ADMIN, Role.SALES))]
+
 
 @router.get("")
 def list_schemes(
     query: Annotated[SchemeQuery, Query()],
-    membership: CompanyMembership,
+    membership: ReaderMembership,
     database: DatabaseDependency,
 ) -> Page[SchemeRead]:
     with database.begin_read() as session:
@@ -33,7 +36,7 @@ def create_scheme(
 
 @router.get("/{scheme_id}")
 def get_scheme(
-    scheme_id: UUID, membership: CompanyMembership, database: DatabaseDependency
+    scheme_id: UUID, membership: ReaderMembership, database: DatabaseDependency
 ) -> SchemeRead:
     with database.begin_read() as session:
         return read_scheme(session, service.get_scheme(session, membership, scheme_id))

@@ -80,9 +80,9 @@ CATALOG_EXAMPLES = [
     Example("GET /price-list", TRADING_ROLES, params={"distributorId": "{distributor_id}"}),
     Example("PUT /price-list/{product_id}", "distributor", {"inStock": True}),
     Example("GET /distributors/{distributor_id}/catalog", "retailer sales"),
-    Example("GET /schemes", COMPANY_ROLES),
+    Example("GET /schemes", "admin sales"),
     Example("POST /schemes", "admin", SCHEME),
-    Example("GET /schemes/{scheme_id}", COMPANY_ROLES),
+    Example("GET /schemes/{scheme_id}", "admin sales"),
     Example("PATCH /schemes/{scheme_id}", "admin", SCHEME),
     Example("DELETE /schemes/{scheme_id}", "admin"),
     Example(
