@@ -9,7 +9,7 @@ from shelfway.core.database import Database
 from shelfway.core.dependencies import DatabaseDependency
 from shelfway.core.worker_processes import run_in_worker_process
 from shelfway.imports import fields
-from shelfway.imports.errors import FileTooLargeError
+from shelfway.imports.errors import FileTooLargeError, UnreadableFileError
 from shelfway.imports.parsing import ParseOptions, parse_file
 from shelfway.imports.prices import PricePlanner
 from shelfway.imports.products import ProductPlanner
@@ -65,7 +65,10 @@ async def import_file(
     if len(content) > MAX_IMPORT_BYTES:
         raise FileTooLargeError()
     options = ParseOptions(body.column_mapping or {}, body.sheet_name, body.decimal_separator)
-    file = await run_in_worker_process(parse_file, content, import_fields, options)
+    try:
+        file = await run_in_worker_process(parse_file, content, import_fields, options)
+    except TimeoutError:
+        raise UnreadableFileError() from None
     return await run_in_threadpool(
         run_import, database, membership, planner_class, file, is_dry_run=body.dry_run
     )

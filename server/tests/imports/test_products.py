@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from shelfway.core import worker_processes
 from shelfway.imports import service
 from tests.support.actors import expect_json
 from tests.support.spreadsheets import get_counts, import_lines, list_messages, post_file
@@ -145,3 +146,11 @@ def test_product_created_after_planning_is_updated(network, database, import_pro
     monkeypatch.setattr(database, "begin_write", add_product_then_begin_write)
 
     assert get_counts(import_products("SKU,Name,Price", "T-1,Tea,98")) == (0, 1, 0)
+
+
+def test_file_that_exceeds_the_parse_timeout_is_refused(network, monkeypatch):
+    monkeypatch.setattr(worker_processes, "TIMEOUT_SECONDS", 0)
+
+    response = post_file(network.admin, "products", b"SKU,Name,Price\nP-02,Tea,10")
+
+    assert expect_json(response, 422)["code"] == "import_unreadable_file"
