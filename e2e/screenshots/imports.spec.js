@@ -79,6 +79,7 @@ test('retailer import', async ({openPhone}) => {
       'City Mart,Shop Owner,9000000001,Metro Traders',
       'Sri Venkateshwara Provision and General Stores,,9000000002,',
       'Lakshmi Super Stores,Shop Owner,08055500100,Metro Traders',
+      'Corner Stores,Shop Owner,123,Metro Traders',
       'Ganesh Kiosk,Shop Owner,9000000003,Metro Trading',
     ],
     'shops.csv',

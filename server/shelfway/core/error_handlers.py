@@ -48,8 +48,8 @@ def build_error_response(first: DomainError, *others: DomainError) -> JSONRespon
 
 
 def convert_validation_error(detail: Mapping[str, Any]) -> DomainError:
-    """Convert one Pydantic error whose `loc` starts with the request part, such as "body"."""
-    if detail["loc"][0] == "path":
+    """Convert one Pydantic error whose `loc` is empty or starts with a request part."""
+    if detail["loc"][:1] == ("path",):
         return errors.NotFoundError()
     field = ".".join(str(part) for part in detail["loc"][1:]) or None
     context = detail.get("ctx", {})

@@ -58,6 +58,12 @@ def test_repeated_phone_is_reported(import_retailers):
     assert list_messages(result) == ['Row 3, Phone "9000000001": Already in row 2']
 
 
+def test_invalid_phone_refuses_its_row(import_retailers):
+    result = import_retailers("Shop,Phone", "City Mart,9000000001", "Corner,123")
+
+    assert [error["code"] for error in result["errors"]] == ["invalid_phone"]
+
+
 def test_unknown_area_refuses_its_row(import_retailers):
     result = import_retailers("Shop,Phone,Area", "City Mart,9000000001,Atlantis")
 
